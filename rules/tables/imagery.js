@@ -1,0 +1,13 @@
+import { z } from 'zod';
+import { defineTable, title } from './define.js';
+
+export const tilePacks = defineTable({
+  name: 'tilePacks',
+  fields: {
+    name: title,
+    bytes: z.int().min(0),
+    minZoom: z.int(),
+    maxZoom: z.int(),
+    bounds: z.array(z.number()).length(4),
+  },
+});

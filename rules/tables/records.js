@@ -1,0 +1,71 @@
+import { z } from 'zod';
+import { isManager } from '../roles.js';
+import { defineTable, instant, latitude, longitude, object, optional, uuid } from './define.js';
+import { CATEGORIES } from './templates.js';
+
+/** Managers edit every row; a worker edits only rows that are, and stay, their own. */
+export const ownerWrites = (member, row, stored) =>
+  isManager(member) || (row.authorId === member.id && (stored ?? row).authorId === member.id);
+
+export const records = defineTable({
+  name: 'records',
+  fields: {
+    templateId: uuid,
+    // The version's id, not its number: the server renumbers two versions published offline.
+    templateVersionId: uuid,
+    category: z.enum(CATEGORIES),
+    assetId: optional(uuid),
+    seasonId: optional(uuid),
+    sessionId: optional(uuid),
+    pointId: optional(uuid),
+    authorId: uuid,
+    status: z.enum(['draft', 'submitted']),
+    values: object,
+    // The asset's area when the work was recorded.
+    areaHa: optional(z.number().min(0)),
+    lat: optional(latitude),
+    lon: optional(longitude),
+    accuracyM: optional(z.number().min(0)),
+    capturedAt: instant,
+    utcOffsetMin: z.int().min(-840).max(840).default(0),
+    weather: optional(object),
+    notes: optional(z.string().max(10000)),
+  },
+  refs: {
+    templateId: 'templates',
+    templateVersionId: 'templateVersions',
+    assetId: 'assets',
+    seasonId: 'seasons',
+    sessionId: 'rapidSessions',
+    pointId: 'rapidPoints',
+    authorId: 'members',
+  },
+  under: ['assetId'],
+  canRead: (member, row) =>
+    row.status === 'submitted' || row.authorId === member.id || isManager(member),
+  canWrite: ownerWrites,
+});
+
+export const recordEdits = defineTable({
+  name: 'recordEdits',
+  fields: { recordId: uuid, authorId: uuid, editedAt: instant, changes: z.array(object) },
+  refs: { recordId: 'records', authorId: 'members' },
+  under: ['recordId'],
+  canWrite: ownerWrites,
+});
+
+export const photos = defineTable({
+  name: 'photos',
+  fields: {
+    recordId: uuid,
+    // Where in the form the photo belongs; null for one attached to the record as a whole.
+    fieldPath: optional(z.string().max(200)),
+    authorId: uuid,
+    hash: z.string().regex(/^[0-9a-f]{64}$/),
+    mime: z.enum(['image/jpeg', 'image/png']),
+    takenAt: instant,
+  },
+  refs: { recordId: 'records', authorId: 'members' },
+  under: ['recordId'],
+  canWrite: ownerWrites,
+});
