@@ -1,0 +1,40 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { Kysely, Migrator, PostgresDialect, SqliteDialect } from 'kysely';
+import pg from 'pg';
+import migrations from '../migrations/index.js';
+
+/** Where the SQLite database lies in a data folder. */
+export const databaseFile = (dataDir) => path.join(dataDir, 'farm-data.sqlite');
+
+const sqliteDialect = (file) => {
+  const database = new Sqlite(file);
+  database.pragma('journal_mode = WAL');
+  database.pragma('synchronous = FULL');
+  database.pragma('foreign_keys = ON');
+  return new SqliteDialect({ database });
+};
+
+const postgresDialect = (connectionString) => {
+  const pool = new pg.Pool({ connectionString });
+  // An idle connection that drops is replaced at its next use; unheard, its error ends the process.
+  pool.on('error', () => {});
+  return new PostgresDialect({ pool });
+};
+
+/** Opens and migrates the server's database: PostgreSQL, SQLite in the data folder, or in memory. */
+export const openStore = async ({ dataDir, databaseUrl, inMemory }) => {
+  fs.mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const dialect = databaseUrl
+    ? postgresDialect(databaseUrl)
+    : sqliteDialect(inMemory ? ':memory:' : databaseFile(dataDir));
+  const db = new Kysely({ dialect });
+  const provider = { getMigrations: async () => migrations };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) {
+    await db.destroy();
+    throw error;
+  }
+  return db;
+};
