@@ -1,0 +1,88 @@
+import { newId } from '../../rules/ids.js';
+import { TABLES } from '../../rules/tables/index.js';
+import { readLocalValue, writeLocalValue } from './localValues.js';
+import { findRows, LIST, storeRows } from './rows.js';
+
+const after = (stamp) => (stamp ? Date.parse(stamp) + 1 : 0);
+
+/** The next stamp: never before this device's last one, nor before the rows that it edits. */
+const nextStamp = async (tx, now, storedRows) => {
+  const latest = storedRows.reduce(
+    (stamp, row) => (row.updatedAt > stamp ? row.updatedAt : stamp),
+    (await readLocalValue(tx, 'lastStamp')) ?? '',
+  );
+  const stamp = new Date(Math.max(now, after(latest))).toISOString();
+  await writeLocalValue(tx, 'lastStamp', stamp);
+  return stamp;
+};
+
+const markPending = async (tx, table, ids, restores = null) => {
+  await tx.run(
+    `INSERT INTO outbox (tableName, rowId, restores) SELECT ?, value, ? FROM json_each(?) WHERE true
+     ON CONFLICT DO UPDATE SET revision = revision + 1, state = 'pending',
+       restores = coalesce(excluded.restores, restores)`,
+    [table, restores, JSON.stringify(ids)],
+  );
+  tx.touch('outbox');
+};
+
+const idsWhere = async (tx, table, condition, params) =>
+  (await tx.all(`SELECT id FROM ${table} WHERE ${condition}`, params)).map(({ id }) => id);
+
+/** Adds `save`, `remove` and `restore` to a transaction. Rows and their outbox entries commit together. */
+export const withChanges = (tx, { orgId, deviceId, now }) => {
+  const put = async (table, patches, restores) => {
+    if (!patches.length) return [];
+    const stored = await findRows(tx, table, patches.map(({ id }) => id).filter(Boolean));
+    const storedById = new Map(stored.map((row) => [row.id, row]));
+    const stamp = { orgId, deviceId, updatedAt: await nextStamp(tx, now(), stored) };
+    const rows = patches.map((patch) =>
+      TABLES[table].schema.parse({
+        ...storedById.get(patch.id),
+        ...patch,
+        id: patch.id ?? newId(),
+        ...stamp,
+      }),
+    );
+    await storeRows(tx, table, JSON.stringify(rows));
+    await markPending(
+      tx,
+      table,
+      rows.map(({ id }) => id),
+      restores,
+    );
+    return rows;
+  };
+
+  const remove = async (table, ids, deletionId = newId()) => {
+    if (!ids.length) return deletionId;
+    await put(
+      table,
+      ids.map((id) => ({ id, deleted: true, deletionId })),
+    );
+    for (const { name, under, refs } of Object.values(TABLES)) {
+      for (const ref of under.filter((field) => refs[field] === table)) {
+        const condition = `deleted = 0 AND ${ref} IN ${LIST}`;
+        await remove(name, await idsWhere(tx, name, condition, [JSON.stringify(ids)]), deletionId);
+      }
+    }
+    return deletionId;
+  };
+
+  return {
+    ...tx,
+    /** Creates rows, or lays the given fields over the stored ones. Takes and returns one or a list. */
+    save: async (table, patch) =>
+      Array.isArray(patch) ? put(table, patch) : (await put(table, [patch]))[0],
+    /** Soft-deletes rows and all that lies under them. Returns the id of the deletion. */
+    remove,
+    /** Undoes one deletion. */
+    restore: async (deletionId) => {
+      for (const table of Object.keys(TABLES)) {
+        const ids = await idsWhere(tx, table, 'deleted = 1 AND deletionId = ?', [deletionId]);
+        const revived = ids.map((id) => ({ id, deleted: false, deletionId: null }));
+        await put(table, revived, deletionId);
+      }
+    },
+  };
+};

@@ -1,0 +1,58 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { TABLES } from '../../rules/tables/index.js';
+import { findRow } from '../../src/models/rows.js';
+import localWorkspace from '../support/localWorkspace.js';
+
+const pendingCount = async ({ db }) => (await db.get('SELECT count(*) AS n FROM outbox')).n;
+
+test('the migrations give each table every declared column', async () => {
+  const { db } = await localWorkspace();
+  for (const { name, columns } of Object.values(TABLES)) {
+    const stored = (await db.all(`PRAGMA table_info(${name})`)).map((column) => column.name);
+    assert.deepEqual(
+      columns.filter((column) => !stored.includes(column)),
+      [],
+      name,
+    );
+  }
+});
+
+test('a row and its pending mark commit together or not at all', async () => {
+  const workspace = await localWorkspace();
+  const failing = workspace.write(async (tx) => {
+    await tx.save('assets', { level: 'farm', name: 'Home' });
+    throw new Error('killed');
+  });
+  await assert.rejects(failing, /killed/);
+  assert.deepEqual(await workspace.db.all('SELECT id FROM assets'), []);
+  assert.equal(await pendingCount(workspace), 0);
+
+  const farm = await workspace.write((tx) => tx.save('assets', { level: 'farm', name: '007' }));
+  assert.deepEqual(await findRow(workspace.db, 'assets', farm.id), farm);
+  assert.equal(await pendingCount(workspace), 1);
+});
+
+test('stamps never run backwards when the clock does', async () => {
+  let time = Date.parse('2026-06-01T12:00:00Z');
+  const workspace = await localWorkspace({ now: () => time });
+  const first = await workspace.write((tx) => tx.save('assets', { level: 'farm', name: 'Home' }));
+  time -= 86_400_000;
+  const second = await workspace.write((tx) => tx.save('assets', { id: first.id, name: 'Hill' }));
+  assert.ok(second.updatedAt > first.updatedAt);
+});
+
+test('a restore undoes its own deletion and no earlier one', async () => {
+  const workspace = await localWorkspace();
+  await workspace.write(async (tx) => {
+    const farm = await tx.save('assets', { level: 'farm', name: 'Home' });
+    const field = (name) => ({ level: 'field', name, parentId: farm.id });
+    const [gone] = await tx.save('assets', [field('Gone'), field('Kept')]);
+    await tx.remove('assets', [gone.id]);
+    const deletionId = await tx.remove('assets', [farm.id]);
+    assert.deepEqual(await tx.all('SELECT name FROM assets WHERE deleted = 0'), []);
+    await tx.restore(deletionId);
+  });
+  const live = await workspace.db.all('SELECT name FROM assets WHERE deleted = 0 ORDER BY name');
+  assert.deepEqual(live, [{ name: 'Home' }, { name: 'Kept' }]);
+});
