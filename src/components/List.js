@@ -1,0 +1,33 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet } from 'react-native';
+import { useOnShow } from '../hooks/useWorkspace.js';
+import Loading from './Loading.js';
+
+const idOf = (item) => item.id;
+const NOT_ANCHORED = { disabled: true };
+
+/** A list of any length. `data` is undefined while it loads; `empty` shows when it has no rows. */
+const List = ({ data, empty, ...props }) => {
+  const onShow = useOnShow();
+  if (!data) return <Loading />;
+  // A hidden FlashList measures every row as zero high in a browser, and so would draw them all.
+  if (!onShow) return null;
+  return (
+    <FlashList
+      data={data}
+      keyExtractor={idOf}
+      keyboardShouldPersistTaps='handled'
+      maintainVisibleContentPosition={NOT_ANCHORED}
+      ListEmptyComponent={empty}
+      contentContainerStyle={styles.content}
+      {...props}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  // Room for the floating button below the last row.
+  content: { paddingBottom: 88 },
+});
+
+export default List;

@@ -1,0 +1,24 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import theme from '../themes/theme.js';
+import Header from './Header.js';
+import Screen from './Screen.js';
+
+/** A scrolling column of spaced content. `flush` drops the padding, for rows. Other props are Header's. */
+const Page = ({ footer, flush, scrollRef, children, ...header }) => (
+  <Screen header={<Header {...header} />} footer={footer}>
+    <ScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps='handled'
+      contentContainerStyle={[styles.column, !flush && styles.padded]}
+    >
+      {children}
+    </ScrollView>
+  </Screen>
+);
+
+const styles = StyleSheet.create({
+  column: { alignSelf: 'center', width: '100%', maxWidth: theme.contentWidth, flexGrow: 1 },
+  padded: { gap: theme.space.lg, padding: theme.space.lg, paddingBottom: theme.space.xl },
+});
+
+export default Page;

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import { t } from '../i18n/i18n.js';
+import theme from '../themes/theme.js';
+import FieldFrame, { inputStyle } from './FieldFrame.js';
+import IconButton from './IconButton.js';
+import Text from './Text.js';
+
+/** An outlined text input. `suffix` is a unit or a control at its right; other props are TextInput's. */
+const TextField = ({
+  label,
+  required,
+  error,
+  warning,
+  hint,
+  value,
+  onChange,
+  onFocus,
+  onBlur,
+  suffix,
+  secret,
+  ...props
+}) => {
+  const [focused, setFocused] = useState(false);
+  const [revealed, setRevealed] = useState(false);
+  return (
+    <FieldFrame {...{ label, required, error, warning, hint, focused }}>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        maxFontSizeMultiplier={2}
+        placeholderTextColor={theme.colors.muted}
+        secureTextEntry={secret && !revealed}
+        value={value ?? ''}
+        onChangeText={onChange}
+        onFocus={() => {
+          setFocused(true);
+          onFocus?.();
+        }}
+        onBlur={() => {
+          setFocused(false);
+          onBlur?.();
+        }}
+        style={[inputStyle, props.multiline && styles.multiline]}
+        {...(secret && { autoCapitalize: 'none', autoCorrect: false })}
+        {...props}
+      />
+      {typeof suffix === 'string' ? (
+        <Text color='muted' style={styles.unit}>
+          {suffix}
+        </Text>
+      ) : (
+        suffix
+      )}
+      {secret && (
+        <IconButton
+          icon={revealed ? 'eye-off-outline' : 'eye-outline'}
+          label={t(revealed ? 'hide_password' : 'show_password')}
+          color='muted'
+          onPress={() => setRevealed(!revealed)}
+        />
+      )}
+    </FieldFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  multiline: { minHeight: 96, paddingTop: 14, paddingBottom: 14, textAlignVertical: 'top' },
+  unit: { paddingRight: 14 },
+});
+
+export default TextField;

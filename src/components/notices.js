@@ -1,0 +1,20 @@
+import Toast from 'react-native-toast-message';
+import { describeProblem, t } from '../i18n/i18n.js';
+import askQuestion from '../platform/question.js';
+
+/** Confirms a finished step for a moment. `action` is an optional `{ label, onPress }`, such as Undo. */
+export const showNotice = (message, action) =>
+  Toast.show({
+    type: 'success',
+    text1: message,
+    props: { action },
+    visibilityTime: action ? 6000 : 2500,
+  });
+
+/** Tells the user why something failed. */
+export const showProblem = (error) =>
+  Toast.show({ type: 'error', text1: describeProblem(error), visibilityTime: 7000 });
+
+/** Asks `{ title, message, action }` and resolves to whether the user chose the action. */
+export const confirm = (question) =>
+  askQuestion({ cancel: t('cancel'), destructive: true, ...question });

@@ -1,0 +1,24 @@
+import account from './account.js';
+import builder from './builder.js';
+import common from './common.js';
+import editor from './editor.js';
+import importing from './import.js';
+import map from './map.js';
+import records from './records.js';
+import seasons from './seasons.js';
+import sync from './sync.js';
+import work from './work.js';
+
+// Model-translated from English.
+export default {
+  ...common,
+  ...account,
+  ...sync,
+  ...map,
+  ...editor,
+  ...importing,
+  ...builder,
+  ...records,
+  ...seasons,
+  ...work,
+};

@@ -1,0 +1,26 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { Platform } from 'react-native';
+import theme from '../themes/theme.js';
+import ScreenStack from './ScreenStack.js';
+
+const THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: theme.colors.page },
+};
+
+// A browser's Back button walks the stacks. The address stays `/`, since routes carry whole shapes.
+const HISTORY = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  getPathFromState: () => '/',
+  getStateFromPath: () => undefined,
+};
+
+/** A navigation container around one root stack. */
+const Frame = ({ screens }) => (
+  <NavigationContainer theme={THEME} linking={HISTORY} documentTitle={{ enabled: false }}>
+    <ScreenStack screens={screens} />
+  </NavigationContainer>
+);
+
+export default Frame;

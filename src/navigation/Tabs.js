@@ -1,0 +1,42 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useWindowDimensions } from 'react-native';
+import { t } from '../i18n/i18n.js';
+import theme from '../themes/theme.js';
+import { DETAILS, HOMES } from './routes.js';
+import ScreenStack from './ScreenStack.js';
+import TabBar from './TabBar.js';
+
+const Tab = createBottomTabNavigator();
+
+const ICONS = {
+  Map: 'map',
+  Assets: 'file-tree',
+  Records: 'clipboard-text',
+  Work: 'briefcase-clock',
+  More: 'dots-horizontal-circle',
+};
+
+const renderTabBar = (props) => <TabBar {...props} />;
+
+/** Five tabs, each with a stack of its own. */
+const Tabs = () => {
+  const { width, height } = useWindowDimensions();
+  const tabBarPosition = width >= theme.wideFrom && width > height ? 'left' : 'bottom';
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false, tabBarPosition }}>
+      {Object.entries(ICONS)
+        .filter(([name]) => HOMES[name])
+        .map(([name, icon]) => (
+          <Tab.Screen
+            key={name}
+            name={`${name}Tab`}
+            options={{ icon, title: t(`tab_${name.toLowerCase()}`) }}
+          >
+            {() => <ScreenStack screens={{ [name]: HOMES[name], ...DETAILS }} />}
+          </Tab.Screen>
+        ))}
+    </Tab.Navigator>
+  );
+};
+
+export default Tabs;

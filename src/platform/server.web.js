@@ -1,0 +1,3 @@
+/** A browser talks to the server that served it. */
+export const DEFAULT_SERVER = window.location.origin;
+export const CAN_CHOOSE_SERVER = false;

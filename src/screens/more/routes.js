@@ -1,0 +1,3 @@
+import MoreScreen from './MoreScreen.js';
+
+export default { homes: { More: MoreScreen }, details: {} };

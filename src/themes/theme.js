@@ -1,0 +1,51 @@
+import { Platform } from 'react-native';
+
+// A browser scales `rem` with the user's text size, as a phone scales points.
+const scalable = (points) => (Platform.OS === 'web' ? `${points / 16}rem` : points);
+
+const font = (fontFamily, size, lineHeight) => ({
+  fontFamily,
+  fontSize: scalable(size),
+  lineHeight: scalable(lineHeight),
+});
+
+const [REGULAR, BOLD] = ['Inter-Regular', 'Inter-SemiBold'];
+
+/** The app's whole look. LOOK.md gives the reasons. */
+const theme = {
+  colors: {
+    page: '#FFFFFF',
+    text: '#0B3954',
+    muted: '#3A6A84',
+    band: '#9BDCF2',
+    tint: '#E3F4FC',
+    divider: '#E2E9EE',
+    action: '#D01C4B',
+    actionTint: '#FDEEF2',
+    success: '#17703F',
+    successTint: '#E6F4EC',
+    warning: '#9A5200',
+    warningTint: '#FFF3DF',
+    scrim: 'rgba(11, 57, 84, 0.5)',
+  },
+  type: {
+    figure: font(BOLD, 26, 32),
+    title: font(BOLD, 20, 26),
+    heading: font(BOLD, 17, 24),
+    body: font(REGULAR, 16, 22),
+    strong: font(BOLD, 16, 22),
+    small: font(REGULAR, 14, 19),
+    smallStrong: font(BOLD, 14, 19),
+    tab: font(BOLD, 12, 16),
+  },
+  space: { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 },
+  radius: 6,
+  touch: 48,
+  control: 54,
+  contentWidth: 760,
+  panelWidth: 380,
+  wideFrom: 768,
+  shadow: { boxShadow: '0 2px 8px rgba(11, 57, 84, 0.3)' },
+};
+
+export default theme;

@@ -1,0 +1,30 @@
+// Stand-ins for the phone's native modules. All of the app's own native-side code runs above them.
+import { configure } from '@testing-library/react-native';
+
+configure({ asyncUtilTimeout: 30_000 });
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock.js'),
+}));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('@react-native-community/netinfo', () => require('./standIns/netinfo.js'));
+jest.mock('@op-engineering/op-sqlite', () => require('./standIns/opSqlite.js'));
+jest.mock('react-native-keychain', () => require('./standIns/keychain.js'));
+jest.mock('react-native-config', () => ({}));
+jest.mock('react-native-date-picker', () => 'DatePicker');
+jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({})) }));
+jest.mock('@dr.pogodin/react-native-fs', () => require('./standIns/files.js'));
+jest.mock('@react-native-documents/picker', () => require('./standIns/documentPicker.js'));
+jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+
+// A real database and server answer in their own time, which `act` cannot wrap.
+beforeEach(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});

@@ -1,0 +1,41 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import App from '../../App.js';
+import { setConnected } from './standIns/netinfo.js';
+
+/** Runs the real server for this file's tests, and gives each test a phone with nobody signed in. */
+export const withServer = () => {
+  const server = {};
+  let child;
+  beforeAll(async () => {
+    child = fork('test/support/serverProcess.js');
+    [server.url] = await once(child, 'message');
+  });
+  beforeEach(async () => {
+    setConnected(true);
+    await AsyncStorage.clear();
+  });
+  afterAll(() => child.disconnect());
+  return server;
+};
+
+export const launch = () => render(<App />);
+
+export const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+
+export const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+/** Launches the app and signs in a person from `test/support/people.js`. */
+export const signIn = async ({ api, email, password, orgName }) => {
+  launch();
+  await type('Server address', api.baseUrl);
+  await type('Email', email);
+  await type('Password', password);
+  await press('Sign in');
+  await press(new RegExp(orgName));
+  await screen.findByRole('tab', { name: 'More' });
+};

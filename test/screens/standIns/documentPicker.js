@@ -1,0 +1,25 @@
+import fs from 'node:fs';
+import { pathToFileURL } from 'node:url';
+import { CachesDirectoryPath } from './files.js';
+
+let offered = null;
+
+/** Sets the file that the user will choose next. */
+export const offerFile = (name, content) => {
+  offered = { name, bytes: Buffer.from(content) };
+};
+
+export const errorCodes = { OPERATION_CANCELED: 'OPERATION_CANCELED' };
+export const isErrorWithCode = (error) => 'code' in error;
+
+export const pick = async () => {
+  if (!offered)
+    throw Object.assign(new Error('cancelled'), { code: errorCodes.OPERATION_CANCELED });
+  return [{ uri: 'content://documents/1', name: offered.name, size: offered.bytes.length }];
+};
+
+export const keepLocalCopy = async ({ files: [{ uri, fileName }] }) => {
+  const file = `${CachesDirectoryPath}/${fileName}`;
+  fs.writeFileSync(file, offered.bytes);
+  return [{ status: 'success', sourceUri: uri, localUri: pathToFileURL(file).href }];
+};

@@ -1,0 +1,16 @@
+// react-native-fs on a real temporary folder.
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+
+export const DocumentDirectoryPath = fs.mkdtempSync(path.join(os.tmpdir(), 'farm-data-phone-'));
+export const CachesDirectoryPath = fs.mkdtempSync(path.join(DocumentDirectoryPath, 'cache-'));
+
+export const mkdir = (folder) => fs.promises.mkdir(folder, { recursive: true });
+export const readFile = (file, encoding = 'utf8') => fs.promises.readFile(file, encoding);
+export const writeFile = (file, text, encoding = 'utf8') =>
+  fs.promises.writeFile(file, text, encoding);
+export const unlink = (file) => fs.promises.rm(file, { recursive: true });
+export const exists = async (file) => fs.existsSync(file);
+export const copyFile = (from, to) => fs.promises.copyFile(from, to);
+export const moveFile = (from, to) => fs.promises.rename(from, to);

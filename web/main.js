@@ -1,0 +1,32 @@
+import '../src/platform/polyfills.js';
+import { createRoot } from 'react-dom/client';
+import { TextInput } from 'react-native';
+import App from '../App.js';
+import { setLanguage, t } from '../src/i18n/i18n.js';
+import theme from '../src/themes/theme.js';
+import './page.css';
+
+// bottom-sheet calls this, which react-native-web still has under its older name.
+TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
+
+for (const [name, colour] of Object.entries(theme.colors)) {
+  document.documentElement.style.setProperty(`--${name}`, colour);
+}
+
+const root = createRoot(document.getElementById('root'));
+setLanguage('device');
+
+if (window.isSecureContext) {
+  // Only one tab can hold the database. This one waits its turn, and then keeps it until it closes.
+  const waiting = setTimeout(() => root.render(<p role='alert'>{t('open_elsewhere')}</p>), 500);
+  navigator.locks.request('database', () => {
+    clearTimeout(waiting);
+    root.render(<App />);
+    return new Promise(() => {});
+  });
+  navigator.serviceWorker?.register('/offline.js');
+  // Asks the browser never to evict unsynced work when its disk runs low.
+  navigator.storage.persist();
+} else {
+  root.render(<p role='alert'>{t('needs_https')}</p>);
+}
