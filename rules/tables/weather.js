@@ -1,8 +1,6 @@
 import { z } from 'zod';
 import { day, defineTable, instant, optional, title, uuid } from './define.js';
 
-export const SENSOR_METRICS = ['airTemperature', 'humidity', 'windSpeed', 'other'];
-
 export const sensors = defineTable({
   name: 'sensors',
   fields: { assetId: uuid, name: title, metric: title, unit: z.string().max(40) },

@@ -13,6 +13,7 @@ export default [
   ),
   'CREATE INDEX timeEntriesByWork ON timeEntries (workOrderId)',
   syncedTable('sensors', 'assetId TEXT, name TEXT, metric TEXT, unit TEXT'),
+  'CREATE INDEX sensorsByAsset ON sensors (assetId)',
   syncedTable('sensorReadings', 'sensorId TEXT, at TEXT, value REAL'),
   'CREATE INDEX sensorReadingsByTime ON sensorReadings (sensorId, at)',
   syncedTable('dailyWeather', 'stationId TEXT, date TEXT, tMaxC REAL, tMinC REAL'),
