@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">FarmData</string>
+    <string name="app_name">Farm Data</string>
 </resources>
