@@ -3,7 +3,6 @@ import { tilePacks } from './imagery.js';
 import { members, organisations } from './people.js';
 import { rapidPoints, rapidSessions } from './rapid.js';
 import { photos, recordEdits, records } from './records.js';
-import { seasons } from './seasons.js';
 import { templates, templateVersions } from './templates.js';
 import { dailyWeather, gddSettings, sensorReadings, sensors } from './weather.js';
 import { equipment, timeEntries, workOrders } from './work.js';
@@ -22,7 +21,6 @@ export const TABLES = {
   sensorReadings,
   dailyWeather,
   gddSettings,
-  seasons,
   rapidSessions,
   rapidPoints,
   records,

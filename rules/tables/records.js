@@ -1,6 +1,15 @@
 import { z } from 'zod';
 import { isManager } from '../roles.js';
-import { defineTable, instant, latitude, longitude, object, optional, uuid } from './define.js';
+import {
+  day,
+  defineTable,
+  instant,
+  latitude,
+  longitude,
+  object,
+  optional,
+  uuid,
+} from './define.js';
 import { CATEGORIES } from './templates.js';
 
 /** Managers edit every row; a worker edits only rows that are, and stay, their own. */
@@ -15,7 +24,8 @@ export const records = defineTable({
     templateVersionId: uuid,
     category: z.enum(CATEGORIES),
     assetId: optional(uuid),
-    seasonId: optional(uuid),
+    // Set only when someone moves the record out of the season that its date puts it in.
+    seasonChoice: optional(z.object({ recordId: uuid, crop: z.string().max(200), day })),
     sessionId: optional(uuid),
     pointId: optional(uuid),
     authorId: uuid,
@@ -35,7 +45,6 @@ export const records = defineTable({
     templateId: 'templates',
     templateVersionId: 'templateVersions',
     assetId: 'assets',
-    seasonId: 'seasons',
     sessionId: 'rapidSessions',
     pointId: 'rapidPoints',
     authorId: 'members',

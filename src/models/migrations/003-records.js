@@ -8,7 +8,7 @@ export default [
   ),
   syncedTable(
     'records',
-    `templateId TEXT, templateVersionId TEXT, category TEXT, assetId TEXT, seasonId TEXT,
+    `templateId TEXT, templateVersionId TEXT, category TEXT, assetId TEXT, seasonChoice TEXT,
      sessionId TEXT, pointId TEXT, authorId TEXT, status TEXT, areaHa REAL, lat REAL, lon REAL,
      accuracyM REAL, capturedAt TEXT, utcOffsetMin INTEGER, weather TEXT, notes TEXT, "values" TEXT`,
   ),
