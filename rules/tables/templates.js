@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { fieldsSchema } from '../forms/schema.js';
 import { isAdmin } from '../roles.js';
-import { defineTable, instant, object, title, uuid } from './define.js';
+import { defineTable, instant, title, uuid } from './define.js';
 
 export const CATEGORIES = [
   'planting',
@@ -17,7 +18,7 @@ export const CATEGORIES = [
   'custom',
 ];
 
-const form = { name: title, category: z.enum(CATEGORIES), fields: z.array(object) };
+const form = { name: title, category: z.enum(CATEGORIES), fields: fieldsSchema };
 
 /** The builder's working copy. Records are filled on its published versions. */
 export const templates = defineTable({
