@@ -1,1 +1,18 @@
-export default {};
+export default {
+  shape_fault_empty: 'There is no shape yet.',
+  shape_fault_unsupported: 'This is not a polygon, a line or a point.',
+  shape_fault_bad_position: 'A point is not a longitude and latitude on Earth.',
+  shape_fault_date_line: 'An edge crosses the 180° meridian. Draw a part on each side of it.',
+  shape_fault_too_few_corners: 'A polygon needs at least 3 different corners.',
+  shape_fault_too_few_points: 'A line needs at least 2 different points.',
+  shape_fault_not_closed: 'The outline does not end where it starts.',
+  shape_fault_no_area: 'The corners lie in a line, so the shape has no area.',
+  shape_fault_crosses_itself: 'The outline crosses or touches itself.',
+  shape_fault_edges_cross: 'A hole or a part crosses another outline.',
+  shape_fault_hole_outside: 'A hole lies outside the shape.',
+  shape_fault_hole_in_hole: 'A hole lies inside another hole.',
+  shape_fault_part_in_part: 'A part lies inside another part.',
+  shape_fault_cut_apart: 'Holes cut the shape in two.',
+  problem_shape_invalid: 'The shape is not valid. Open it in the editor to see where.',
+  problem_shape_wrong_type: 'This type does not take this kind of shape.',
+};

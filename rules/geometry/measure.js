@@ -1,0 +1,97 @@
+import { area as sphericalArea } from '@turf/area';
+import geographiclib from 'geographiclib-geodesic';
+import { boxOfPaths } from './boxes.js';
+import { kindOf, partsOf, pathsOf } from './parts.js';
+import { metresPerDegree, RADIANS } from './plane.js';
+
+export { kindOf };
+
+const { WGS84 } = geographiclib.Geodesic;
+const TURF_METRES_PER_DEGREE = 6371008.8 * RADIANS;
+// Within these spans, in degrees, the quick formulas stay inside 0.001% of GeographicLib's.
+const LOCAL_SHAPE = 0.2;
+const LOCAL_EDGE = 0.05;
+
+/** The WGS84 distance between two positions. */
+export const distanceM = (a, b) => {
+  const dx = b[0] - a[0];
+  const dy = b[1] - a[1];
+  if (Math.abs(dx) > LOCAL_EDGE || Math.abs(dy) > LOCAL_EDGE)
+    return WGS84.Inverse(a[1], a[0], b[1], b[0]).s12;
+  const scale = metresPerDegree(a[1] + dy / 2);
+  return Math.hypot(dx * scale[0], dy * scale[1]);
+};
+
+/** The direction from `a` to `b`, clockwise from true north, from 0 up to 360. */
+export const bearingDeg = (a, b) => (WGS84.Inverse(a[1], a[0], b[1], b[0]).azi1 + 360) % 360;
+
+/** The position reached by going `metres` along a bearing. */
+export const destination = (position, bearing, metres) => {
+  const { lon2, lat2 } = WGS84.Direct(position[1], position[0], bearing, metres);
+  return [lon2, lat2];
+};
+
+const pathLengthM = (path) => {
+  let total = 0;
+  for (let i = 1; i < path.length; i += 1) total += distanceM(path[i - 1], path[i]);
+  return total;
+};
+
+/** The length of every ring, holes included, or of every line. */
+export const perimeterM = (geometry) =>
+  kindOf(geometry) ? pathsOf(geometry).reduce((sum, path) => sum + pathLengthM(path), 0) : 0;
+
+const geodesicRingArea = (ring) => {
+  const polygon = WGS84.Polygon(false);
+  ring.forEach(([lon, lat]) => polygon.AddPoint(lat, lon));
+  return Math.abs(polygon.Compute(false, true).area);
+};
+
+// Turf measures on a sphere, with edges that are straight only near its equator. So the rings are
+// first carried there by a map that keeps their WGS84 area and keeps geodesics straight.
+const localArea = (rings, box) => {
+  const lon = (box[0] + box[2]) / 2;
+  const lat = (box[1] + box[3]) / 2;
+  const scale = metresPerDegree(lat);
+  const perLon = scale[0] / TURF_METRES_PER_DEGREE;
+  const perLat = scale[1] / TURF_METRES_PER_DEGREE;
+  const narrowing = perLat * Math.sin(lat * RADIANS) * RADIANS;
+  const bend = (perLon * Math.sin(lat * RADIANS) * RADIANS) / 2;
+  const coordinates = rings.map((ring) => {
+    const moved = new Array(ring.length);
+    for (let i = 0; i < ring.length; i += 1) {
+      const dx = ring[i][0] - lon;
+      const dy = ring[i][1] - lat;
+      moved[i] = [dx * (perLon - narrowing * dy), dy * perLat + bend * dx * dx];
+    }
+    return moved;
+  });
+  return sphericalArea({ type: 'Polygon', coordinates });
+};
+
+const partArea = (rings, box) =>
+  box[2] - box[0] < LOCAL_SHAPE && box[3] - box[1] < LOCAL_SHAPE
+    ? localArea(rings, box)
+    : rings.map(geodesicRingArea).reduce((left, hole) => left - hole);
+
+const NOTHING = { areaHa: null, lengthM: null, west: null, south: null, east: null, north: null };
+
+/** An asset's measured columns: a polygon's WGS84 area or a line's length, and the bounds. */
+export const measure = (geometry) => {
+  const kind = kindOf(geometry);
+  const box = kind && boxOfPaths(pathsOf(geometry));
+  if (!box || !Number.isFinite(box[0])) return { ...NOTHING };
+  let squareM = 0;
+  if (kind === 'polygon') for (const rings of partsOf(geometry)) squareM += partArea(rings, box);
+  return {
+    areaHa: kind === 'polygon' ? Math.max(0, squareM) / 10000 : null,
+    lengthM: kind === 'line' ? perimeterM(geometry) : null,
+    west: box[0],
+    south: box[1],
+    east: box[2],
+    north: box[3],
+  };
+};
+
+/** `[west, south, east, north]` around a geometry. */
+export const boxOf = (geometry) => boxOfPaths(pathsOf(geometry));
