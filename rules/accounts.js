@@ -4,7 +4,11 @@ import { UNIT_SYSTEMS } from './tables/people.js';
 
 // What people type about accounts, checked alike by the screens and the server. Messages are text keys.
 const text = z.string('invalid_required');
-const name = text.trim().min(1, 'invalid_required').max(200, 'invalid_too_long');
+const name = text
+  .trim()
+  .min(1, 'invalid_required')
+  .max(200, 'invalid_too_long')
+  .regex(/^\P{Cc}*$/u, 'invalid_characters');
 const email = text.trim().toLowerCase().max(254, 'invalid_email').pipe(z.email('invalid_email'));
 const password = text.min(1, 'invalid_required').max(200, 'invalid_too_long');
 const newPassword = text.min(8, 'invalid_short_password').max(200, 'invalid_too_long');

@@ -3,6 +3,7 @@ import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, Migrator, PostgresDialect, SqliteDialect } from 'kysely';
 import pg from 'pg';
+import Cursor from 'pg-cursor';
 import migrations from '../migrations/index.js';
 
 /** Where the SQLite database lies in a data folder. */
@@ -20,7 +21,7 @@ const postgresDialect = (connectionString) => {
   const pool = new pg.Pool({ connectionString });
   // An idle connection that drops is replaced at its next use; unheard, its error ends the process.
   pool.on('error', () => {});
-  return new PostgresDialect({ pool });
+  return new PostgresDialect({ pool, cursor: Cursor });
 };
 
 /** Opens and migrates the server's database: PostgreSQL, SQLite in the data folder, or in memory. */

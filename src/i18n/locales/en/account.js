@@ -49,6 +49,7 @@ export default {
   more_trash: 'Trash',
   more_settings: 'Settings',
 
+  invalid_characters: 'Use only printable characters.',
   invalid_email: 'Enter an email address, such as name@example.org.',
   invalid_short_password: 'Use at least 8 characters.',
   invalid_server: 'Enter the server’s address, such as farm.example.org.',
