@@ -1,1 +1,43 @@
-export default {};
+export default {
+  level_region: 'Region',
+  level_grower: 'Grower',
+  level_farm: 'Farm',
+  level_field: 'Field',
+  level_zone: 'Zone',
+  level_feature: 'Feature',
+  type_boundary: 'Boundary',
+  type_trial: 'Trial',
+  type_zone: 'Zone',
+  type_tileLine: 'Tile line',
+  type_well: 'Well',
+  type_bin: 'Bin',
+  type_other: 'Other',
+
+  asset_add: 'Add asset',
+  asset_add_region: 'Add region',
+  asset_add_grower: 'Add grower',
+  asset_add_farm: 'Add farm',
+  asset_add_field: 'Add field',
+  asset_add_zone: 'Add zone',
+  asset_add_feature: 'Add feature',
+  asset_and_more: '%{names} and %{count} more',
+  asset_level: 'Level',
+  asset_none: 'There is nothing to choose from yet.',
+  asset_rename: 'Rename',
+
+  map_title: 'Map',
+  map_zoom_in: 'Zoom in',
+  map_zoom_out: 'Zoom out',
+  map_zoom_all: 'Zoom to everything',
+  map_locate: 'My location',
+  map_panel_more: 'Show more',
+  map_panel_less: 'Show less',
+
+  problem_field_needs_farm: 'A field must sit under a farm or a grower.',
+  problem_parent_too_low: 'An asset must sit under one of a higher level.',
+  problem_parent_gone: 'Its parent has been deleted. Choose another.',
+  problem_location_denied:
+    'Location is switched off for this app. Allow it in the device’s settings, or tap the map instead.',
+  problem_location_unavailable:
+    'No position yet. Check that location is on and try again under open sky.',
+};

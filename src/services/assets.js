@@ -1,0 +1,22 @@
+import { checkPlacement } from '../../rules/hierarchy.js';
+import Problem from '../../rules/problem.js';
+import { findRow } from '../models/rows.js';
+
+const place = async (tx, asset) => {
+  const parent = asset.parentId ? await findRow(tx, 'assets', asset.parentId) : null;
+  if (asset.parentId && (!parent || parent.deleted)) throw new Problem('parent_gone');
+  checkPlacement(asset, parent);
+  return tx.save('assets', asset);
+};
+
+/** Makes an asset that has no shape, such as a farm. */
+export const createAsset = (workspace, { name, level, parentId = null }) =>
+  workspace.write((tx) => place(tx, { name, level, parentId }));
+
+/** Gives an asset a new name. */
+export const renameAsset = (workspace, { id, name }) =>
+  workspace.write((tx) => tx.save('assets', { id, name }));
+
+/** Puts an asset, with all below it, under another parent or at the top. */
+export const moveAsset = (workspace, { id, level, parentId }) =>
+  workspace.write((tx) => place(tx, { id, level, parentId }));
