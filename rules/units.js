@@ -124,3 +124,29 @@ export const COMMON_UNITS = [
   ...RATES.split(', '),
   ...[...UNITS.keys()].filter((unit) => !unit.startsWith('100 ')),
 ];
+
+const SPELLINGS = new Map([
+  ...[...UNITS.keys()].map((unit) => [unit.toLowerCase(), unit]),
+  ...pairs(
+    'm2>m², ft2>ft², m3>m³, sq m>m², sq ft>ft², acre>ac, hectare>ha, litre>L, liter>L, 100l>100 L, ' +
+      'gallon>gal, floz>fl oz, pint>pt, quart>qt, gram>g, kilo>kg, kilogram>kg, pound>lb, ' +
+      'ounce>oz, tonne>t, inch>in, inches>in, foot>ft, feet>ft, metre>m, meter>m, mile>mi, ' +
+      'hr>h, hour>h, minute>min, day>d, week>wk, month>months, year>years, kph>km/h, ' +
+      'bushel>bu, seed>seeds, plant>plants, percent>%, ºc>°C, ºf>°F',
+  ),
+]);
+
+/** A typed unit in this module's spelling, so that `lbs per acre` converts. Others stay as typed. */
+export const tidyUnit = (typed) =>
+  typed
+    .split(/\/|\sper\s/i)
+    .map((part) => part.trim())
+    .filter(Boolean)
+    .map((part) => {
+      // Mg is a tonne and mg a milligram, so there case matters.
+      if (part === 'Mg') return 't';
+      const name = part.toLowerCase();
+      const singular = name.length > 2 && name.replace(/s$/, '');
+      return SPELLINGS.get(name) ?? SPELLINGS.get(singular) ?? part;
+    })
+    .join('/');

@@ -1,21 +1,16 @@
+import { meaningFits, MEANINGS } from '../seasons/meanings.js';
 import { dimensionOf } from '../units.js';
 import { flawOf, isBlank } from './answers.js';
-import { answerType, conditionsOf, isChoice, isInput, termsOf } from './fields.js';
+import { answerType, conditionsOf, isChoice, isInput, termsOf, unitsOf } from './fields.js';
 import { graphOf } from './graph.js';
 import { kindsOf, kindsOfField, unitOfTerm } from './infer.js';
 import { startFill } from './fill.js';
-import { commonKind, isDate } from './kinds.js';
-
-const DEFAULT_SOURCES = {
-  now: (field) => isDate(field.type),
-  me: (field) => field.type === 'person',
-  area: (field) => field.type === 'number' && dimensionOf(field.unit) === 'area',
-};
+import { commonKind } from './kinds.js';
 
 const hasSoundDefault = (field) => {
-  if (field.defaultFrom && !DEFAULT_SOURCES[field.defaultFrom](field)) return false;
+  if (field.defaultFrom === 'area' && dimensionOf(field.unit) !== 'area') return false;
   if (isBlank(field.default)) return true;
-  if (!isInput(field) || field.type === 'group' || flawOf(field, field.default)) return false;
+  if (flawOf(field, field.default)) return false;
   const { key, type, unit, units, min, max, integer } = field;
   const alone = [{ key, type, unit, units, min, max, integer }];
   return type !== 'number' || !startFill(alone, { [key]: field.default }).stateOf(key).error;
@@ -80,6 +75,7 @@ export const testFault = ({ left, is, right, options }, fieldOf) => {
     return within ?? barePercent([left, right], fieldOf);
   }
   const source = fieldOf(left.key);
+  if (!source) return { code: 'removed_field' };
   const unusable = { code: 'unusable_field', other: source.label };
   if (is === 'yes' || is === 'no') return source.type === 'yesNo' ? null : unusable;
   if (!options) return null;
@@ -106,6 +102,20 @@ const ruleFault = (node, byKey) => {
   );
 };
 
+/** Whether a meaning suits a field's type and units. */
+export const suitsMeaning = (field, meaning) =>
+  meaningFits(meaning, answerType(field), unitsOf(field).map(dimensionOf));
+
+const meaningFault = ({ field, group }, fields) => {
+  const { meaning } = field;
+  if (!meaning) return null;
+  if (!suitsMeaning(field, meaning)) return { code: 'unfit_meaning' };
+  const first = (group?.field.fields ?? fields).find((other) => other.meaning === meaning);
+  return first === field || MEANINGS[meaning].many
+    ? null
+    : { code: 'repeated_meaning', other: first.label };
+};
+
 const cycleFault = (node, cycles) => {
   const cycle = cycles.find(([first]) => first === node);
   return cycle && { code: 'cycle', chain: [...cycle, node].map(({ field }) => field.label) };
@@ -122,7 +132,10 @@ export const templateFaults = (fields) => {
     const { key, label } = node.field;
     const fault =
       byKey.get(key) === node
-        ? (ownFault(node.field) ?? cycleFault(node, cycles) ?? ruleFault(node, byKey))
+        ? (ownFault(node.field) ??
+          cycleFault(node, cycles) ??
+          ruleFault(node, byKey) ??
+          meaningFault(node, fields))
         : { code: 'repeated_key' };
     return fault ? [{ key, label, ...fault }] : [];
   });

@@ -4,6 +4,9 @@ const NO_FIELDS = [];
 export const allFields = (fields) =>
   fields.flatMap((field) => [field, ...(field.fields ?? NO_FIELDS)]);
 
+/** The field with this key, at any level, or undefined. */
+export const findField = (fields, key) => allFields(fields).find((field) => field.key === key);
+
 /** The group that holds a field, or undefined for a field at the top level. */
 export const groupOf = (fields, key) =>
   fields.find((field) => field.fields?.some((child) => child.key === key));

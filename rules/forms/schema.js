@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { allFields } from './fields.js';
 
 // The shape of a template's fields. docs/forms.md describes each setting and each answer;
 // faults.js holds what a template must also satisfy to be published.
@@ -33,13 +34,15 @@ export const LIMITS = {
   checks: 20,
   tests: 20,
   terms: 20,
-  depth: 8,
+  depth: 16,
   label: 200,
   help: 1000,
   unit: 40,
+  units: 20,
   text: 10000,
   signature: 50000,
-  fileBytes: 1000000,
+  characters: 500000,
+  fileBytes: 2000000,
 };
 
 export const TOTALS = ['sum', 'mean', 'count', 'min', 'max'];
@@ -99,50 +102,72 @@ const condition = z.object({
 
 const check = condition.extend({ warn: z.boolean().optional(), message: label.optional() });
 
-const settings = z
-  .object({
-    help: z.string().max(LIMITS.help),
-    required: z.boolean(),
-    requiredWhen: condition,
-    showWhen: condition,
-    checks: z.array(check).max(LIMITS.checks),
-    default: z.union([
-      z.string().max(LIMITS.text),
-      z.boolean(),
-      options,
-      z.object({ value: z.number(), unit: unit.nullish() }),
-    ]),
-    defaultFrom: z.enum(['now', 'me', 'area']),
-    keepLast: z.boolean(),
-    meaning: z.string().max(60),
-    multiline: z.boolean(),
-    unit,
-    units: z.array(unit).max(20),
-    min: z.number(),
-    max: z.number(),
-    warnMin: z.number(),
-    warnMax: z.number(),
+const BASICS = { help: z.string().max(LIMITS.help), showWhen: condition };
+const CHECKED = {
+  ...BASICS,
+  checks: z.array(check).max(LIMITS.checks),
+  meaning: z.string().max(60),
+};
+const ASKED = { ...CHECKED, required: z.boolean(), requiredWhen: condition, keepLast: z.boolean() };
+const CHOSEN = { ...ASKED, options, allowOther: z.boolean() };
+const MEASURED = {
+  unit,
+  units: z.array(unit).max(LIMITS.units),
+  min: z.number(),
+  max: z.number(),
+  warnMin: z.number(),
+  warnMax: z.number(),
+};
+
+const SETTINGS = {
+  text: { ...ASKED, multiline: z.boolean(), default: z.string().max(LIMITS.text) },
+  number: {
+    ...ASKED,
+    ...MEASURED,
     integer: z.boolean(),
-    options,
-    allowOther: z.boolean(),
+    default: z.object({ value: z.number(), unit: unit.nullish() }),
+    defaultFrom: z.literal('area'),
+  },
+  singleChoice: { ...CHOSEN, default: label },
+  multiChoice: { ...CHOSEN, default: options },
+  yesNo: { ...ASKED, default: z.boolean() },
+  date: { ...ASKED, default: z.iso.date(), defaultFrom: z.literal('now') },
+  dateTime: { ...ASKED, default: z.iso.datetime(), defaultFrom: z.literal('now') },
+  person: { ...ASKED, defaultFrom: z.literal('me') },
+  sensor: { ...ASKED, unit },
+  calculated: {
+    ...CHECKED,
+    ...MEASURED,
     formula,
     result: z.enum(['number', 'date', 'dateTime']),
     decimals: z.int().min(0).max(6),
-    itemLabel: label,
-  })
-  .partial().shape;
+  },
+  group: { ...ASKED, itemLabel: label },
+  section: BASICS,
+};
 
-const fieldOf = (type, shape) => z.object({ key, type, label, ...settings, ...shape });
+const fieldOf = (type, shape) =>
+  z
+    .object(SETTINGS[type] ?? ASKED)
+    .partial()
+    .extend({ key, type: z.literal(type), label, ...shape });
 
-const field = z.discriminatedUnion('type', [
-  fieldOf(z.enum([...ROW_TYPES, 'section'])),
-  fieldOf(z.literal('group'), { fields: z.array(fieldOf(z.enum(ROW_TYPES))).max(LIMITS.fields) }),
+const rowFields = ROW_TYPES.map((type) => fieldOf(type));
+
+/** One field, finished or not. Settings that its type does not have are dropped. */
+export const fieldSchema = z.discriminatedUnion('type', [
+  ...rowFields,
+  fieldOf('section'),
+  fieldOf('group', { fields: z.array(z.discriminatedUnion('type', rowFields)).max(LIMITS.fields) }),
 ]);
 
-const countOf = (fields) => fields.reduce((n, each) => n + 1 + (each.fields?.length ?? 0), 0);
+/** Whether a template as a whole is within the limits. */
+export const isWithinLimits = (fields) =>
+  allFields(fields).length <= LIMITS.fields && JSON.stringify(fields).length <= LIMITS.characters;
 
-/** A template's fields, finished or not. Settings that it does not know are dropped. */
+/** A template's fields, finished or not. */
 export const fieldsSchema = z
-  .array(field)
+  .array(z.unknown())
   .max(LIMITS.fields)
-  .refine((fields) => countOf(fields) <= LIMITS.fields);
+  .pipe(z.array(fieldSchema))
+  .refine(isWithinLimits);

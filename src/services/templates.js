@@ -1,5 +1,7 @@
+import { checkTemplateFileSize, readTemplateFile } from '../../rules/forms/building/file.js';
 import { templateFaults } from '../../rules/forms/faults.js';
 import Problem from '../../rules/problem.js';
+import { findRow } from '../models/rows.js';
 import { latestVersion } from '../models/templates.js';
 
 /** Saves a working copy, finished or not; without an `id` it makes a new one. */
@@ -24,3 +26,30 @@ export const publishTemplate = (workspace, template) =>
       fields,
     });
   });
+
+/** Makes a new, unpublished template from another's working copy. */
+export const copyTemplate = (workspace, { id, name }) =>
+  workspace.write(async (tx) => {
+    const { category, fields } = await findRow(tx, 'templates', id);
+    return tx.save('templates', { name, category, fields });
+  });
+
+/** Puts a working copy back as it was last published. */
+export const revertTemplate = (workspace, id) =>
+  workspace.write(async (tx) => {
+    const { name, category, fields } = await latestVersion(tx, id);
+    return tx.save('templates', { id, name, category, fields });
+  });
+
+/** Deletes a template that was never published. One that was can only be archived. */
+export const deleteTemplate = (workspace, id) =>
+  workspace.write(async (tx) => {
+    if (await latestVersion(tx, id)) throw new Problem('template_published');
+    return tx.remove('templates', [id]);
+  });
+
+/** Makes an unpublished template from a picked file, `{ size, readBytes() }`. */
+export const importTemplate = async (workspace, file) => {
+  checkTemplateFileSize(file.size);
+  return saveTemplate(workspace, readTemplateFile(await file.readBytes()));
+};
