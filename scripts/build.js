@@ -1,7 +1,8 @@
-// Builds the web app when its sources are newer than the last build.
+// Builds the map page and the web app when their sources are newer than the last build.
 import fs from 'node:fs';
 import path from 'node:path';
 import { build } from 'vite';
+import buildMapPage from './buildMapPage.js';
 import { ROOT } from './run.js';
 
 const changedAt = (name) => {
@@ -14,6 +15,18 @@ const changedAt = (name) => {
 
 const isStale = (output, sources) => Math.max(...sources.map(changedAt)) > changedAt(output);
 
-if (isStale('web/dist/index.html', ['App.js', 'src', 'rules', 'web', 'package-lock.json'])) {
+const MAP_SOURCES = ['map-page', 'rules', 'src/themes', 'scripts', 'package-lock.json'];
+if (isStale('map-page/dist/html.js', MAP_SOURCES)) await buildMapPage();
+
+if (
+  isStale('web/dist/index.html', [
+    'App.js',
+    'map-page/dist/html.js',
+    'src',
+    'rules',
+    'web',
+    'package-lock.json',
+  ])
+) {
   await build({ configFile: path.join(ROOT, 'web/vite.config.js') });
 }

@@ -4,6 +4,7 @@ import { nativeSyntax, offlineFiles, webTwins } from './plugins.js';
 
 export default defineConfig({
   root: fileURLToPath(new URL('.', import.meta.url)),
+  publicDir: '../map-page/dist/web',
   logLevel: 'warn',
   plugins: [webTwins(), nativeSyntax(), offlineFiles()],
   define: { __DEV__: 'false', global: 'globalThis' },

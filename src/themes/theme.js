@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import colors from './colors.js';
 
 // A browser scales `rem` with the user's text size, as a phone scales points.
 const scalable = (points) => (Platform.OS === 'web' ? `${points / 16}rem` : points);
@@ -13,21 +14,7 @@ const [REGULAR, BOLD] = ['Inter-Regular', 'Inter-SemiBold'];
 
 /** The app's whole look. LOOK.md gives the reasons. */
 const theme = {
-  colors: {
-    page: '#FFFFFF',
-    text: '#0B3954',
-    muted: '#3A6A84',
-    band: '#9BDCF2',
-    tint: '#E3F4FC',
-    divider: '#E2E9EE',
-    action: '#D01C4B',
-    actionTint: '#FDEEF2',
-    success: '#17703F',
-    successTint: '#E6F4EC',
-    warning: '#9A5200',
-    warningTint: '#FFF3DF',
-    scrim: 'rgba(11, 57, 84, 0.5)',
-  },
+  colors,
   type: {
     figure: font(BOLD, 26, 32),
     title: font(BOLD, 20, 26),

@@ -16,6 +16,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('@react-native-community/netinfo', () => require('./standIns/netinfo.js'));
 jest.mock('@op-engineering/op-sqlite', () => require('./standIns/opSqlite.js'));
+jest.mock('react-native-webview', () => require('./standIns/webView.js'));
 jest.mock('@react-native-community/geolocation', () => require('./standIns/geolocation.js'));
 jest.mock('react-native-keychain', () => require('./standIns/keychain.js'));
 jest.mock('react-native-config', () => ({}));

@@ -30,6 +30,7 @@ export default {
   map_zoom_out: 'Zoom out',
   map_zoom_all: 'Zoom to everything',
   map_locate: 'My location',
+  map_locating: 'Finding your position',
   map_panel_more: 'Show more',
   map_panel_less: 'Show less',
 

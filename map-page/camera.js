@@ -1,0 +1,86 @@
+import { metresPerPixelAt } from '../rules/mercator.js';
+
+export const MAX_ZOOM = 22;
+// The buttons stand at the right, and banners at the top.
+const FIT = { paddingTopLeft: [24, 40], paddingBottomRight: [72, 40], maxZoom: 18 };
+const FIELD_ZOOM = 16;
+
+export const toLeafletBounds = ([west, south, east, north]) => [
+  [south, west],
+  [north, east],
+];
+
+const viewOf = (map) => {
+  const [{ lng, lat }, zoom, bounds] = [map.getCenter(), map.getZoom(), map.getBounds()];
+  return {
+    center: [lng, lat],
+    zoom,
+    bbox: [bounds.getWest(), bounds.getSouth(), bounds.getEast(), bounds.getNorth()],
+    metresPerPixel: metresPerPixelAt(lat, zoom),
+  };
+};
+
+/** Moves the map as the app asks, keeps it steady as its box changes, and reports each view. */
+const createCamera = (map, scene, send) => {
+  const container = map.getContainer();
+  const hasSize = () => container.clientWidth > 0 && container.clientHeight > 0;
+  // What the app last asked for, or where the user last touched: a resize keeps that in sight.
+  let [asked, touched] = [null, null];
+  let [started, moving, zooming, afterZoom] = [false, false, false, null];
+
+  const show = ({ bbox, center, zoom = Math.max(map.getZoom(), FIELD_ZOOM) }) => {
+    if (bbox) map.fitBounds(toLeafletBounds(bbox), { ...FIT, animate: false });
+    else map.setView([center[1], center[0]], zoom, { animate: false });
+  };
+
+  const move = (view) => {
+    // Leaflet ignores a move during a zoom's animation.
+    if (zooming) afterZoom = { ...view, by: view.by && view.by + (afterZoom?.by ?? 0) };
+    else if (view.by) {
+      asked = null;
+      map.setZoom(map.getZoom() + view.by);
+    } else {
+      [asked, started] = [view, true];
+      if (hasSize()) show(view);
+    }
+  };
+
+  new ResizeObserver(() => {
+    if (!hasSize()) return;
+    const { x, y } = map.getSize();
+    const turned = x !== container.clientWidth && y !== container.clientHeight;
+    map.invalidateSize({ animate: false, pan: turned || Boolean(scene.crosshair) });
+    if (asked) show(asked);
+    else if (touched && !turned && !scene.crosshair) {
+      map.panInside(touched, { padding: [32, 32], animate: false });
+    }
+    touched = null;
+  }).observe(container);
+
+  const takeOver = (event) => {
+    asked = null;
+    touched = event.type === 'pointerdown' ? map.mouseEventToLatLng(event) : null;
+  };
+  for (const type of ['pointerdown', 'wheel', 'keydown'])
+    container.addEventListener(type, takeOver);
+
+  map.on({
+    movestart: () => {
+      moving = true;
+    },
+    zoomanim: () => {
+      zooming = true;
+    },
+    moveend: () => {
+      [moving, zooming] = [false, false];
+      if (started && hasSize()) send({ type: 'view', ...viewOf(map) });
+      const next = afterZoom;
+      afterZoom = null;
+      if (next) requestAnimationFrame(() => move(next));
+    },
+  });
+
+  return { move, view: () => viewOf(map), isBusy: () => moving || !started };
+};
+
+export default createCamera;

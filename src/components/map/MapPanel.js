@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import useWide from '../../hooks/useWide.js';
+import theme from '../../themes/theme.js';
+import PanelSheet from './PanelSheet.js';
+import PanelTitle from './PanelTitle.js';
+
+/**
+ * Lays out a `map` with its panel: a bottom sheet on a phone, and a side panel when there is width.
+ * `summary` always shows; on a phone `children` show once the sheet is pulled up.
+ */
+const MapPanel = ({ map, open = true, summary, children, ...heading }) => {
+  const { width, height } = useWindowDimensions();
+  const beside = useWide() || width > height;
+  const [room, setRoom] = useState(height);
+  return (
+    <View
+      style={[styles.layout, beside && styles.row]}
+      onLayout={({ nativeEvent: { layout } }) => layout.height && setRoom(layout.height)}
+    >
+      {map}
+      {open && beside && (
+        <ScrollView
+          keyboardShouldPersistTaps='handled'
+          style={styles.side}
+          contentContainerStyle={styles.content}
+        >
+          <PanelTitle {...heading} />
+          {summary}
+          {children}
+        </ScrollView>
+      )}
+      {open && !beside && (
+        <PanelSheet {...heading} room={room} summary={summary}>
+          {children}
+        </PanelSheet>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  layout: { flex: 1, overflow: 'hidden' },
+  row: { flexDirection: 'row' },
+  side: {
+    flexGrow: 0,
+    flexShrink: 0,
+    width: theme.panelWidth,
+    maxWidth: '50%',
+    borderLeftWidth: 1,
+    borderColor: theme.colors.divider,
+  },
+  content: { gap: theme.space.md, padding: theme.space.lg },
+});
+
+export default MapPanel;
