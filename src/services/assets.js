@@ -2,7 +2,8 @@ import { checkPlacement } from '../../rules/hierarchy.js';
 import Problem from '../../rules/problem.js';
 import { findRow } from '../models/rows.js';
 
-const place = async (tx, asset) => {
+/** Saves an asset within a transaction, once its parent is known to exist and to take it. */
+export const placeAsset = async (tx, asset) => {
   const parent = asset.parentId ? await findRow(tx, 'assets', asset.parentId) : null;
   if (asset.parentId && (!parent || parent.deleted)) throw new Problem('parent_gone');
   checkPlacement(asset, parent);
@@ -11,7 +12,7 @@ const place = async (tx, asset) => {
 
 /** Makes an asset that has no shape, such as a farm. */
 export const createAsset = (workspace, { name, level, parentId = null }) =>
-  workspace.write((tx) => place(tx, { name, level, parentId }));
+  workspace.write((tx) => placeAsset(tx, { name, level, parentId }));
 
 /** Gives an asset a new name. */
 export const renameAsset = (workspace, { id, name }) =>
@@ -19,4 +20,4 @@ export const renameAsset = (workspace, { id, name }) =>
 
 /** Puts an asset, with all below it, under another parent or at the top. */
 export const moveAsset = (workspace, { id, level, parentId }) =>
-  workspace.write((tx) => place(tx, { id, level, parentId }));
+  workspace.write((tx) => placeAsset(tx, { id, level, parentId }));

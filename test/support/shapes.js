@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { destination } from '../../rules/geometry/measure.js';
 import { metresPerDegree } from '../../rules/geometry/plane.js';
 import { seededRandom } from './random.js';
@@ -51,3 +52,7 @@ export const jitteredSquare = (count) => {
     }),
   );
 };
+
+/** Asserts that a figure is within a share of the expected one. */
+export const assertNear = (actual, expected, share = 1e-5) =>
+  assert.ok(Math.abs(actual / expected - 1) < share, `${actual} is not ${expected}`);

@@ -13,6 +13,7 @@ import { findFault, suitsType } from '../../rules/geometry/validity.js';
 import { validInJsts } from '../support/jsts.js';
 import { seededRandom } from '../support/random.js';
 import {
+  assertNear,
   at,
   cornersOf,
   HOME,
@@ -29,17 +30,14 @@ const exact = (ring) => {
   return { areaHa: Math.abs(area) / 10000, perimeter };
 };
 
-const assertClose = (actual, expected, share = 1e-5) =>
-  assert.ok(Math.abs(actual / expected - 1) < share, `${actual} is not ${expected}`);
-
 const faultOf = (...rings) => findFault(polygonOf(...rings))?.kind;
 
 test('a field with a hole has its WGS84 area at any latitude', () => {
   for (const lat of [0, 30, 42, 60, -45]) {
     const rings = [cornersOf(0, 0, 800, 600, [10, lat]), cornersOf(90, 90, 200, 300, [10, lat])];
     const [shell, hole] = rings.map(exact);
-    assertClose(measure(polygonOf(...rings)).areaHa, shell.areaHa - hole.areaHa);
-    assertClose(perimeterM(polygonOf(...rings)), shell.perimeter + hole.perimeter);
+    assertNear(measure(polygonOf(...rings)).areaHa, shell.areaHa - hole.areaHa);
+    assertNear(perimeterM(polygonOf(...rings)), shell.perimeter + hole.perimeter);
   }
 });
 
@@ -52,16 +50,16 @@ test('triangles from 10 m to 300 km agree with GeographicLib', () => {
     const ring = [0, 120, 240].map((bearing) =>
       destination(centre, turn + bearing + random() * 50, size * (0.1 + random())),
     );
-    assertClose(measure(polygonOf(ring)).areaHa, exact(ring).areaHa);
-    assertClose(perimeterM(polygonOf(ring)), exact(ring).perimeter);
+    assertNear(measure(polygonOf(ring)).areaHa, exact(ring).areaHa);
+    assertNear(perimeterM(polygonOf(ring)), exact(ring).perimeter);
   }
 });
 
 test('lines have a length, points and missing shapes have no figures', () => {
   const end = destination(HOME, 250, 320);
-  assertClose(measure({ type: 'LineString', coordinates: [HOME, end] }).lengthM, 320);
-  assertClose(distanceM(HOME, end), 320);
-  assertClose(bearingDeg(HOME, end), 250);
+  assertNear(measure({ type: 'LineString', coordinates: [HOME, end] }).lengthM, 320);
+  assertNear(distanceM(HOME, end), 320);
+  assertNear(bearingDeg(HOME, end), 250);
   assert.deepEqual(Object.values(measure({ type: 'Point', coordinates: [1, 2] })), [
     null,
     null,

@@ -15,4 +15,6 @@ export default {
   shape_fault_cut_apart: 'Holes cut the shape in two.',
   problem_shape_invalid: 'The shape is not valid. Open it in the editor to see where.',
   problem_shape_wrong_type: 'This type does not take this kind of shape.',
+  problem_shape_gone: 'Someone has since deleted, split or merged this. Your drawing is kept.',
+  problem_type_cannot_hold: '“%{name}” lies under this, and cannot lie under that type.',
 };
