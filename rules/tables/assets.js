@@ -26,6 +26,7 @@ export const assets = defineTable({
   },
   refs: { parentId: 'assets' },
   under: ['parentId'],
+  milestone: { field: 'successorIds', reached: (row) => row.successorIds !== null },
 });
 
 export const earlierShapes = defineTable({
@@ -39,5 +40,6 @@ export const earlierShapes = defineTable({
     replacedBy: uuid,
   },
   refs: { assetId: 'assets', replacedBy: 'members' },
+  author: 'replacedBy',
   under: ['assetId'],
 });

@@ -36,15 +36,25 @@ const storageOf = ({ def }) =>
  *
  * `refs` maps a field to the table that it points into. `under` names the refs whose deletion takes
  * this row with it. `canRead(member, row)` and `canWrite(member, row, stored)` are the roles' rules;
- * by default everyone reads and managers write.
+ * by default everyone reads and managers write. Managers always read everything, and a worker's
+ * right to read may depend only on the row's refs to members.
+ *
+ * For sync: with `followsParent`, whoever reads the row that this one is under reads it too.
+ * `author` names the field that must hold the member who made the row. `lookupBy` names a field
+ * that the server indexes. An edit that has `reached(row)` the table's `milestone` in its `field`
+ * beats a concurrent one that has not, whichever is later.
  */
 export const defineTable = ({
   name,
   fields,
   refs = {},
   under = [],
-  canRead = () => true,
+  followsParent = false,
+  canRead = () => !followsParent,
   canWrite = isManager,
+  author = 'authorId' in fields ? 'authorId' : null,
+  lookupBy = null,
+  milestone = null,
 }) => {
   const shape = { ...SHARED_FIELDS, ...fields };
   const columns = Object.keys(shape);
@@ -59,5 +69,11 @@ export const defineTable = ({
     under,
     canRead,
     canWrite,
+    followsParent,
+    author,
+    lookupBy,
+    milestone,
+    /** The table's own fields, without the id, stamp and tombstone that every row has. */
+    content: Object.keys(fields),
   };
 };

@@ -50,6 +50,7 @@ export const records = defineTable({
     authorId: 'members',
   },
   under: ['assetId'],
+  milestone: { field: 'status', reached: (row) => row.status === 'submitted' },
   canRead: (member, row) =>
     row.status === 'submitted' || row.authorId === member.id || isManager(member),
   canWrite: ownerWrites,
@@ -60,6 +61,7 @@ export const recordEdits = defineTable({
   fields: { recordId: uuid, authorId: uuid, editedAt: instant, changes: z.array(object) },
   refs: { recordId: 'records', authorId: 'members' },
   under: ['recordId'],
+  followsParent: true,
   canWrite: ownerWrites,
 });
 
@@ -74,7 +76,9 @@ export const photos = defineTable({
     mime: z.enum(['image/jpeg', 'image/png']),
     takenAt: instant,
   },
+  lookupBy: 'hash',
   refs: { recordId: 'records', authorId: 'members' },
   under: ['recordId'],
+  followsParent: true,
   canWrite: ownerWrites,
 });

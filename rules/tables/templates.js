@@ -31,5 +31,6 @@ export const templateVersions = defineTable({
   name: 'templateVersions',
   fields: { ...form, templateId: uuid, version: z.int().min(1), publishedAt: instant },
   refs: { templateId: 'templates' },
+  lookupBy: 'templateId',
   canWrite: (member, row) => isAdmin(member) && !row.deleted,
 });

@@ -35,6 +35,7 @@ export const workOrders = defineTable({
     createdBy: 'members',
   },
   under: ['assetId'],
+  author: 'createdBy',
   canRead: (member, row) => isManager(member) || isAssigned(member, row),
   canWrite: (member, row, stored) => isManager(member) || isAssigned(member, stored ?? row),
 });
@@ -53,6 +54,8 @@ export const timeEntries = defineTable({
   },
   refs: { workOrderId: 'workOrders', memberId: 'members', equipmentId: 'equipment' },
   under: ['workOrderId'],
+  followsParent: true,
+  lookupBy: 'memberId',
   canRead: isOwn,
   canWrite: (member, row, stored) => isOwn(member, row) && isOwn(member, stored ?? row),
 });

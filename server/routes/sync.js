@@ -1,53 +1,53 @@
+import compress from '@fastify/compress';
+import { z } from 'zod';
 import Problem from '../../rules/problem.js';
-import { TABLES } from '../../rules/tables/index.js';
-import { describeError, parseInput } from '../problems.js';
-import { readRow, writeRow } from '../store/rows.js';
+import { SYNC_LIMITS } from '../../rules/sync.js';
+import { uuid } from '../../rules/tables/define.js';
+import { parseInput } from '../problems.js';
+import { pullPage } from '../sync/pull.js';
+import { readChanges } from '../sync/push.js';
+import { createPushQueue } from '../sync/pushQueue.js';
 
-const PAGE_ROWS = 2000;
+const syncQuery = z.object({
+  since: z.string().optional(),
+  deviceId: uuid.optional(),
+  maxBytes: z.coerce.number().min(1).max(SYNC_LIMITS.pageBytes).default(SYNC_LIMITS.pageBytes),
+});
 
-const applyChange = async (trx, member, change) => {
-  const table = TABLES[change.table];
-  const row = { ...parseInput(table.schema, change.row), orgId: member.orgId };
-  const stored = await readRow(trx, member.orgId, table.name, row.id);
-  if (!table.canWrite(member, row, stored)) throw new Problem('not_allowed');
-  const wins = stored?.deleted
-    ? change.restores === stored.deletionId
-    : !stored || row.deleted || row.updatedAt >= stored.updatedAt;
-  await writeRow(trx, table.name, wins ? row : stored);
-  return { status: 200 };
+// The member is part of the name, so that claiming another's device id gains nothing.
+const readQuery = ({ query, member }) => {
+  const { deviceId = '', ...rest } = parseInput(syncQuery, query);
+  return { ...rest, editor: `${member.id} ${deviceId}` };
 };
 
-const syncRoutes = async (app, { db, guards }) => {
+const syncRoutes = async (app, { db, now, guards }) => {
+  const push = createPushQueue(db);
+  await app.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: 1 },
+    globalDecompression: false,
+  });
+
   app.post(
     '/sync/push',
-    { onRequest: guards.member, bodyLimit: 16 * 2 ** 20 },
-    ({ body, member }) =>
-      db.transaction().execute(async (trx) => {
-        const results = [];
-        for (const change of body.changes) {
-          results.push(await applyChange(trx, member, change).catch(describeError));
-        }
-        return { results };
-      }),
+    { onRequest: guards.member, bodyLimit: SYNC_LIMITS.pushBytes },
+    async (request) => {
+      const { body, member } = request;
+      if (!Array.isArray(body?.changes)) throw new Problem('bad_request');
+      if (body.changes.length > SYNC_LIMITS.pushRows) throw new Problem('too_large');
+      return push(member.orgId, {
+        ...readQuery(request),
+        memberId: member.id,
+        changes: readChanges(body.changes, member.orgId),
+        now: now(),
+        onFault: (error) => request.log.error(error),
+      });
+    },
   );
 
-  app.get('/sync/pull', { onRequest: guards.member }, async ({ query, member }) => {
-    const since = Number(query.since ?? 0);
-    const page = await db
-      .selectFrom('rows')
-      .selectAll()
-      .where('orgId', '=', member.orgId)
-      .where('seq', '>', since)
-      .orderBy('seq')
-      .limit(PAGE_ROWS)
-      .execute();
-    const tables = {};
-    for (const { tableName, body } of page) {
-      const row = JSON.parse(body);
-      tables[tableName] ??= [];
-      if (TABLES[tableName].canRead(member, row)) tables[tableName].push(row);
-    }
-    return { tables, cursor: String(page.at(-1)?.seq ?? since), more: page.length === PAGE_ROWS };
+  app.get('/sync/pull', { onRequest: guards.member }, async (request, reply) => {
+    const page = await pullPage(db, { ...readQuery(request), member: request.member });
+    return reply.type('application/json').header('cache-control', 'no-store').send(page);
   });
 };
 

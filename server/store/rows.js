@@ -1,43 +1,92 @@
+// Every synced row lies in `rows` as JSON, in an entry that holds what sync needs beside it:
+//   seq                 its place in the organisation's commit order
+//   parentId, lookup    indexed copies of the table's first `under` field and its `lookupBy` field
+//   audience            who reads it besides managers: `*`, or member ids
+//   pastAudience        who once did, and so must be told to drop it
+//   editedAt, editor    when its content last changed, and on which member's device
+//   receipts            the last stamp taken from each editor, by which a repeated push is known
+import { TABLES } from '../../rules/tables/index.js';
+import { inChunks, marksFor, runSql } from './plainSql.js';
+
+export const EVERYONE = '*';
+
+const KEPT = ['seq', 'audience', 'pastAudience', 'editedAt', 'editor', 'receipts'];
+const CHANGING = [...KEPT, 'bytes', 'parentId', 'lookup', 'body'].map((name) => `"${name}"`);
+const COLUMNS = ['"orgId"', '"tableName"', 'id', ...CHANGING];
+const SELECT = `SELECT ${KEPT.map((name) => `"${name}"`)}, body FROM rows
+  WHERE "orgId" = ? AND "tableName" = ?`;
+
 /** Holds an organisation until the transaction ends, so that its changes commit in one order. */
-export const lockOrg = (trx, orgId, count = 0) =>
-  trx
-    .updateTable('orgs')
-    .set((eb) => ({ seq: eb('seq', '+', count) }))
-    .where('id', '=', orgId)
-    .returning('seq')
-    .executeTakeFirstOrThrow();
+export const lockOrg = async (trx, orgId, count = 0) => {
+  const text = 'UPDATE orgs SET seq = seq + ? WHERE id = ? RETURNING seq, epoch, "restoredAt"';
+  return (await runSql(trx, text, [count, orgId]))[0];
+};
+
+const conditionFor = (table, field, values) => {
+  const { under, lookupBy } = TABLES[table];
+  const column = { [lookupBy]: 'lookup', [under[0]]: '"parentId"', id: 'id' }[field];
+  if (column) return [`${column} IN (${marksFor(values)})`, values];
+  // Without an index, the text narrows the rows that have to be parsed.
+  const patterns = values.map((value) => `%${JSON.stringify(value).replace(/\W/g, '_')}%`);
+  return [values.map(() => 'body LIKE ?').join(' OR '), patterns];
+};
+
+/** The entries of a table, deleted ones included, whose `field` holds one of the values. */
+export const readEntries = async (db, orgId, table, field, values) => {
+  const entries = [];
+  for (const chunk of inChunks(values)) {
+    const [condition, params] = conditionFor(table, field, chunk);
+    const wanted = new Set(chunk);
+    const found = await runSql(db, `${SELECT} AND (${condition})`, [orgId, table, ...params]);
+    for (const { body, ...entry } of found) {
+      const row = JSON.parse(body);
+      if (wanted.has(row[field])) entries.push({ ...entry, table, row });
+    }
+  }
+  return entries;
+};
 
 /** An organisation's stored row, or undefined. */
-export const readRow = async (db, orgId, table, id) => {
-  const stored = await db
-    .selectFrom('rows')
-    .select('body')
-    .where('orgId', '=', orgId)
-    .where('tableName', '=', table)
-    .where('id', '=', id)
-    .executeTakeFirst();
-  return stored && JSON.parse(stored.body);
+export const readRow = async (db, orgId, table, id) =>
+  (await readEntries(db, orgId, table, 'id', [id]))[0]?.row;
+
+const valuesOf = (entry) => {
+  const { table, row, body = JSON.stringify(row) } = entry;
+  const { under, lookupBy } = TABLES[table];
+  const indexed = [row[under[0]] ?? null, row[lookupBy] ?? null];
+  return [
+    row.orgId,
+    table,
+    row.id,
+    ...KEPT.map((key) => entry[key]),
+    body.length,
+    ...indexed,
+    body,
+  ];
 };
 
-/** Stores a whole row at the end of its organisation's commit order. */
-export const writeRow = async (trx, table, row) => {
-  const { seq } = await lockOrg(trx, row.orgId, 1);
-  const body = JSON.stringify(row);
-  await trx
-    .insertInto('rows')
-    .values({ orgId: row.orgId, tableName: table, id: row.id, seq, body })
-    .onConflict((conflict) =>
-      conflict.columns(['orgId', 'tableName', 'id']).doUpdateSet({ seq, body }),
-    )
-    .execute();
+/** Stores entries, each a different row, whose `seq` was taken under the organisation's lock. */
+export const writeEntries = async (trx, entries) => {
+  const marks = `(${marksFor(COLUMNS)})`;
+  for (const chunk of inChunks(entries)) {
+    await runSql(
+      trx,
+      `INSERT INTO rows (${COLUMNS}) VALUES ${chunk.map(() => marks)}
+       ON CONFLICT (id, "orgId", "tableName")
+       DO UPDATE SET ${CHANGING.map((name) => `${name} = excluded.${name}`)}`,
+      chunk.flatMap(valuesOf),
+    );
+  }
 };
 
-/** Stores a row that the server itself makes or changes. */
-export const writeOwnRow = (trx, table, fields, now) =>
-  writeRow(trx, table, {
-    deleted: false,
-    deletionId: null,
-    ...fields,
-    updatedAt: new Date(now).toISOString(),
-    deviceId: 'server',
-  });
+/** Stores a row that the server itself makes or changes, and that every member reads. */
+export const writeOwnRow = async (trx, table, fields, now) => {
+  const { seq } = await lockOrg(trx, fields.orgId, 1);
+  const stored = await readRow(trx, fields.orgId, table, fields.id);
+  const updatedAt = new Date(
+    Math.max(now, stored ? Date.parse(stored.updatedAt) + 1 : 0),
+  ).toISOString();
+  const row = { deleted: false, deletionId: null, ...fields, updatedAt, deviceId: 'server' };
+  const history = { editedAt: updatedAt, editor: '', receipts: '{}' };
+  await writeEntries(trx, [{ table, row, seq, audience: EVERYONE, pastAudience: '', ...history }]);
+};

@@ -1,7 +1,10 @@
 import { createContext, useContext, useEffect, useMemo } from 'react';
+import { AppState } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { countItems, listUnsynced, SYNC_TABLES } from '../models/syncItems.js';
 import { selectOnline } from '../redux/connection.js';
-import { syncStatusChanged } from '../redux/syncStatus.js';
+import { syncStatusChanged, syncStatusCleared } from '../redux/syncStatus.js';
+import { createSchedule } from '../services/sync/schedule.js';
 import { syncOnce } from '../services/sync/sync.js';
 import { useLocalQuery } from './useWorkspace.js';
 
@@ -10,47 +13,59 @@ export const SyncContext = createContext(null);
 /** A function that syncs now, and resolves when that round has ended. */
 export const useSyncNow = () => useContext(SyncContext);
 
-const createSyncNow = (workspace, dispatch) => {
-  let last = Promise.resolve();
-  const round = async () => {
-    dispatch(syncStatusChanged({ running: true }));
-    const problem = await syncOnce(workspace).then(
-      () => null,
-      ({ code, message }) => ({ code, message }),
-    );
-    dispatch(syncStatusChanged({ running: false, problem }));
+const createRunner = (workspace, dispatch) => {
+  // A round that outlives its workspace must not report into the next one's status.
+  let open = false;
+  const report = (status) => open && dispatch(syncStatusChanged(status));
+  const round = () => syncOnce(workspace, (progress) => report({ progress }));
+  const attach = () => {
+    open = true;
+    return () => {
+      open = false;
+      dispatch(syncStatusCleared());
+    };
   };
-  return () => {
-    last = last.then(round);
-    return last;
-  };
+  return { ...createSchedule(round, report), attach };
 };
 
 /** Keeps a workspace in sync while it is open, and returns its `syncNow`. */
 export const useSyncRunner = (workspace) => {
   const dispatch = useDispatch();
   const online = useSelector(selectOnline);
-  const syncNow = useMemo(() => createSyncNow(workspace, dispatch), [workspace, dispatch]);
+  const runner = useMemo(() => createRunner(workspace, dispatch), [workspace, dispatch]);
 
+  useEffect(() => runner.attach(), [runner]);
   useEffect(() => {
     if (!online) return undefined;
-    let timer = setTimeout(syncNow, 0);
+    runner.wake();
     const stop = workspace.db.subscribe((tables) => {
-      if (!tables.has('localValues:lastStamp')) return;
-      clearTimeout(timer);
-      timer = setTimeout(syncNow, 1000);
+      if (tables.has('localValues:lastStamp')) runner.saved();
+    });
+    const watch = AppState.addEventListener('change', (state) => {
+      if (state === 'active') runner.wake();
+      if (state !== 'background') return;
+      // A phone goes into the pocket straight after Submit.
+      runner.rest();
+      runner.syncNow();
     });
     return () => {
-      clearTimeout(timer);
+      watch.remove();
       stop();
+      runner.rest();
     };
-  }, [workspace, online, syncNow]);
-  return syncNow;
+  }, [workspace, online, runner]);
+  return runner.syncNow;
 };
 
 /** A Map from row id to `pending` or `rejected`, for the rows of a table that the server lacks. */
 export const useUnsynced = (table) =>
-  useLocalQuery(['unsynced', table], ['outbox'], async (db) => {
-    const entries = await db.all('SELECT rowId, state FROM outbox WHERE tableName = ?', [table]);
-    return new Map(entries.map(({ rowId, state }) => [rowId, state]));
-  }).data;
+  useLocalQuery(['unsynced', table], SYNC_TABLES, (db) => listUnsynced(db, table)).data;
+
+/** How many items the sync sheet has of each kind; undefined while it loads. */
+export const useSyncCounts = () => useLocalQuery(['syncCounts'], SYNC_TABLES, countItems).data;
+
+/** How many changes and photos have not reached the server, rejected ones included. */
+export const usePendingCount = () => {
+  const counts = useSyncCounts();
+  return counts ? counts.pending + counts.rejected : 0;
+};

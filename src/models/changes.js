@@ -1,6 +1,8 @@
 import { newId } from '../../rules/ids.js';
+import { linksUnder } from '../../rules/sync.js';
 import { TABLES } from '../../rules/tables/index.js';
 import { readLocalValue, writeLocalValue } from './localValues.js';
+import { markPending } from './outbox.js';
 import { findRows, LIST, storeRows } from './rows.js';
 
 const after = (stamp) => (stamp ? Date.parse(stamp) + 1 : 0);
@@ -16,22 +18,12 @@ const nextStamp = async (tx, now, storedRows) => {
   return stamp;
 };
 
-const markPending = async (tx, table, ids, restores = null) => {
-  await tx.run(
-    `INSERT INTO outbox (tableName, rowId, restores) SELECT ?, value, ? FROM json_each(?) WHERE true
-     ON CONFLICT DO UPDATE SET revision = revision + 1, state = 'pending',
-       restores = coalesce(excluded.restores, restores)`,
-    [table, restores, JSON.stringify(ids)],
-  );
-  tx.touch('outbox');
-};
-
 const idsWhere = async (tx, table, condition, params) =>
   (await tx.all(`SELECT id FROM ${table} WHERE ${condition}`, params)).map(({ id }) => id);
 
 /** Adds `save`, `remove` and `restore` to a transaction. Rows and their outbox entries commit together. */
 export const withChanges = (tx, { orgId, deviceId, now }) => {
-  const put = async (table, patches, restores) => {
+  const put = async (table, patches, change) => {
     if (!patches.length) return [];
     const stored = await findRows(tx, table, patches.map(({ id }) => id).filter(Boolean));
     const storedById = new Map(stored.map((row) => [row.id, row]));
@@ -45,12 +37,8 @@ export const withChanges = (tx, { orgId, deviceId, now }) => {
       }),
     );
     await storeRows(tx, table, JSON.stringify(rows));
-    await markPending(
-      tx,
-      table,
-      rows.map(({ id }) => id),
-      restores,
-    );
+    const bases = rows.map(({ id }) => [id, storedById.get(id)?.updatedAt ?? null]);
+    await markPending(tx, table, bases, change);
     return rows;
   };
 
@@ -59,12 +47,12 @@ export const withChanges = (tx, { orgId, deviceId, now }) => {
     await put(
       table,
       ids.map((id) => ({ id, deleted: true, deletionId })),
+      { edited: false },
     );
-    for (const { name, under, refs } of Object.values(TABLES)) {
-      for (const ref of under.filter((field) => refs[field] === table)) {
-        const condition = `deleted = 0 AND ${ref} IN ${LIST}`;
-        await remove(name, await idsWhere(tx, name, condition, [JSON.stringify(ids)]), deletionId);
-      }
+    for (const link of linksUnder(table)) {
+      const condition = `deleted = 0 AND ${link.field} IN ${LIST}`;
+      const below = await idsWhere(tx, link.table, condition, [JSON.stringify(ids)]);
+      await remove(link.table, below, deletionId);
     }
     return deletionId;
   };
@@ -81,7 +69,7 @@ export const withChanges = (tx, { orgId, deviceId, now }) => {
       for (const table of Object.keys(TABLES)) {
         const ids = await idsWhere(tx, table, 'deleted = 1 AND deletionId = ?', [deletionId]);
         const revived = ids.map((id) => ({ id, deleted: false, deletionId: null }));
-        await put(table, revived, deletionId);
+        await put(table, revived, { edited: false, restores: deletionId });
       }
     },
   };

@@ -37,3 +37,10 @@ export const storeRows = async (tx, table, json) => {
   );
   tx.touch(table);
 };
+
+/** Removes rows from this device alone, as when the member may no longer read them. */
+export const dropRows = async (tx, table, ids) => {
+  if (!ids.length) return;
+  await tx.run(`DELETE FROM ${table} WHERE id IN ${LIST}`, [JSON.stringify(ids)]);
+  tx.touch(table);
+};

@@ -1,10 +1,15 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+const initialState = { running: false, progress: null, problem: null };
+
 const slice = createSlice({
   name: 'syncStatus',
-  initialState: { running: false, problem: null },
-  reducers: { syncStatusChanged: (state, { payload }) => ({ ...state, ...payload }) },
+  initialState,
+  reducers: {
+    syncStatusChanged: (state, { payload }) => ({ ...state, ...payload }),
+    syncStatusCleared: () => initialState,
+  },
 });
 
-export const { syncStatusChanged } = slice.actions;
+export const { syncStatusChanged, syncStatusCleared } = slice.actions;
 export default slice.reducer;

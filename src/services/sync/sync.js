@@ -1,64 +1,58 @@
-import { TABLES } from '../../../rules/tables/index.js';
+import { forgetRecovered } from '../../models/keptEdits.js';
 import { readLocalValue, writeLocalValue } from '../../models/localValues.js';
-import { findRows, storeRows } from '../../models/rows.js';
+import { releaseWaiting } from '../../models/outbox.js';
+import { createPace } from './pace.js';
+import { pull } from './pull.js';
+import { push } from './push.js';
+import { uploadPhotos } from './uploads.js';
 
-const push = async ({ db, api, orgId }) => {
-  for (const table of Object.keys(TABLES)) {
-    const entries = await db.all(
-      "SELECT * FROM outbox WHERE state = 'pending' AND tableName = ? ORDER BY rowid",
-      [table],
-    );
-    if (!entries.length) continue;
-    const rows = await findRows(
-      db,
-      table,
-      entries.map(({ rowId }) => rowId),
-    );
-    const byId = new Map(rows.map((row) => [row.id, row]));
-    const changes = entries.map(({ rowId, restores }) => ({
-      table,
-      row: byId.get(rowId),
-      restores,
-    }));
-    const { results } = await api.request({
-      method: 'POST',
-      url: '/sync/push',
-      params: { orgId },
-      data: { changes },
-    });
-    await db.transaction(async (tx) => {
-      for (const [i, { rowId, revision }] of entries.entries()) {
-        const verb =
-          results[i].status === 200 ? 'DELETE FROM outbox' : "UPDATE outbox SET state = 'rejected'";
-        await tx.run(`${verb} WHERE tableName = ? AND rowId = ? AND revision = ?`, [
-          table,
-          rowId,
-          revision,
-        ]);
-      }
-      tx.touch('outbox');
-    });
-  }
+// The time of the last sync is shown to the minute, so a quiet round need not write to the disk.
+const NOTE_EVERY_MS = 60_000;
+
+const links = new WeakMap();
+
+/** Pushes, then pulls. Gives whether the pull left more to push. */
+const exchange = async (workspace, pace, onProgress) => {
+  const { db } = workspace;
+  // Until a resync ends, the device does not know which of its rows the server has.
+  if (await readLocalValue(db, 'resync')) await pull(workspace, pace, onProgress);
+  const failure = await push(workspace, pace).catch((error) => {
+    // A server that cannot store anything can still hand out what it has.
+    if (error.code === 'server_restored' || error.details?.status >= 500) return error;
+    throw error;
+  });
+  const restarted = await pull(workspace, pace, onProgress);
+  const released = await db.transaction(async (tx) => {
+    await forgetRecovered(tx);
+    return releaseWaiting(tx);
+  });
+  if (failure && !restarted) throw failure;
+  return restarted || released;
 };
 
-const pull = async ({ db, api, orgId }) => {
+const round = async (workspace, pace, onProgress) => {
+  const { db, now } = workspace;
   for (let more = true; more;) {
-    const since = await readLocalValue(db, 'cursor');
-    const page = await api.request({ url: '/sync/pull', params: { orgId, since } });
-    await db.transaction(async (tx) => {
-      const pending = new Set((await tx.all('SELECT rowId FROM outbox')).map(({ rowId }) => rowId));
-      for (const [table, rows] of Object.entries(page.tables)) {
-        await storeRows(tx, table, JSON.stringify(rows.filter(({ id }) => !pending.has(id))));
-      }
-      await writeLocalValue(tx, 'cursor', page.cursor);
-      if (!page.more) await writeLocalValue(tx, 'downloaded', true);
-    });
-    more = page.more;
+    const lastSave = await readLocalValue(db, 'lastStamp');
+    // A second exchange sends what the first freed. Anything freed after that waits for the next round.
+    if (await exchange(workspace, pace, onProgress)) await exchange(workspace, pace, onProgress);
+    const hasNewWork = async () => (await readLocalValue(db, 'lastStamp')) !== lastSave;
+    more = await uploadPhotos(workspace, hasNewWork);
+  }
+  if (Math.abs(now() - (await readLocalValue(db, 'lastSyncAt'))) >= NOTE_EVERY_MS) {
+    await db.transaction((tx) => writeLocalValue(tx, 'lastSyncAt', now()));
   }
 };
 
-/** One round of sync: push, then pull. */
-export const syncOnce = async (workspace) => {
-  await push(workspace);
-  await pull(workspace);
+/**
+ * One round of sync: push, pull, then photos. Rounds on one workspace take turns. `onProgress` gets
+ * the share of a long pull that is done.
+ */
+export const syncOnce = (workspace, onProgress = () => {}) => {
+  const { db, now } = workspace;
+  if (!links.has(db)) links.set(db, { pace: createPace(now), last: Promise.resolve() });
+  const link = links.get(db);
+  const result = link.last.then(() => round(workspace, link.pace, onProgress));
+  link.last = result.catch(() => {});
+  return result;
 };
