@@ -1,4 +1,7 @@
+import assets from './assets.js';
+import earlierShapes from './earlierShapes.js';
 import partOf from './partOf.js';
+import records from './records.js';
 import templateVersions from './templateVersions.js';
 
 /**
@@ -10,7 +13,10 @@ import templateVersions from './templateVersions.js';
  * and `amend` (see ledger.js); `changed(...fields)` is true for a new row.
  */
 export default {
+  assets,
+  earlierShapes,
   templateVersions,
+  records,
   rapidPoints: partOf('rapidSessions', 'sessionId'),
   recordEdits: partOf('records', 'recordId'),
   photos: partOf('records', 'recordId'),
