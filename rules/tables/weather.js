@@ -17,7 +17,13 @@ export const sensorReadings = defineTable({
 
 export const dailyWeather = defineTable({
   name: 'dailyWeather',
-  fields: { stationId: title, date: day, tMaxC: z.number(), tMinC: z.number() },
+  fields: {
+    stationId: title,
+    date: day,
+    tMaxC: z.number(),
+    tMinC: z.number(),
+    fetchedAt: optional(instant),
+  },
 });
 
 export const gddSettings = defineTable({

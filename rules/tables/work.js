@@ -2,6 +2,10 @@ import { z } from 'zod';
 import { isManager } from '../roles.js';
 import { day, defineTable, instant, optional, title, uuid } from './define.js';
 
+export const WORK_KINDS = ['actionItem', 'workOrder'];
+export const PRIORITIES = ['low', 'normal', 'high'];
+export const WORK_STATUSES = ['open', 'inProgress', 'done', 'cancelled'];
+
 export const equipment = defineTable({
   name: 'equipment',
   fields: {
@@ -17,14 +21,14 @@ const isAssigned = (member, row) => row.assigneeMemberIds.includes(member.id);
 export const workOrders = defineTable({
   name: 'workOrders',
   fields: {
-    kind: z.enum(['actionItem', 'workOrder']),
+    kind: z.enum(WORK_KINDS),
     title,
     assetId: optional(uuid),
     assigneeMemberIds: z.array(uuid).default([]),
     equipmentIds: z.array(uuid).default([]),
     dueDate: optional(day),
-    priority: z.enum(['low', 'normal', 'high']).default('normal'),
-    status: z.enum(['open', 'inProgress', 'done', 'cancelled']).default('open'),
+    priority: z.enum(PRIORITIES).default('normal'),
+    status: z.enum(WORK_STATUSES).default('open'),
     notes: z.string().max(10000).default(''),
     createdBy: uuid,
   },

@@ -18,3 +18,12 @@ export const showProblem = (error) =>
 /** Asks `{ title, message, action }` and resolves to whether the user chose the action. */
 export const confirm = (question) =>
   askQuestion({ cancel: t('cancel'), destructive: true, ...question });
+
+/** Asks whether unsaved typing may be thrown away. */
+export const confirmDiscard = () =>
+  confirm({
+    title: t('leave_title'),
+    message: t('leave_message'),
+    action: t('discard'),
+    cancel: t('keep_editing'),
+  });

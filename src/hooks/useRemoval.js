@@ -1,0 +1,24 @@
+import { confirm, showNotice } from '../components/notices.js';
+import { t } from '../i18n/i18n.js';
+import { useAction } from './useWorkspace.js';
+
+/**
+ * A function that deletes one row of a table and offers Undo. It asks first if given a `question`
+ * (`{ title, message }`), and resolves to whether the row was deleted.
+ */
+const useRemoval = (table) => {
+  const remove = useAction(({ write }, id) => write((tx) => tx.remove(table, [id])));
+  const restore = useAction(({ write }, deletionId) => write((tx) => tx.restore(deletionId)));
+  return async (id, question) => {
+    if (question && !(await confirm({ ...question, action: t('delete') }))) return false;
+    const deletionId = await remove.mutateAsync(id).catch(() => null);
+    if (deletionId)
+      showNotice(t('work_deleted'), {
+        label: t('undo'),
+        onPress: () => restore.mutate(deletionId),
+      });
+    return Boolean(deletionId);
+  };
+};
+
+export default useRemoval;

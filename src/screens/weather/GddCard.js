@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { isManager } from '../../../rules/roles.js';
+import Button from '../../components/Button.js';
+import Card from '../../components/Card.js';
+import Detail from '../../components/Detail.js';
+import Text from '../../components/Text.js';
+import { useMe, useUnitSystem } from '../../hooks/useMembers.js';
+import { useGdd } from '../../hooks/useWeather.js';
+import { t } from '../../i18n/i18n.js';
+import { describeGdd, formatGdd } from '../../i18n/measures.js';
+import GddChart from './GddChart.js';
+
+/** Cumulative GDD for a `period` (`{ stationId, from, until }`), or how to get it if there is no station. */
+const GddCard = ({ period, children }) => {
+  const navigation = useNavigation();
+  const [manager, unitSystem, gdd] = [isManager(useMe()), useUnitSystem(), useGdd(period)];
+  const { stationId } = period;
+  return (
+    <Card title={t('gdd_title')}>
+      {!stationId && <Text>{t('gdd_no_station')}</Text>}
+      {!stationId && manager && (
+        <Button
+          kind='outline'
+          label={t('weather_name_station')}
+          onPress={() => navigation.navigate('GddSettings')}
+        />
+      )}
+      {gdd && (
+        <>
+          <Text variant='figure'>{formatGdd(gdd.total, unitSystem)}</Text>
+          <Text variant='small' color='muted'>
+            {describeGdd(gdd, unitSystem)}
+          </Text>
+          {gdd.points.length > 0 && <GddChart gdd={gdd} />}
+          <Detail inline label={t('gdd_days_missing')} value={gdd.daysMissing} />
+          {children}
+          {manager && gdd.daysMissing > 0 && (
+            <Button
+              kind='outline'
+              label={t('gdd_fill_gaps')}
+              onPress={() => navigation.navigate('Weather', { stationId })}
+            />
+          )}
+        </>
+      )}
+    </Card>
+  );
+};
+
+export default GddCard;
