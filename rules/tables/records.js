@@ -38,6 +38,8 @@ export const records = defineTable({
     accuracyM: optional(z.number().min(0)),
     capturedAt: instant,
     utcOffsetMin: z.int().min(-840).max(840).default(0),
+    // Only on a draft for several assets, each with its treated area if that was changed.
+    batch: optional(z.array(z.object({ assetId: uuid, areaHa: optional(z.number()) }))),
     weather: optional(object),
     notes: optional(z.string().max(10000)),
   },

@@ -17,19 +17,21 @@ const SIGNED_KEYS = Platform.select({
 
 /**
  * A number typed with either decimal mark. `onChange(value, text)` gives null for a blank and NaN for
- * unreadable text. Set `signed` when the value may be below zero.
+ * unreadable text. Set `signed` when the value may be below zero. `initialText` brings back
+ * unreadable text that was kept.
  */
 const NumberField = ({
   value = null,
   onChange,
   unit,
   signed,
+  initialText = null,
   error,
   warning,
   onBlur,
   ...props
 }) => {
-  const [typed, setTyped] = useState(null);
+  const [typed, setTyped] = useState(initialText);
   const [left, setLeft] = useState(false);
   // What was typed stands for as long as it still means the value, so `1.` and `1.50` survive.
   const read = typed === null ? null : parseNumber(typed, decimalMark());

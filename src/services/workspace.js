@@ -1,6 +1,14 @@
 import { openWorkspace } from '../models/workspace.js';
 import openDriver from '../platform/database.js';
+import openPhotoStore from '../platform/photoStore.js';
+import createPhotoFiles from './photoFiles.js';
 
 /** Opens this device's database for one member: each user and organisation has a file of its own. */
 export const openDeviceWorkspace = async ({ api, orgId, memberId }) =>
-  openWorkspace({ api, orgId, memberId, driver: await openDriver(`farm-${memberId}.sqlite`) });
+  openWorkspace({
+    api,
+    orgId,
+    memberId,
+    driver: await openDriver(`farm-${memberId}.sqlite`),
+    photoFiles: createPhotoFiles(openPhotoStore(memberId)),
+  });

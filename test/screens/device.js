@@ -20,6 +20,10 @@ jest.mock('react-native-webview', () => require('./standIns/webView.js'));
 jest.mock('@react-native-community/geolocation', () => require('./standIns/geolocation.js'));
 jest.mock('react-native-keychain', () => require('./standIns/keychain.js'));
 jest.mock('react-native-config', () => ({}));
+jest.mock('react-native-image-picker', () => ({
+  launchCamera: jest.fn(),
+  launchImageLibrary: jest.fn(),
+}));
 jest.mock('react-native-date-picker', () => 'DatePicker');
 jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({})) }));
 jest.mock('@dr.pogodin/react-native-fs', () => require('./standIns/files.js'));

@@ -1,0 +1,8 @@
+import { mapAnswers } from './paths.js';
+
+/** Whether a field is the treated area, which starts as the asset's own. */
+export const isTreatedArea = (field) => field.defaultFrom === 'area';
+
+/** The answers with the treated area left blank, so that each asset supplies its own. */
+export const withoutTypedArea = (fields, values) =>
+  mapAnswers(fields, values, ({ field, answer }) => (isTreatedArea(field) ? undefined : answer));

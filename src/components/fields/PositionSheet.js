@@ -1,0 +1,43 @@
+import { useMemo, useState } from 'react';
+import { t } from '../../i18n/i18n.js';
+import Button from '../Button.js';
+import MapView from '../map/MapView.js';
+import Sheet from '../Sheet.js';
+
+// About 200 m each way.
+const MARGIN = 0.002;
+
+/** A map on which a tap places a position. */
+const PositionSheet = ({ title, value, onPlaced, onClose }) => {
+  const [position, setPosition] = useState(value && [value.lon, value.lat]);
+  const [moved, setMoved] = useState(false);
+  const markers = useMemo(
+    () => (position ? [{ id: 'place', position, style: 'active' }] : []),
+    [position],
+  );
+  const fit = value
+    ? [value.lon - MARGIN, value.lat - MARGIN, value.lon + MARGIN, value.lat + MARGIN]
+    : undefined;
+  const onTap = (tap) => {
+    setPosition(tap.position);
+    setMoved(true);
+  };
+  return (
+    <Sheet
+      tall
+      title={title}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t(moved ? 'fill_use_place' : 'fill_tap_map')}
+          disabled={!moved}
+          onPress={() => onPlaced({ lat: position[1], lon: position[0] })}
+        />
+      }
+    >
+      <MapView {...{ fit, markers, onTap }} />
+    </Sheet>
+  );
+};
+
+export default PositionSheet;

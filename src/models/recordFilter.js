@@ -1,0 +1,50 @@
+import moment from 'moment';
+import { subtreeIds } from './assets.js';
+import { searchTerms } from './recordSearch.js';
+import { LIST } from './rows.js';
+
+// Under more assets than this, walking the time index finds a page sooner than sorting them all.
+const MANY_ASSETS = 200;
+const EQUALS = ['templateId', 'category', 'authorId', 'sessionId'];
+const STATUSES = { draft: "records.status = 'draft'", submitted: "records.status = 'submitted'" };
+
+/** The tables whose changes can alter what a filter finds. */
+export const FILTER_TABLES = ['records', 'assets', 'templateVersions', 'members'];
+
+const term = (sql, ...params) => ({ sql, params });
+
+const assetTerm = async (db, assetId) => {
+  const ids = await subtreeIds(db, assetId);
+  const column = ids.length > MANY_ASSETS ? '+records.assetId' : 'records.assetId';
+  return term(`${column} IN ${LIST}`, JSON.stringify(ids));
+};
+
+const statusTerm = (status) =>
+  STATUSES[status]
+    ? term(STATUSES[status])
+    : term(
+        "records.id IN (SELECT rowId FROM outbox WHERE tableName = 'records' AND state = ?)",
+        status,
+      );
+
+/**
+ * A filter as `{ sql, params }` for a WHERE clause over `records`, leaving deleted ones out.
+ * `assetId` takes in all that lies under the asset. `from` and `to` are local days, both included.
+ * `status` is `draft`, `submitted`, `pending` or `rejected`. Pass the `db`, never a transaction.
+ */
+export const recordFilter = async (db, filter) => {
+  const { assetId, from, to, status, search } = filter;
+  const terms = [
+    term('records.deleted = 0'),
+    ...EQUALS.map((column) => filter[column] && term(`records.${column} = ?`, filter[column])),
+    assetId && (await assetTerm(db, assetId)),
+    from && term('records.capturedAt >= ?', moment(from).toISOString()),
+    to && term('records.capturedAt <= ?', moment(to).endOf('day').toISOString()),
+    status && statusTerm(status),
+    ...(await searchTerms(db, search ?? '')),
+  ].filter(Boolean);
+  return {
+    sql: terms.map(({ sql }) => sql).join(' AND '),
+    params: terms.flatMap(({ params }) => params),
+  };
+};
