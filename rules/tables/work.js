@@ -41,7 +41,9 @@ export const workOrders = defineTable({
   under: ['assetId'],
   author: 'createdBy',
   canRead: (member, row) => isManager(member) || isAssigned(member, row),
-  canWrite: (member, row, stored) => isManager(member) || isAssigned(member, stored ?? row),
+  // Of a worker's edit, the server takes only the status.
+  canWrite: (member, row, stored) =>
+    isManager(member) || (Boolean(stored) && isAssigned(member, stored) && !row.deleted),
 });
 
 const isOwn = (member, row) => isManager(member) || row.memberId === member.id;

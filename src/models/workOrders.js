@@ -34,3 +34,12 @@ export const listWork = (reader, filter) => {
     params,
   );
 };
+
+/**
+ * Moves work to In progress on this device only. The server does the same when the time entry
+ * arrives, so a timer started offline never overwrites a manager's edit of the work.
+ */
+export const showAsBegun = async (tx, id) => {
+  await tx.run("UPDATE workOrders SET status = 'inProgress' WHERE id = ?", [id]);
+  tx.touch('workOrders');
+};

@@ -2,6 +2,7 @@ import Problem from '../../rules/problem.js';
 import { endingAt, isOpen, nextStatuses } from '../../rules/timers.js';
 import { findRow } from '../models/rows.js';
 import { listTimeEntries, runningTimers } from '../models/timeEntries.js';
+import { showAsBegun } from '../models/workOrders.js';
 
 const instantOf = ({ now }) => new Date(now()).toISOString();
 
@@ -18,7 +19,7 @@ const stop = (tx, timers, at) =>
   );
 
 const addEntry = async (tx, order, entry) => {
-  if (order.status === 'open') await tx.save('workOrders', { id: order.id, status: 'inProgress' });
+  if (order.status === 'open') await showAsBegun(tx, order.id);
   return tx.save('timeEntries', { ...entry, workOrderId: order.id });
 };
 

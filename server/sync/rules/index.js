@@ -1,8 +1,11 @@
 import assets from './assets.js';
+import dailyWeather from './dailyWeather.js';
 import earlierShapes from './earlierShapes.js';
 import partOf from './partOf.js';
 import records from './records.js';
 import templateVersions from './templateVersions.js';
+import timeEntries from './timeEntries.js';
+import workOrders from './workOrders.js';
 
 /**
  * Each table's own rule, run on a pushed row that has passed its schema, role, author and link
@@ -20,4 +23,7 @@ export default {
   rapidPoints: partOf('rapidSessions', 'sessionId'),
   recordEdits: partOf('records', 'recordId'),
   photos: partOf('records', 'recordId'),
+  dailyWeather,
+  workOrders,
+  timeEntries,
 };

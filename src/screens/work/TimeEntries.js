@@ -18,11 +18,11 @@ import { t } from '../../i18n/i18n.js';
 import { formatMinutes } from '../../i18n/measures.js';
 import TimeEntrySheet from './TimeEntrySheet.js';
 
-/** The time logged on a work order, with its total. A worker sees only their own. */
+/** The time logged on a work order, with its total. A worker edits only their own. */
 const TimeEntries = ({ order }) => {
   const me = useMe();
   const { now } = useWorkspace();
-  const entries = useTimeEntries(order.id)?.filter((entry) => timeEntries.canRead(me, entry));
+  const entries = useTimeEntries(order.id);
   const unsynced = useUnsynced('timeEntries');
   const [editing, setEditing] = useState(null);
   if (!entries) return null;
@@ -48,7 +48,7 @@ const TimeEntries = ({ order }) => {
             title={entry.memberName}
             detail={[formatDateTime(entry.start), entry.equipmentName].filter(Boolean).join(' · ')}
             figure={entry.end ? formatMinutes(entry.minutes) : t('work_running')}
-            onPress={() => setEditing(entry)}
+            onPress={timeEntries.canWrite(me, entry) ? () => setEditing(entry) : undefined}
           >
             {isLong(entry, now()) && <Badge tone='warning' icon='alert' label={t('work_long')} />}
             <SyncBadge state={unsynced?.get(entry.id)} />

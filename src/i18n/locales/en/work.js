@@ -116,6 +116,7 @@ export default {
   weather_range: 'Max %{max} · Min %{min}',
   weather_replaces: 'This day already has temperatures. Saving replaces them.',
   weather_impossible: 'This is beyond any real weather. Check the unit.',
+  weather_wrong_id: 'This day was not saved under its station and date.',
   weather_min_above_max: 'The minimum is above the maximum.',
 
   gdd_title: 'Growing degree days',
