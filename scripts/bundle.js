@@ -27,6 +27,7 @@ for (const platform of PLATFORMS) {
     minify: false,
     'entry-file': 'index.js',
     'bundle-output': bundle,
+    'assets-dest': path.join(OUT, platform),
   };
   node(
     'cli.js',

@@ -39,3 +39,13 @@ export const openStore = async ({ dataDir, databaseUrl, inMemory }) => {
   }
   return db;
 };
+
+/** Opens a store for the length of `work(db)`. */
+export const withStore = async (settings, work) => {
+  const db = await openStore(settings);
+  try {
+    return await work(db);
+  } finally {
+    await db.destroy();
+  }
+};
