@@ -28,6 +28,6 @@ export const startNewEpoch = (db, now = Date.now()) =>
   db.transaction().execute(async (trx) => {
     const epoch = { epoch: newId().slice(0, 8), restoredAt: new Date(now).toISOString() };
     await trx.updateTable('orgs').set(epoch).execute();
-    // A row that is given back is neither a repeat, nor overwrites anyone's work.
-    await trx.updateTable('rows').set({ receipts: '{}', editor: '' }).execute();
+    // Rows come back with the stamps that the server gave them, which must not pass for repeats.
+    await trx.updateTable('rows').set({ receipts: '{}' }).execute();
   });

@@ -31,9 +31,5 @@ export const merge = ({ table, row, base, edited, restores }, entry, editor) => 
   }
   // A row's stamps only rise, so that a stamp names one version of it.
   const updatedAt = row.updatedAt > stored.updatedAt ? row.updatedAt : stampAfter(stored.updatedAt);
-  const { deviceId } = row;
-  return {
-    ...outcome,
-    row: { ...(taken ? row : stored), updatedAt, deviceId, deleted, deletionId },
-  };
+  return { ...outcome, row: { ...(taken ? row : stored), updatedAt, deleted, deletionId } };
 };

@@ -23,11 +23,13 @@ const idsWhere = async (tx, table, condition, params) =>
 
 /** Adds `save`, `remove` and `restore` to a transaction. Rows and their outbox entries commit together. */
 export const withChanges = (tx, { orgId, deviceId, now }) => {
-  const put = async (table, patches, change) => {
+  const put = async (table, patches, tombstoneChange) => {
     if (!patches.length) return [];
     const stored = await findRows(tx, table, patches.map(({ id }) => id).filter(Boolean));
     const storedById = new Map(stored.map((row) => [row.id, row]));
-    const stamp = { orgId, deviceId, updatedAt: await nextStamp(tx, now(), stored) };
+    const updatedAt = await nextStamp(tx, now(), stored);
+    // `deviceId` names the device of the row's content, which a delete or restore leaves alone.
+    const stamp = tombstoneChange ? { updatedAt } : { orgId, deviceId, updatedAt };
     const rows = patches.map((patch) =>
       TABLES[table].schema.parse({
         ...storedById.get(patch.id),
@@ -38,7 +40,7 @@ export const withChanges = (tx, { orgId, deviceId, now }) => {
     );
     await storeRows(tx, table, JSON.stringify(rows));
     const bases = rows.map(({ id }) => [id, storedById.get(id)?.updatedAt ?? null]);
-    await markPending(tx, table, bases, change);
+    await markPending(tx, table, bases, tombstoneChange);
     return rows;
   };
 

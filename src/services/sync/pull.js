@@ -35,7 +35,7 @@ const makeRoom = async (tx, table, rows) => {
 
 const storePage = async (tx, { memberId, deviceId }, page) => {
   const member = { id: memberId, role: page.role };
-  if (page.restart) await beginResync(tx, page.restart);
+  if (page.restart) await beginResync(tx, page.restart, deviceId);
   const resync = await readLocalValue(tx, 'resync');
   for (const [table, sent] of known(page.tables)) {
     let rows = await makeRoom(tx, table, sent);

@@ -18,7 +18,7 @@ export const mayGiveBack = (member, table, row, theirs) => {
 };
 
 /** Begins a resync, because the server was `restored` or the member's `role` changed. */
-export const beginResync = async (tx, cause) => {
+export const beginResync = async (tx, cause, deviceId) => {
   if ((await readLocalValue(tx, 'resync')) !== 'restored') {
     await writeLocalValue(tx, 'resync', cause);
   }
@@ -27,7 +27,14 @@ export const beginResync = async (tx, cause) => {
   }
   if (cause !== 'restored') return;
   // The backup may lack what pending changes were made on, and any photo's bytes.
-  await tx.run('UPDATE outbox SET edited = 1, base = NULL');
+  await tx.run("UPDATE outbox SET base = '' WHERE base IS NOT NULL");
+  for (const table of Object.keys(TABLES)) {
+    await tx.run(
+      `UPDATE outbox SET edited = 1
+       WHERE tableName = ? AND (SELECT deviceId FROM ${table} WHERE id = outbox.rowId) = ?`,
+      [table, deviceId],
+    );
+  }
   await tx.run('INSERT OR IGNORE INTO outbox (tableName, rowId) SELECT ?, id FROM photos', [
     PHOTO_FILES,
   ]);
