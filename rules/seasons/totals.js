@@ -35,14 +35,19 @@ export const totalInputs = (works) => {
   return [...totals.values()].sort((a, b) => KINDS.indexOf(a.kind) - KINDS.indexOf(b.kind));
 };
 
+const ofKind = (works, kind) =>
+  works.filter(({ event, share }) => event.kind === kind && share > 0);
+
+/** The hectares that a season's plantings covered on its field, or null. */
+export const plantedHa = (works, fieldId) => coveredHa(ofKind(works, 'planting'), fieldId);
+
 /**
  * What a season yielded, or null before any harvest with an amount. Each load is brought to one
  * reference moisture, the latest that a harvest gave or else the grain's own, before they are added.
  * Gives `{ amounts, areaHa, reference, kgPerBushel, uncorrected }`; weights are in kilograms.
  */
 export const totalYield = (works, { assetId, crop }) => {
-  const ofKind = (kind) => works.filter(({ event, share }) => event.kind === kind && share > 0);
-  const harvests = ofKind('harvest').filter(({ detail }) => detail.loads.length);
+  const harvests = ofKind(works, 'harvest').filter(({ detail }) => detail.loads.length);
   const loads = harvests.flatMap(({ detail, share }) =>
     detail.loads.map((load) => ({ ...load, share })),
   );
@@ -64,10 +69,9 @@ export const totalYield = (works, { assetId, crop }) => {
     addAmount(amounts, kg === null ? amount : { value: kg, unit: 'kg' }, dry * share);
   }
   const measured = harvests.every(({ event }) => event.areaHa !== null);
-  const plantedHa = measured ? null : coveredHa(ofKind('planting'), assetId);
   return {
     amounts,
-    areaHa: plantedHa ?? coveredHa(harvests, assetId),
+    areaHa: (measured ? null : plantedHa(works, assetId)) ?? coveredHa(harvests, assetId),
     reference,
     kgPerBushel,
     uncorrected: reference === null ? 0 : loads.filter(({ moisture }) => moisture === null).length,

@@ -28,11 +28,22 @@ const STARTERS = {
   conservation: ['Conservation practice', 'custom', conservation],
 };
 
-/** The starter templates in a unit system, as `{ id, name, category, fields }`. */
-export const listStarters = (unitSystem) =>
-  Object.entries(STARTERS).map(([id, [name, category, fieldsFor]]) => ({
-    id,
-    name,
-    category,
-    fields: fieldsFor(kitFor(unitSystem)),
-  }));
+// Options are translated wherever a condition or a look-up names them too, so the rules still hold.
+const WORDED = ['name', 'label', 'itemLabel', 'help', 'message', 'default', 'options', 'option'];
+
+const translated = (data, wording, key) => {
+  if (Array.isArray(data)) return data.map((item) => translated(item, wording, key));
+  if (typeof data !== 'object') return (WORDED.includes(key) && wording[data]) || data;
+  return Object.fromEntries(
+    Object.entries(data).map(([name, value]) => [name, translated(value, wording, name)]),
+  );
+};
+
+/**
+ * The starter templates in a unit system, as `{ id, name, category, fields }`. `wording` gives
+ * another language's text for each English one.
+ */
+export const listStarters = (unitSystem, wording = {}) =>
+  Object.entries(STARTERS).map(([id, [name, category, fieldsFor]]) =>
+    translated({ id, name, category, fields: fieldsFor(kitFor(unitSystem)) }, wording),
+  );

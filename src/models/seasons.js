@@ -33,7 +33,7 @@ export const seasonCondition = async (db, seasonId, alias = 'records') => {
   return { sql, params: [seasonId, seasonId] };
 };
 
-const SEASONS = `SELECT seasons.*, assets.name AS assetName
+const SEASONS = `SELECT seasons.*, assets.name AS assetName, assets.areaHa
   FROM seasons CROSS JOIN assets ON assets.id = seasons.assetId`;
 
 /** The seasons with these ids, each with its field's name. Refresh first. */
@@ -63,15 +63,17 @@ export const listHarvestYears = async (db) => {
   return rows.map(({ year }) => year);
 };
 
-/** The seasons that a record belongs to: several if its field has been split. */
+/** The seasons that a record belongs to, each with the `kind` and `day` of the record's event if it has one. */
 export const seasonOfRecord = async (db, recordId) => {
   await refreshSeasons(db);
   const row = await db.get(
-    `SELECT (SELECT json_group_array(seasonId) FROM (${seasonIdsOf('records')})) AS ids
-     FROM records WHERE id = ?`,
+    `SELECT (SELECT json_group_array(seasonId) FROM (${seasonIdsOf('records')})) AS ids,
+       event ->> 'kind' AS kind, event ->> 'day' AS day
+     FROM records LEFT JOIN recordFacts ON recordId = id WHERE id = ?`,
     [recordId],
   );
-  return row ? findSeasons(db, JSON.parse(row.ids)) : [];
+  const seasons = row ? await findSeasons(db, JSON.parse(row.ids)) : [];
+  return seasons.map((season) => ({ ...season, kind: row.kind, day: row.day }));
 };
 
 /** A Map from each field with a standing crop to its name, in one spelling for each crop. */

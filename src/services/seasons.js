@@ -1,9 +1,9 @@
-import { totalInputs, totalYield } from '../../rules/seasons/totals.js';
+import { plantedHa, totalInputs, totalYield } from '../../rules/seasons/totals.js';
 import { worksInSeasons } from '../models/recordFacts.js';
 import { refreshSeasons } from '../models/seasonIndex.js';
 import { findSeasons } from '../models/seasons.js';
 
-/** Seasons with their `works`, total `inputs` and `harvest`, in the order of the ids. */
+/** Seasons with their `works`, planted `areaHa`, total `inputs` and `harvest`, in the order of the ids. */
 export const summariseSeasons = async (db, ids) => {
   await refreshSeasons(db);
   const [seasons, allWorks] = [await findSeasons(db, ids), await worksInSeasons(db, ids)];
@@ -11,7 +11,9 @@ export const summariseSeasons = async (db, ids) => {
     .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
     .map((season) => {
       const works = allWorks.filter(({ seasonId }) => seasonId === season.id);
-      return { ...season, works, inputs: totalInputs(works), harvest: totalYield(works, season) };
+      const areaHa = plantedHa(works, season.assetId) ?? season.areaHa;
+      const totals = { inputs: totalInputs(works), harvest: totalYield(works, season) };
+      return { ...season, ...totals, areaHa, works };
     });
 };
 

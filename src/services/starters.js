@@ -12,11 +12,11 @@ export const starterTemplateId = (orgId, starterId) => idFrom('starter', orgId, 
  * newest version of each by starter id. One that is already there keeps the farm's edits, and comes
  * back if it was archived.
  */
-export const addStarters = async (workspace, { ids, unitSystem } = {}) => {
+export const addStarters = async (workspace, { ids, unitSystem, wording } = {}) => {
   const { db, orgId } = workspace;
   const system = unitSystem ?? (await findRow(db, 'organisations', orgId)).unitSystem;
   const versions = {};
-  for (const { id: starterId, ...form } of listStarters(system)) {
+  for (const { id: starterId, ...form } of listStarters(system, wording)) {
     if (ids && !ids.includes(starterId)) continue;
     const id = starterTemplateId(orgId, starterId);
     if ((await findRow(db, 'templates', id))?.archived) {
