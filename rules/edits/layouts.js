@@ -67,7 +67,7 @@ export const pivotPolygon = (centre, { radiusM, sector, bearing, endBearing }) =
 };
 
 /**
- * A block of plots from its front left corner: `[{ number, geometry }]`. Rows follow each other
+ * A block of plots from its front left corner: `[{ label, geometry }]`. Rows follow each other
  * along `bearing`, and plot 203 is the third from the left in the second row.
  */
 export const plotBlock = (corner, layout) => {
@@ -90,7 +90,7 @@ export const plotBlock = (corner, layout) => {
       [left, front],
     ].map(at);
     return {
-      number: (row + 1) * 100 + column + 1,
+      label: String((row + 1) * 100 + column + 1),
       geometry: { type: 'Polygon', coordinates: [ring] },
     };
   });
@@ -110,5 +110,6 @@ export const pullHandle = (origin, layout, handle, position) => {
   const turned = { ...layout, [handle]: Math.round(bearingDeg(origin, position) * 10) / 10 };
   if (!layout.radiusM || handle !== 'bearing') return turned;
   const [least, most] = LAYOUT_LIMITS.radiusM;
-  return { ...turned, radiusM: Math.min(most, Math.max(least, distanceM(origin, position))) };
+  const radiusM = Math.round(distanceM(origin, position) * 10) / 10;
+  return { ...turned, radiusM: Math.min(most, Math.max(least, radiusM)) };
 };

@@ -82,6 +82,20 @@ export const addPoint = (outline, position) => {
     : insertPoint(outline, { path: open, index: points.length }, position);
 };
 
+/** Splits the edge that ends at `{ path, index }` in the middle. */
+export const addMidpoint = (outline, { path, index }) => {
+  const { points } = outline.paths[path];
+  const [a, b] = [points[index - 1], points[index % points.length]];
+  return insertPoint(outline, { path, index }, [(a[0] + b[0]) / 2, (a[1] + b[1]) / 2]);
+};
+
+/** Adds a walked track to the path being drawn. It replaces a shape that was already finished. */
+export const addTrack = (outline, track) => {
+  if (!track.length) return outline;
+  const base = outline.open === null ? emptyOutline(outline.kind) : outline;
+  return spliced(base, { path: base.open, index: base.paths[base.open].points.length }, 0, track);
+};
+
 /** Deletes a whole line or hole, or a part with its holes. */
 export const removePath = (outline, path) => {
   const { kind, paths } = outline;

@@ -4,6 +4,7 @@ import { meetingOf } from '../geometry/edges.js';
 import { distanceM } from '../geometry/measure.js';
 import { metresPerDegree, nearestOnPaths } from '../geometry/plane.js';
 import { signedSpan } from './faces.js';
+import { addTrack } from './outline.js';
 
 /** The accuracies in metres that a person may ask of fixes. */
 export const WALK_LIMITS_M = [5, 10, 25];
@@ -76,4 +77,10 @@ export const simplifyTrack = (track, closed) => {
   const points = closed && track.length > 3 ? withoutOvershoot(track) : track;
   if (points.length < 3) return points;
   return closed ? withoutLoops(straightened(points)) : straightened(points);
+};
+
+/** An outline with a finished walk's track added, simplified. */
+export const finishWalk = (outline, { track }) => {
+  const isWhole = !outline.paths[outline.open]?.points.length;
+  return addTrack(outline, simplifyTrack(track, outline.kind === 'polygon' && isWhole));
 };

@@ -15,6 +15,6 @@ export const writeShapeDraft = async (tx, id, draft) => {
 /** The `{ id, name }` of each unfinished shape, the latest first. */
 export const listShapeDrafts = (reader) =>
   reader.all(
-    `SELECT value ->> 'id' AS id, value ->> '$.details.name' AS name FROM localValues
+    `SELECT value ->> 'id' AS id, value ->> '$.details.draw.names[0]' AS name FROM localValues
      WHERE key GLOB 'shapeDraft:*' ORDER BY rowid DESC`,
   );

@@ -20,6 +20,10 @@ jest.mock('react-native-webview', () => require('./standIns/webView.js'));
 jest.mock('@react-native-community/geolocation', () => require('./standIns/geolocation.js'));
 jest.mock('react-native-keychain', () => require('./standIns/keychain.js'));
 jest.mock('react-native-config', () => ({}));
+jest.mock('@sayem314/react-native-keep-awake', () => ({
+  activateKeepAwake: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),

@@ -49,7 +49,10 @@ test('a changed shape keeps the earlier one, and a new name does not', async () 
 
 test('a refused save keeps the unfinished shape, and a good one drops it', async () => {
   const { workspace, field, boundary } = await farmWithField();
-  await keepShapeDraft(workspace, { id: 'd', draft: { id: 'd', details: { name: 'South' } } });
+  await keepShapeDraft(workspace, {
+    id: 'd',
+    draft: { id: 'd', details: { draw: { names: ['South'] } } },
+  });
   const shape = { ...boundary, geometry: field.geometry, draftId: 'd' };
   await assert.rejects(saveShape(workspace, { ...shape, parentId: null }), {
     code: 'field_needs_farm',

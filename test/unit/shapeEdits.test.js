@@ -171,7 +171,7 @@ test('plots have their size, spacing and numbers at any bearing', () => {
     bearing: 37,
   };
   const plots = plotBlock([10, 60], layout);
-  assert.deepEqual([plots.length, plots[0].number, plots.at(-1).number], [12, 101, 304]);
+  assert.deepEqual([plots.length, plots[0].label, plots.at(-1).label], [12, '101', '304']);
   plots.forEach(({ geometry }) => assertNear(hectares(geometry), 0.003, 1e-4));
   const expected = destination(destination([10, 60], 37, 24), 127, 10.5);
   assert.ok(distanceM(plots.at(-1).geometry.coordinates[0][0], expected) < 0.005);

@@ -1,1 +1,3 @@
-export default { homes: {}, details: {}, flows: {} };
+import ShapeEditorScreen from './ShapeEditorScreen.js';
+
+export default { homes: {}, details: {}, flows: { ShapeEditor: ShapeEditorScreen } };

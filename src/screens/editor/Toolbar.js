@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import ActionSheet from '../../components/ActionSheet.js';
+import useWide from '../../hooks/useWide.js';
+import { t } from '../../i18n/i18n.js';
+import theme from '../../themes/theme.js';
+import ToolButton from './ToolButton.js';
+
+/** The `quick` actions, always one tap away, and `more`: beside them on a tablet, in a menu on a phone. */
+const Toolbar = ({ quick, more }) => {
+  const [open, setOpen] = useState(false);
+  const { width, height, fontScale } = useWindowDimensions();
+  const spread = useWide() && height >= 600;
+  const usable = more.filter(({ disabled }) => !disabled);
+  const menu = {
+    icon: 'tools',
+    title: t('editor_tools'),
+    disabled: !usable.length,
+    onPress: () => setOpen(true),
+  };
+  const columns = width > height ? 3 : 8;
+  const size = spread ? { width: `${100 / columns}%` } : { flexGrow: 1, flexBasis: 60 * fontScale };
+  return (
+    <View style={styles.bar}>
+      {[...quick, ...(spread ? more : [menu])].map(({ detail, ...action }) => (
+        <ToolButton key={action.title} {...action} accessibilityHint={detail} style={size} />
+      ))}
+      {open && (
+        <ActionSheet title={t('editor_tools')} actions={usable} onClose={() => setOpen(false)} />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', flexWrap: 'wrap', padding: theme.space.xs, paddingTop: 0 },
+});
+
+export default Toolbar;
