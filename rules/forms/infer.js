@@ -43,3 +43,6 @@ export const unitOfTerm = (term, fieldOf) => {
   if (!term.of || ['multiply', 'divide', 'root', 'roundUp'].includes(term.op)) return undefined;
   return term.of.map((each) => unitOfTerm(each, fieldOf)).find(Boolean);
 };
+
+/** Whether a formula gives a date, with or without its time. */
+export const isOnDates = (formula, fieldOf) => isDate(kindsOf(formula, fieldOf)[0]);

@@ -56,9 +56,12 @@ const failedCheck = (check, scope) => {
   const outcome = holds(check, scope);
   if (outcome === CLASH) return { code: 'not_comparable', warn: true };
   if (outcome !== false) return null;
-  const named = termsOf([check]).filter(({ key }) => key);
-  const labels = Object.fromEntries(named.map(({ key }) => [key, scope.field(key)?.label]));
-  return { code: 'check', warn: Boolean(check.warn), check, labels };
+  const used = new Set(termsOf([check]).map(({ key }) => scope.field(key)));
+  // Enough of each field to put the check into words, far from the template.
+  const named = [...used]
+    .filter(Boolean)
+    .map(({ key, label, type, result }) => ({ key, label, type, result }));
+  return { code: 'check', warn: Boolean(check.warn), check, named };
 };
 
 /** Whether a shown field must be answered. */

@@ -1,3 +1,5 @@
+import { useId } from 'react';
+import { findRow } from '../models/rows.js';
 import { latestVersion, listPublished, listWorkingCopies } from '../models/templates.js';
 import { useLocalQuery, useRow } from './useWorkspace.js';
 
@@ -22,3 +24,9 @@ export const useLatestVersion = (templateId) => {
   });
   return templateId ? data : null;
 };
+
+/** A working copy to edit, never from the cache: editing a stale one would overwrite newer work. */
+export const useWorkingCopy = (id) =>
+  useLocalQuery(['workingCopy', id, useId()], ['templates'], (db) => findRow(db, 'templates', id), {
+    gcTime: 0,
+  }).data;

@@ -1,7 +1,14 @@
+import { isOnDates } from '../../rules/forms/infer.js';
 import { formatDate, formatQuantity } from './format.js';
 import { t } from './i18n.js';
 
 const SIGNS = { add: '+', subtract: '−', multiply: '×', divide: '÷' };
+
+/** A field's label, or words that say it has none yet. */
+export const titleOf = ({ label }) => label.trim() || t('builder_no_label');
+
+/** A text with its first letter in capitals. */
+export const capitalised = (text) => `${text.charAt(0).toUpperCase()}${text.slice(1)}`;
 
 /** A fixed number with all its digits and its unit. */
 export const describeAmount = (value, unit) => formatQuantity(value, unit, 10);
@@ -38,15 +45,23 @@ export const describeFormula = (formula, labelOf, nested) => {
   return nested && of.length > 1 ? `(${words})` : words;
 };
 
-/** One test as a clause. `mood` is `is` for a condition, or `must` for a check. */
-export const describeTest = ({ left, is, right, options }, labelOf, mood = 'is') => {
+const ORDERINGS = ['gt', 'gte', 'lt', 'lte'];
+
+/** The name by which a test is worded: dates come "after", where numbers are "above". */
+export const wordingOf = ({ left, is }, fieldOf) =>
+  ORDERINGS.includes(is) && isOnDates(left, fieldOf) ? `${is}_date` : is;
+
+/** One test as a clause. `mood` is `is` for a condition, or `must` or `should` for a check. */
+export const describeTest = (test, fieldOf, mood = 'is') => {
+  const { left, right, options } = test;
+  const labelOf = (key) => fieldOf(key) && titleOf(fieldOf(key));
   const object = right ? describeFormula(right, labelOf) : listed(options ?? [], 'form_or');
-  const state = sentence(`form_test_${is}`, { object });
+  const state = sentence(`form_test_${wordingOf(test, fieldOf)}`, { object });
   return sentence(`form_${mood}`, { subject: describeFormula(left, labelOf), state });
 };
 
 /** A condition or a check as a sentence with no full stop. */
-export const describeCondition = ({ match, tests }, labelOf, mood) =>
+export const describeCondition = ({ match, tests }, fieldOf, mood) =>
   tests
-    .map((test) => describeTest(test, labelOf, mood))
+    .map((test) => describeTest(test, fieldOf, mood))
     .join(` ${t(match === 'any' ? 'form_or' : 'form_and')} `);

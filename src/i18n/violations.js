@@ -1,5 +1,5 @@
 import { LIMITS } from '../../rules/forms/schema.js';
-import { describeAmount, describeCondition, sentence } from './formSentences.js';
+import { capitalised, describeAmount, describeCondition, sentence } from './formSentences.js';
 import { t } from './i18n.js';
 
 /** A range in words, such as "from 0 to 14 kg". Either end may be missing. */
@@ -10,13 +10,13 @@ export const describeRange = (min, max, unit) => {
 };
 
 /** Words one of the form engine's violations, for the place beside its field. */
-export const describeViolation = ({ code, warn, min, max, unit, check, labels }) => {
+export const describeViolation = ({ code, warn, min, max, unit, check, named }) => {
   if (code === 'range') {
     const range = describeRange(min, max, unit);
     return sentence(warn ? 'violation_unusual' : 'violation_range', { range });
   }
   if (code !== 'check') return t(`violation_${code}`, LIMITS);
   const mood = warn ? 'should' : 'must';
-  const rule = describeCondition(check, (key) => labels[key], mood);
-  return check.message || `${rule[0].toUpperCase()}${rule.slice(1)}.`;
+  const rule = describeCondition(check, (key) => named.find((field) => field.key === key), mood);
+  return check.message || `${capitalised(rule)}.`;
 };

@@ -24,7 +24,6 @@ export const listWorkingCopies = (reader) =>
     reader,
     'templates',
     `SELECT templates.id, templates.name, templates.category, templates.archived, newest.version,
-       json_array_length(templates.fields) AS fieldCount,
        (templates.name, templates.category, templates.fields)
          <> (newest.name, newest.category, newest.fields) AS changed
      FROM templates LEFT JOIN templateVersions AS newest ON newest.id = ${NEWEST_ID}

@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { Platform } from 'react-native';
 import theme from '../themes/theme.js';
-import ScreenStack from './ScreenStack.js';
+import ScreenStack from '../components/ScreenStack.js';
 
 const THEME = {
   ...DefaultTheme,

@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { t } from '../i18n/i18n.js';
 import theme from '../themes/theme.js';
 import { DETAILS, HOMES } from './routes.js';
-import ScreenStack from './ScreenStack.js';
+import ScreenStack from '../components/ScreenStack.js';
 import TabBar from './TabBar.js';
 
 const Tab = createBottomTabNavigator();

@@ -105,3 +105,9 @@ export const renameOption = (fields, key, from, to) => {
     return { ...withSettings(part, { default: usual }), options: part.options.map(swap) };
   });
 };
+
+/** A choice field with new options. A default that is no longer one of them goes. */
+export const withOptions = (field, options) => {
+  const kept = [field.default].flat().filter((option) => options.includes(option));
+  return withSettings(field, { options, default: field.type === 'multiChoice' ? kept : kept[0] });
+};

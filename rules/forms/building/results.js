@@ -1,6 +1,6 @@
-import { COMMON_UNITS, SYSTEM_UNITS, unitInSystem } from '../../units.js';
+import { COMMON_UNITS, dimensionOf, SYSTEM_UNITS, unitInSystem } from '../../units.js';
 import { termsOf, unitsOf } from '../fields.js';
-import { kindsOf, unitOfTerm } from '../infer.js';
+import { isOnDates, kindsOf, unitOfTerm } from '../infer.js';
 import { isDate, PLAIN, scaleOf } from '../kinds.js';
 import { LIMITS } from '../schema.js';
 import { withSettings } from './edits.js';
@@ -36,10 +36,15 @@ const suggested = (formula, fieldOf, unitSystem) =>
     ? kindsOf(formula, fieldOf).map((kind) => resultUnits(formula, kind, fieldOf, unitSystem)[0])
     : [];
 
-/** A field with a list of units, the usual one first. */
+/** A field with a list of units, the usual one first. Its limits and default are in that one. */
 export const withUnits = (field, units) => {
   const [unit, ...others] = [...new Set(units)].filter(Boolean);
-  return withSettings(field, { unit, units: others.slice(0, LIMITS.units) });
+  return withSettings(field, {
+    unit,
+    units: others.slice(0, LIMITS.units),
+    default: field.default && { value: field.default.value, unit: unit ?? null },
+    defaultFrom: dimensionOf(unit) === 'area' && field.defaultFrom,
+  });
 };
 
 /**
@@ -67,6 +72,6 @@ export const withFormula = (field, formula, fieldOf, unitSystem) => {
 
 /** The unit to propose for a fixed number that is compared with a formula, or added to it. */
 export const unitBeside = (formula, fieldOf, unitSystem) => {
-  if (isDate(kindsOf(formula, fieldOf)[0])) return 'd';
+  if (isOnDates(formula, fieldOf)) return 'd';
   return suggested(formula, fieldOf, unitSystem)[0] ?? null;
 };

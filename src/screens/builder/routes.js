@@ -1,1 +1,7 @@
-export default { homes: {}, details: {}, flows: {} };
+import FormBuilderScreen from './FormBuilderScreen.js';
+import TemplatesScreen from './templates/TemplatesScreen.js';
+
+export default {
+  details: { Templates: TemplatesScreen },
+  flows: { FormBuilder: FormBuilderScreen },
+};

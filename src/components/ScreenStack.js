@@ -1,5 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import FaultBoundary from '../components/FaultBoundary.js';
+import FaultBoundary from './FaultBoundary.js';
 
 const Stack = createStackNavigator();
 

@@ -1,0 +1,20 @@
+/** The icon of each type of field. */
+export const FIELD_ICONS = {
+  text: 'format-text',
+  number: 'numeric',
+  singleChoice: 'radiobox-marked',
+  multiChoice: 'checkbox-multiple-marked-outline',
+  yesNo: 'toggle-switch-outline',
+  date: 'calendar',
+  dateTime: 'calendar-clock',
+  photo: 'camera-outline',
+  location: 'map-marker-outline',
+  asset: 'vector-polygon',
+  equipment: 'tractor',
+  person: 'account-outline',
+  sensor: 'access-point',
+  signature: 'draw',
+  calculated: 'calculator-variant-outline',
+  group: 'repeat',
+  section: 'format-header-1',
+};
