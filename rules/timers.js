@@ -1,6 +1,7 @@
 import { isManager } from './roles.js';
 
-const LONG_MS = 16 * 3_600_000;
+/** An entry longer than this is flagged. */
+export const LONG_MINUTES = 16 * 60;
 
 /** The statuses of work that is still to do. */
 export const OPEN_STATUSES = ['open', 'inProgress'];
@@ -19,7 +20,7 @@ export const elapsedMs = ({ start, end }, now) =>
   Math.max(0, (end ? Date.parse(end) : now) - Date.parse(start));
 
 /** Whether an entry is over 16 hours, which is most likely a forgotten timer. */
-export const isLong = (entry, now) => elapsedMs(entry, now) > LONG_MS;
+export const isLong = (entry, now) => Math.round(elapsedMs(entry, now) / 60_000) > LONG_MINUTES;
 
 /** The `end` and `minutes` of an entry that stops at an instant. A clock set back gives no minus time. */
 export const endingAt = ({ start }, at) => {

@@ -57,7 +57,7 @@ export const statedOffset = ({ columns, preamble }, time) => {
     .replace('−', '-');
   const [text] =
     offset.exec(headings) ??
-    /(?:^|[^a-z])(?:gmt|utc)\b/i.exec(headings) ??
+    /(?:^|[^a-z])(?:gmt|utc)\b(?!\W*\d)/i.exec(headings) ??
     offset.exec(preamble) ??
     /time ?zone\W+(?:gmt|utc)\b/i.exec(preamble) ??
     [];

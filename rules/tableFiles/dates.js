@@ -96,7 +96,8 @@ const clockText = ([first, minute]) => {
  * Joins a time that is spread over columns into one text: a date and a time of day; a year and a day
  * of the year; or a year, month and day. An hour and a minute may follow.
  */
-export const joinTime = (cells, { dayOfYear }) => {
+export const joinTime = (written, { dayOfYear }) => {
+  const cells = written.map((cell) => cell.replace(/^(\d+)[.,]0+$/, '$1'));
   const [first, second, third] = cells;
   if (cells.length === 1) return first;
   if (!/^\d{4}$/.test(first)) return first + clockText(cells.slice(1));

@@ -68,8 +68,12 @@ const findHeadings = (rows) => {
  */
 export const readTable = (bytes) => {
   checkTableSize(bytes.length);
-  const text = strFromU8(bytes).replace(/\r\n?/g, '\n');
-  if (text.includes('\0')) throw new Problem('table_not_text');
+  if (bytes.subarray(0, 16).includes(0)) throw new Problem('table_not_text');
+  // A logger that loses power leaves NUL characters in its file.
+  const text = strFromU8(bytes)
+    .replace(/\r\n?/g, '\n')
+    .replaceAll('\0', '')
+    .replace(/[！-～]/g, (wide) => wide.normalize('NFKC'));
   const delimiter = findDelimiter(text);
   const { data, errors } = Papa.parse(text, { delimiter, preview: 2 * MAX_ROWS + SAMPLE_ROWS });
   const unclosed = errors.find(({ code }) => code === 'MissingQuotes');

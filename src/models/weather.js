@@ -1,7 +1,7 @@
 import { accumulateGdd } from '../../rules/gdd.js';
 import { addDays, MAX_DAYS } from '../../rules/weather/days.js';
 import { CURRENT, parentChain } from './assets.js';
-import { findRow } from './rows.js';
+import { findRow, LIST } from './rows.js';
 
 /** The organisation's `{ baseC, capC, seasonStart }`. With no start set, a season is a calendar year. */
 export const readGddSettings = async (reader) =>
@@ -19,12 +19,14 @@ export const listStationHolders = (reader) =>
      ORDER BY name COLLATE NOCASE`,
   );
 
-/** The names of the stations that a farm uses or that have days. */
-export const listStations = async (reader) => {
-  const rows = await reader.all(
-    `SELECT stationId FROM assets WHERE stationId IS NOT NULL AND ${CURRENT}
-     UNION SELECT DISTINCT stationId FROM dailyWeather WHERE deleted = 0`,
-  );
+/** The names of the stations that these assets use or, given none, that any uses or that have days. */
+export const listStations = async (reader, assetIds) => {
+  const used = `SELECT DISTINCT stationId FROM assets WHERE stationId IS NOT NULL AND ${CURRENT}`;
+  const rows = assetIds
+    ? await reader.all(`${used} AND id IN ${LIST}`, [JSON.stringify(assetIds)])
+    : await reader.all(
+        `${used} UNION SELECT DISTINCT stationId FROM dailyWeather WHERE deleted = 0`,
+      );
   return rows.map(({ stationId }) => stationId).sort((a, b) => a.localeCompare(b));
 };
 

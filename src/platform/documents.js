@@ -1,4 +1,5 @@
 import {
+  appendFile,
   CachesDirectoryPath,
   mkdir,
   readFile,
@@ -43,11 +44,11 @@ export const pickFile = async () => {
 export const sharePath = (path, mime) =>
   Share.open({ url: `file://${encodeURI(path)}`, type: mime, failOnCancel: false });
 
-/** Writes text to a file and hands it to the share sheet. */
-export const shareText = async ({ name, mime, text }) => {
+/** Starts a text file: `write(text)` adds to it, and `share()` hands it to the share sheet. */
+export const startFile = async (name, mime) => {
   const folder = `${CachesDirectoryPath}/shared`;
   const path = `${folder}/${name.replace(/[\\/:*?"<>|#%]/g, '-')}`;
   await mkdir(folder);
-  await writeFile(path, text, 'utf8');
-  await sharePath(path, mime);
+  await writeFile(path, '', 'utf8');
+  return { write: (text) => appendFile(path, text, 'utf8'), share: () => sharePath(path, mime) };
 };

@@ -11,9 +11,14 @@ export const pickFile = () =>
     input.click();
   });
 
-/** Downloads text as a file. */
-export const shareText = async ({ name, mime, text }) => {
-  const href = URL.createObjectURL(new Blob([text], { type: mime }));
-  Object.assign(document.createElement('a'), { href, download: name }).click();
-  setTimeout(() => URL.revokeObjectURL(href), 60_000);
+/** Starts a text file: `write(text)` adds to it, and `share()` downloads it. */
+export const startFile = async (name, type) => {
+  // Blobs lie outside the page's memory, and the browser moves large ones to disk.
+  const parts = [];
+  const share = async () => {
+    const href = URL.createObjectURL(new Blob(parts, { type }));
+    Object.assign(document.createElement('a'), { href, download: name }).click();
+    setTimeout(() => URL.revokeObjectURL(href), 60_000);
+  };
+  return { write: async (text) => parts.push(new Blob([text])), share };
 };

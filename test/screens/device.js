@@ -29,6 +29,9 @@ jest.mock('react-native-image-picker', () => ({
   launchImageLibrary: jest.fn(),
 }));
 jest.mock('react-native-date-picker', () => 'DatePicker');
+jest.mock('react-native-html-to-pdf', () => ({
+  generatePDF: jest.fn(async ({ fileName }) => ({ filePath: `/cache/${fileName}.pdf` })),
+}));
 jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({})) }));
 jest.mock('@dr.pogodin/react-native-fs', () => require('./standIns/files.js'));
 jest.mock('@react-native-documents/picker', () => require('./standIns/documentPicker.js'));

@@ -1,5 +1,10 @@
 import syncedTable from './syncedTable.js';
 
+const count = (row, change) => `
+  INSERT INTO recordCounts SELECT ${row}.templateId, ${row}.category, ${change}
+  WHERE ${row}.deleted = 0 AND ${row}.status = 'submitted'
+  ON CONFLICT DO UPDATE SET count = count + excluded.count;`;
+
 export default [
   syncedTable('equipment', 'name TEXT, kind TEXT, identifier TEXT, active INTEGER'),
   syncedTable(
@@ -20,5 +25,13 @@ export default [
   'CREATE INDEX sensorReadingsByTime ON sensorReadings (sensorId, at)',
   syncedTable('dailyWeather', 'stationId TEXT, date TEXT, tMaxC REAL, tMinC REAL, fetchedAt TEXT'),
   'CREATE INDEX dailyWeatherByDay ON dailyWeather (stationId, date)',
+  'CREATE INDEX assetsByStation ON assets (stationId) WHERE stationId IS NOT NULL',
   syncedTable('gddSettings', 'baseC REAL, capC REAL, seasonStart TEXT'),
+
+  // Kept in step with records, so that the dashboard opens without counting them.
+  `CREATE TABLE recordCounts (
+    templateId TEXT, category TEXT, count INTEGER, PRIMARY KEY (templateId, category)) WITHOUT ROWID`,
+  `CREATE TRIGGER countOnInsert AFTER INSERT ON records BEGIN ${count('new', 1)} END`,
+  `CREATE TRIGGER countOnUpdate AFTER UPDATE ON records BEGIN ${count('old', -1)} ${count('new', 1)} END`,
+  `CREATE TRIGGER countOnDelete AFTER DELETE ON records BEGIN ${count('old', -1)} END`,
 ];

@@ -10,6 +10,8 @@ export const mkdir = (folder) => fs.promises.mkdir(folder, { recursive: true });
 export const readFile = (file, encoding = 'utf8') => fs.promises.readFile(file, encoding);
 export const writeFile = (file, text, encoding = 'utf8') =>
   fs.promises.writeFile(file, text, encoding);
+export const appendFile = (file, text, encoding = 'utf8') =>
+  fs.promises.appendFile(file, text, encoding);
 export const unlink = (file) => fs.promises.rm(file, { recursive: true });
 export const exists = async (file) => fs.existsSync(file);
 export const copyFile = (from, to) => fs.promises.copyFile(from, to);

@@ -7,7 +7,7 @@ import { useAction } from '../../../hooks/useWorkspace.js';
 import { sentence } from '../../../i18n/formSentences.js';
 import { t } from '../../../i18n/i18n.js';
 import { findRow } from '../../../models/rows.js';
-import { shareText } from '../../../platform/documents.js';
+import { startFile } from '../../../platform/documents.js';
 import {
   copyTemplate,
   deleteTemplate,
@@ -18,7 +18,9 @@ import {
 const exportTemplate = async ({ db }, id) => {
   const template = await findRow(db, 'templates', id);
   const name = `${template.name.slice(0, 60)}.farmform.json`;
-  await shareText({ name, mime: 'application/json', text: writeTemplateFile(template) });
+  const file = await startFile(name, 'application/json');
+  await file.write(writeTemplateFile(template));
+  await file.share();
 };
 
 /** What can be done to a template. It stays mounted with no `template`, so that its actions finish. */
