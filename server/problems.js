@@ -24,7 +24,7 @@ const CATALOGUE = {
 };
 
 // SQLite, the file system and PostgreSQL each have their own word for it.
-const DISK_FULL = ['SQLITE_FULL', 'ENOSPC', '53100'];
+const DISK_FULL = ['SQLITE_FULL', 'ENOSPC', 'EDQUOT', 'EFBIG', '53100'];
 
 const codeOf = (error) => {
   if (error instanceof Problem) return error.code;

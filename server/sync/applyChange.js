@@ -33,7 +33,7 @@ const store = async (ledger, change, sender, { entry, receipts, merged }) => {
   }
   if (row.deleted && !stored.deleted) await deleteBelow(ledger, table, row, sender);
   else if (stored.deleted && row.deletionId !== stored.deletionId) {
-    await restoreBelow(ledger, table, stored);
+    await restoreBelow(ledger, table, stored, sender);
   }
 };
 

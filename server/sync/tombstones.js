@@ -1,5 +1,7 @@
+import Problem from '../../rules/problem.js';
 import { linksUnder } from '../../rules/sync.js';
 import { TABLES } from '../../rules/tables/index.js';
+import { checkRow } from './checks.js';
 
 const descend = async (ledger, table, ids, visit) => {
   for (const link of linksUnder(table)) {
@@ -33,12 +35,21 @@ export const deleteBelow = (ledger, table, { id, deletionId }, sender) =>
     return true;
   });
 
-/** Restores what one deletion took from under a row, including rows that the sender never had. */
-export const restoreBelow = (ledger, table, { id, deletionId }) =>
-  descend(ledger, table, [id], async (child) => {
-    if (child.row.deletionId !== deletionId) return false;
-    const alive = { ...child.row, deleted: false, deletionId: null };
-    const row = await joinDeletionAbove(ledger, child.table, alive);
-    await ledger.amend(child.table, row.id, row);
-    return true;
+/**
+ * Restores what one deletion took from under a row, including rows that the sender never had. One
+ * that its table's rule no longer allows stays in the trash.
+ */
+export const restoreBelow = (ledger, table, { id, deletionId }, { member, now }) =>
+  descend(ledger, table, [id], async ({ table: below, row: stored }) => {
+    if (stored.deletionId !== deletionId) return false;
+    const alive = { ...stored, deleted: false, deletionId: null };
+    const row = await joinDeletionAbove(ledger, below, alive);
+    try {
+      const checked = await checkRow(below, { row, stored, member, store: ledger, now });
+      await ledger.amend(below, row.id, checked);
+      return true;
+    } catch (error) {
+      if (error instanceof Problem) return false;
+      throw error;
+    }
   });

@@ -11,6 +11,10 @@ import { LIST } from './rows.js';
 /** The outbox's name for the bytes of a photo. The `rowId` is the photo's. */
 export const PHOTO_FILES = 'photoFiles';
 
+/** SQL that leaves out the bytes of a photo whose row has yet to reach the server. */
+export const NOT_BEHIND_ITS_ROW = `NOT (outbox.tableName = '${PHOTO_FILES}' AND EXISTS (
+  SELECT 1 FROM outbox AS other WHERE other.tableName = 'photos' AND other.rowId = outbox.rowId))`;
+
 /** Marks rows, given as `[id, base]`, as pending. */
 export const markPending = async (tx, table, bases, { edited = true, restores = '' } = {}) => {
   await tx.run(

@@ -1,4 +1,4 @@
-import { PHOTO_FILES } from './outbox.js';
+import { NOT_BEHIND_ITS_ROW, PHOTO_FILES } from './outbox.js';
 import { findRows } from './rows.js';
 
 /** The groups of the sync sheet, the most urgent first. */
@@ -9,7 +9,7 @@ export const SYNC_TABLES = ['outbox', 'keptEdits'];
 
 const ITEMS = `
   SELECT NULL AS keptId, tableName, rowId, state AS kind, reason, NULL AS copy FROM outbox
-  WHERE state != 'withdrawn'
+  WHERE state != 'withdrawn' AND ${NOT_BEHIND_ITS_ROW}
   UNION ALL SELECT _rowid_, tableName, rowId, kind, reason, copy FROM keptEdits`;
 
 /** How many items there are of each kind. */

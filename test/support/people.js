@@ -9,6 +9,7 @@ import {
 import { createApi } from '../../src/api/client.js';
 import { openWorkspace } from '../../src/models/workspace.js';
 import { syncOnce } from '../../src/services/sync/sync.js';
+import memoryPhotoFiles from './photoFiles.js';
 import sqliteDriver from './sqliteDriver.js';
 
 export const PASSWORD = 'rain-on-barley';
@@ -49,7 +50,14 @@ export const createMember = async (admin, role, displayName = `Test ${role}`) =>
 
 /** A person's device without screens: a synced workspace on real SQLite, with `sync()`. */
 export const openDevice = async ({ api, orgId, memberId }, options) => {
-  const device = await openWorkspace({ api, orgId, memberId, driver: sqliteDriver(), ...options });
+  const device = await openWorkspace({
+    api,
+    orgId,
+    memberId,
+    driver: sqliteDriver(),
+    photoFiles: memoryPhotoFiles(),
+    ...options,
+  });
   device.sync = () => syncOnce(device);
   await device.sync();
   return device;

@@ -99,6 +99,7 @@ const backUpOrRestore = async (run) => {
   if (run.restore) {
     await run.restore();
     await startNewEpoch(db, run.clock.time);
+    run.history.restored = true;
   }
   run.restore = run.restore ? null : await snapshotOrg(db, run.orgId);
 };

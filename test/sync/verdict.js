@@ -25,8 +25,7 @@ const reads = (tables, member, table, row) => {
 };
 
 const checkConverged = async (tables, { db, memberId }) => {
-  const waiting = await db.all("SELECT * FROM outbox WHERE state != 'rejected'");
-  assert.deepEqual(waiting, []);
+  assert.deepEqual(await listItems(db, 'pending'), []);
   const member = tables.members.get(memberId);
   for (const table of Object.keys(TABLES)) {
     const here = await selectRows(
@@ -62,9 +61,15 @@ const keptOn = async ({ db }) => {
   return items.flat().map(({ row }) => row);
 };
 
-const checkNothingLost = async (tables, { writes, givenUp }) => {
+const checkNothingLost = async (tables, phones, { writes, givenUp, restored }) => {
+  const kept = new Map();
+  for (const phone of phones) kept.set(phone, await keptOn(phone.device));
   for (const { table, row, phone } of writes) {
-    const copies = [tables[table].get(row.id), ...(await keptOn(phone.device))].filter(Boolean);
+    // After a restore, an edit that loses is kept by the device that gave it back.
+    const keepers = restored ? phones : [phone];
+    const copies = keepers
+      .flatMap((each) => kept.get(each))
+      .concat(tables[table].get(row.id) ?? []);
     const isHeld = copies.some((copy) => markOf(copy) === markOf(row));
     assert.ok(isHeld || givenUp.has(markOf(row)), `edit "${markOf(row)}" of ${row.id} is lost`);
   }
@@ -75,7 +80,7 @@ export const judge = async ({ server, orgId, phones, history }) => {
   const tables = await serverRows(server.app.db, orgId);
   for (const { device } of phones) await checkConverged(tables, device);
   checkRules(tables);
-  await checkNothingLost(tables, history);
+  await checkNothingLost(tables, phones, history);
   for (const { hash } of tables.photos.values()) {
     assert.ok(await hasPhoto(photoPath(server.dataDir, orgId, hash)), 'each photo has its bytes');
   }

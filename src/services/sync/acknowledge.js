@@ -37,7 +37,9 @@ const acknowledgeTable = async (tx, table, answers) => {
   await dropRows(tx, table, hidden);
   await clearEntries(tx, table, done);
   if (table !== 'photos') return;
-  const stored = answers.filter(({ row, result }) => row.hash && result.status === 200);
+  const stored = answers.filter(
+    ({ row, result }) => row.hash && (result.status === 200 || result.row),
+  );
   await markPending(
     tx,
     PHOTO_FILES,

@@ -1,6 +1,11 @@
 import { SYNC_LIMITS } from '../../../rules/sync.js';
 import { listMissingPhotos, uploadPhoto } from '../../api/sync.js';
-import { clearEntries, PHOTO_FILES, setEntryState } from '../../models/outbox.js';
+import {
+  clearEntries,
+  NOT_BEHIND_ITS_ROW,
+  PHOTO_FILES,
+  setEntryState,
+} from '../../models/outbox.js';
 
 // Refusals of this one file. Any other failure would meet the next file too.
 const FILE_FAULTS = ['too_large', 'not_a_photo', 'photo_damaged', 'invalid', 'not_found'];
@@ -8,8 +13,7 @@ const FILE_FAULTS = ['too_large', 'not_a_photo', 'photo_damaged', 'invalid', 'no
 const listUploads = (db) =>
   db.all(
     `SELECT tableName, outbox.rowId, hash, mime FROM outbox LEFT JOIN photos ON id = outbox.rowId
-     WHERE tableName = ? AND state = 'pending'
-       AND outbox.rowId NOT IN (SELECT rowId FROM outbox WHERE tableName = 'photos')
+     WHERE tableName = ? AND state = 'pending' AND ${NOT_BEHIND_ITS_ROW}
      ORDER BY revision, takenAt LIMIT ?`,
     [PHOTO_FILES, SYNC_LIMITS.photoHashes],
   );
