@@ -1,16 +1,8 @@
-import { holds } from './evaluate.js';
+import { same, startCells } from './cells.js';
 import { graphOf } from './graph.js';
-import { breachesOf, isRequired, valueOf } from './judge.js';
-import { LIMITS } from './schema.js';
+import { breachesOf, isRequired } from './judge.js';
 
-const HIDDEN_CELL = { shown: false, value: null, flaw: null };
 const HIDDEN = { shown: false, required: false, value: null, error: null, warning: null };
-const NO_ROWS = [];
-
-const same = (a, b) =>
-  a === b || (a !== null && typeof a === 'object' && JSON.stringify(a) === JSON.stringify(b));
-
-const sameCell = (a, b) => a.shown === b?.shown && a.flaw === b.flaw && same(a.value, b.value);
 
 const sameState = (a, b) =>
   a.shown === b.shown &&
@@ -29,61 +21,16 @@ const pathOf = ({ field, group }, row) =>
  * refers to a missing field is blank.
  */
 export const startFill = (fields, values, record) => {
-  const { nodes, order, byKey } = graphOf(fields);
+  const graph = graphOf(fields);
+  const { nodes, order, byKey } = graph;
   const entered = { ...values };
-  // By a node's rank, then by row; a field outside any group has one row.
-  const cells = order.map(() => NO_ROWS);
-  const states = order.map(() => NO_ROWS);
+  const cells = startCells(graph, entered, record);
+  const { scope, cellOf, rowsOf, isFilled, eachRow } = cells;
+  // By a node's rank, then by row.
+  const states = [];
   const listeners = new Map();
 
-  const rowsOf = ({ field }) => {
-    const rows = entered[field.key];
-    return Array.isArray(rows) && rows.length <= LIMITS.rows ? rows : NO_ROWS;
-  };
-  const cellOf = (node, row = 0) => cells[node.rank][row] ?? HIDDEN_CELL;
-  const isFilled = (group, row) => cellOf(group).value?.[row] === true;
-
-  const scope = {
-    group: null,
-    row: 0,
-    field: (key) => byKey.get(key)?.field,
-    answer: (key) => {
-      const node = byKey.get(key);
-      if (!node || (node.group && node.group !== scope.group)) return null;
-      return cellOf(node, node.group ? scope.row : 0).value;
-    },
-    column: (key) => {
-      const node = byKey.get(key);
-      const group = node?.field.type === 'group' ? node : node?.group;
-      if (!group || !cellOf(group).shown) return null;
-      if (node === group) return (cellOf(group).value ?? NO_ROWS).filter(Boolean);
-      const counted = cells[node.rank].filter(
-        ({ value }, row) => value !== null && isFilled(group, row),
-      );
-      return counted.map(({ value }) => value);
-    },
-  };
-
-  const eachRow = (node, work) => {
-    scope.group = node.group;
-    if (!node.group) return [work(node, entered, 0)];
-    return rowsOf(node.group).map((answers, row) => {
-      scope.row = row;
-      return work(node, answers, row);
-    });
-  };
-
-  const newCell = (node, answers, row) => {
-    const { field } = node;
-    const holder = node.group ?? node.section;
-    if (holder && !cellOf(holder).shown) return HIDDEN_CELL;
-    if (field.showWhen && holds(field.showWhen, scope) !== true) return HIDDEN_CELL;
-    const { value, flaw } = valueOf(field, answers?.[field.key], scope);
-    const [cell, before] = [{ shown: true, value, flaw }, cells[node.rank][row]];
-    return sameCell(cell, before) ? before : cell;
-  };
-
-  const newState = (node, answers, row) => {
+  const newState = (node, row) => {
     const { field, group } = node;
     const cell = cellOf(node, row);
     if (!cell.shown) return HIDDEN;
@@ -95,30 +42,13 @@ export const startFill = (fields, values, record) => {
         state[breach.warn ? 'warning' : 'error'] ??= { ...place, ...breach };
       });
     }
-    const before = states[node.rank][row];
+    const before = states[node.rank]?.[row];
     return before && sameState(state, before) ? before : state;
   };
 
   const refresh = (changed) => {
-    const [stale, unjudged] = [[], new Set()];
-    changed.forEach((node) => {
-      stale[node.rank] = true;
-    });
-    for (let rank = stale.indexOf(true); rank >= 0; rank = stale.indexOf(true, rank + 1)) {
-      const [node, before] = [order[rank], cells[rank]];
-      const after = eachRow(node, newCell);
-      cells[rank] = after;
-      unjudged.add(node);
-      // Which rows count may have changed under a field whose own cells did not.
-      if (node.group || after[0] !== before[0]) {
-        node.feeds.forEach((next) => {
-          stale[next.rank] = true;
-        });
-        node.watchers.forEach((watcher) => unjudged.add(watcher));
-      }
-    }
     const paths = [];
-    unjudged.forEach((node) => {
+    cells.recalculate(changed).forEach((node) => {
       const before = states[node.rank];
       states[node.rank] = eachRow(node, newState);
       states[node.rank].forEach((state, row) => {
@@ -127,11 +57,6 @@ export const startFill = (fields, values, record) => {
     });
     paths.forEach((path) => listeners.get(path)?.forEach((listener) => listener()));
     return paths;
-  };
-
-  const readRecord = (next) => {
-    scope.record = next ?? {};
-    scope.offset = (next?.utcOffsetMin ?? 0) * 60;
   };
 
   const locate = (path) => {
@@ -162,10 +87,6 @@ export const startFill = (fields, values, record) => {
       return [...(within ?? []), error, warning].filter(Boolean);
     });
 
-  readRecord(record);
-  order.forEach((node) => {
-    cells[node.rank] = eachRow(node, newCell);
-  });
   order.forEach((node) => {
     states[node.rank] = eachRow(node, newState);
   });
@@ -202,7 +123,7 @@ export const startFill = (fields, values, record) => {
     },
     /** Follows a change of the record's asset or time. */
     setRecord: (next) => {
-      readRecord(next);
+      cells.setRecord(next);
       return refresh(order);
     },
     /** Each field's error and warning, in form order. */

@@ -18,11 +18,12 @@ const calculated = (field, formula, scope) => {
 const isRow = (row) => typeof row === 'object' && row !== null && !Array.isArray(row);
 
 // A group's own value only says which rows hold an answer, so that typing in a row leaves it be.
-const filledRows = ({ fields }, rows) => {
+const filledRows = ({ fields }, rows, scope) => {
   if (!Array.isArray(rows) || !rows.every(isRow)) return flawed('invalid');
   if (rows.length > LIMITS.rows) return flawed('too_many_rows');
-  const value = rows.map((row) =>
-    fields.some((child) => isInput(child) && isGiven(row[child.key])),
+  const inputs = fields.filter(isInput);
+  const value = rows.map((row, index) =>
+    inputs.some(({ key }) => isGiven(row[key]) && !scope.isHidden(key, index)),
   );
   return { value: value.includes(true) ? value : null, flaw: null };
 };
@@ -35,7 +36,7 @@ export const valueOf = (field, entered, scope) => {
     const { value } = calculated(field, { op: 'area' }, scope);
     return value ? { value: { ...value, auto: true }, flaw: null } : NOTHING;
   }
-  if (field.type === 'group') return filledRows(field, entered);
+  if (field.type === 'group') return filledRows(field, entered, scope);
   const flaw = flawOf(field, entered);
   return flaw ? flawed(flaw) : { value: tidyAnswer(field, entered), flaw: null };
 };

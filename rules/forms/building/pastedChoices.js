@@ -14,8 +14,14 @@ const splitLine = (line) =>
 const unquoted = (item) =>
   /^["“].*["”]$/.test(item) ? item.slice(1, -1).replace(/""/g, '"') : item;
 
+// Letters count only in their order, so that `E. coli` keeps its initial.
+const isNumbered = (item, index) => {
+  const mark = NUMBERING.exec(item)?.[1] ?? '';
+  return /\d/.test(mark) || mark.toLowerCase() === String.fromCharCode(97 + index);
+};
+
 const withoutNumbering = (items) =>
-  items.length > 1 && items.every((item) => NUMBERING.test(item))
+  items.length > 1 && items.every(isNumbered)
     ? items.map((item) => item.replace(NUMBERING, ''))
     : items;
 
