@@ -22,8 +22,7 @@ const findDateOrder = (entries) => {
     ? open.find(({ time }) => orders.some((order) => time.days[order] !== time.days[orders[0]]))
     : open[0];
   if (!doubtful) return orders[0];
-  const choices = orders.length ? orders : DATE_ORDERS;
-  throw new Problem('table_date_order', { row: doubtful.row.number, text: doubtful.text, choices });
+  throw new Problem('table_date_order', { row: doubtful.row.number, text: doubtful.text });
 };
 
 const valueFault = (cell, { value, unit: suffix }, unit) => {

@@ -5,11 +5,11 @@ import { recordTable } from './recordTable.js';
 
 // Excel reads a file as UTF-8 only if it starts with this mark.
 const BYTE_ORDER_MARK = '\uFEFF';
-const LIKE_A_FORMULA = /^(\s*[=+\-@＝＋－＠]|[\t\r\n])/;
+// All that a spreadsheet could run. A negative number starts alike, and has to stay a number.
+const LIKE_A_FORMULA = /^(?!-\d+([.,]\d+)?(e[-+]\d+)?$)(\s*[=+\-@＝＋－＠]|[\t\r\n])/;
 
-// papaparse guards only strings against being read as formulas, so -1,5 must not be one.
 const withDecimalComma = (cell) =>
-  typeof cell === 'number' ? { toString: () => String(cell).replace('.', ',') } : cell;
+  typeof cell === 'number' ? String(cell).replace('.', ',') : cell;
 
 /**
  * Writes a filter's submitted records as CSV, a row for each, through `write(text)`.
@@ -22,7 +22,7 @@ export const writeCsv = async ({ db }, { filter, unitSystem, decimalComma, write
   const options = {
     delimiter: decimalComma ? ';' : ',',
     escapeFormulae: LIKE_A_FORMULA,
-    quotes: (cell) => typeof cell === 'string' && /[,;\t]/.test(cell),
+    quotes: (cell) => typeof cell === 'string' && /[;\t]/.test(cell),
   };
   const lines = (rows) =>
     `${Papa.unparse(decimalComma ? rows.map((row) => row.map(withDecimalComma)) : rows, options)}\r\n`;

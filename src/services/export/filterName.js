@@ -1,11 +1,12 @@
 import { t } from '../../i18n/i18n.js';
+import { seasonTitle } from '../../i18n/seasons.js';
 import { findRow } from '../../models/rows.js';
-import { findSeasons } from '../../models/seasons.js';
+import { findSeasons, yearId } from '../../models/seasons.js';
 
 const seasonName = async (db, seasonId) => {
   const [season] = await findSeasons(db, [seasonId]);
-  if (!season) return t('dashboard_year', { year: seasonId.replace('year:', '') });
-  return [season.crop, season.harvestYear].filter(Boolean).join(' ');
+  if (!season) return t('season_year', { year: seasonId.replace(yearId(''), '') });
+  return seasonTitle(season);
 };
 
 /** The names of a filter's asset, template and season; blank for no filter. */

@@ -220,7 +220,6 @@ export default {
     other: '%{count} entries are over 16 hours.',
   },
   dashboard_latest: 'Latest records',
-  dashboard_year: 'Harvest %{year}',
 
   export_title: 'Export',
   export_format: 'Format',

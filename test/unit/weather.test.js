@@ -1,0 +1,107 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { dailyGdd } from '../../rules/gdd.js';
+import { layOutGddChart } from '../../rules/weather/chart.js';
+import { gddInput } from '../../rules/workInputs.js';
+import { formatGdd } from '../../src/i18n/measures.js';
+import { listSensors, weatherFor } from '../../src/models/sensors.js';
+import { listDays, readGdd, stationOf } from '../../src/models/weather.js';
+import { createAsset } from '../../src/services/assets.js';
+import { saveReadings, saveSensor } from '../../src/services/sensors.js';
+import { saveDays, saveGddSettings, setStation } from '../../src/services/weather.js';
+import localWorkspace from '../support/localWorkspace.js';
+
+const day = (date, tMaxC, tMinC) => ({ date: `2026-05-0${date}`, tMaxC, tMinC });
+const farmIn = (workspace, name = 'Home') =>
+  createAsset(workspace, { name, level: 'farm', parentId: null });
+
+test('a day is capped at the top and raised at the bottom only, and is never below zero', () => {
+  const limits = { baseC: 10, capC: 30 };
+  const cases = [day(1, 28, 12), day(2, 35, 8), day(3, 9, 2), day(4, 45, 34)];
+  assert.deepEqual(
+    cases.map((each) => dailyGdd(each, limits)),
+    [10, 10, 0, 22],
+  );
+});
+
+test('degree days become Fahrenheit by 1.8 alone, and a base typed as 50 °F is 10 °C', () => {
+  assert.equal(formatGdd(20, 'imperial'), '36 °F-days');
+  assert.deepEqual(gddInput('°F').parse({ baseC: 50, capC: 86, seasonStart: null }), {
+    baseC: 10,
+    capC: 30,
+    seasonStart: null,
+  });
+});
+
+test('GDD runs from the season start to yesterday, with gaps where days are missing', async () => {
+  const workspace = await localWorkspace();
+  const days = [day(1, 30, 20), day(2, 28, 12), day(5, 35, 8), day(6, 30, 20)];
+  await saveDays(workspace, { stationId: 'Hill', days });
+  await saveDays(workspace, { stationId: 'Vale', days: [day(3, 30, 20)] });
+  await saveGddSettings(workspace, { seasonStart: '2026-05-02' });
+  const gdd = await readGdd(workspace.db, { stationId: 'Hill', today: '2026-05-06' });
+  assert.deepEqual(
+    gdd.points.map(({ total }) => total),
+    [10, null, null, 20],
+  );
+  assert.deepEqual([gdd.total, gdd.daysMissing], [20, 2]);
+
+  const { path, gaps } = layOutGddChart(gdd, { width: 452, height: 134, unitSystem: 'metric' });
+  assert.equal(path, 'M44.0 110.0L144.0 60.0M344.0 60.0L444.0 10.0');
+  assert.deepEqual(gaps, [{ x: 144, width: 200 }]);
+  const early = await readGdd(workspace.db, { stationId: 'Hill', today: '2026-04-01' });
+  assert.deepEqual([early.total, early.daysMissing], [0, 0]);
+});
+
+test('a second import adds no duplicates, corrects what differs, and brings back a deleted day', async () => {
+  const workspace = await localWorkspace();
+  await saveDays(workspace, {
+    stationId: 'Hill',
+    days: [day(1, 20, 5), day(2, 20, 5), day(3, 20, 5)],
+  });
+  const [third] = await listDays(workspace.db, 'Hill');
+  await workspace.write((tx) => tx.remove('dailyWeather', [third.id]));
+  const counts = await saveDays(workspace, {
+    stationId: 'Hill',
+    days: [day(1, 20, 5), day(2, 21, 5), day(3, 22, 5)],
+  });
+  assert.deepEqual(counts, { added: 1, changed: 1, same: 1 });
+  assert.deepEqual(
+    (await listDays(workspace.db, 'Hill')).map(({ tMaxC }) => tMaxC),
+    [22, 21, 20],
+  );
+});
+
+test("a field uses its farm's station, and a station typed in another case is the same one", async () => {
+  const workspace = await localWorkspace();
+  const [home, away] = [await farmIn(workspace), await farmIn(workspace, 'Away')];
+  const field = await createAsset(workspace, { name: 'Top', level: 'field', parentId: away.id });
+  assert.equal(await stationOf(workspace.db, field.id), null);
+  await setStation(workspace, { assetId: home.id, stationId: 'Río Hill' });
+  await setStation(workspace, { assetId: away.id, stationId: 'rio hill' });
+  assert.equal(await stationOf(workspace.db, field.id), 'Río Hill');
+});
+
+test("a record's weather is each metric's nearest reading within an hour on that asset", async () => {
+  const workspace = await localWorkspace();
+  const [home, away] = [await farmIn(workspace), await farmIn(workspace, 'Away')];
+  const at = (time) => `2026-05-01T${time}:00.000Z`;
+  const sense = async ({ id: assetId }, name, metric, unit, byTime) => {
+    const { id: sensorId } = await saveSensor(workspace, { assetId, name, metric, unit });
+    const readings = Object.entries(byTime).map(([time, value]) => ({ at: at(time), value }));
+    await saveReadings(workspace, { sensorId, readings });
+  };
+  await sense(home, 'Air', 'airTemperature', '°F', { '11:30': 50, '12:10': 68 });
+  await sense(home, 'Damp', 'humidity', '%', { '13:01': 80 });
+  await sense(home, 'Mast', 'windSpeed', 'km/h', { '11:00': 0 });
+  await sense(home, 'Probe', 'Soil temperature', '°C', { '12:00': 7 });
+  await sense(away, 'Shed', 'humidity', '%', { '12:00': 40 });
+  assert.deepEqual(await weatherFor(workspace.db, home.id, at('12:00')), {
+    tempC: 20,
+    humidityPct: null,
+    windMs: 0,
+    source: 'Air, Mast',
+  });
+  assert.equal(await weatherFor(workspace.db, home.id, at('09:59')), null);
+  assert.deepEqual((await listSensors(workspace.db))[0].latest, { at: at('12:10'), value: 68 });
+});
