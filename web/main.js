@@ -9,6 +9,10 @@ import './page.css';
 // bottom-sheet calls this, which react-native-web still has under its older name.
 TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
 
+// A stack inside the tabs would remove this stand-in (see index.html), and the next full-height one
+// would then write an inline style.
+document.getElementById('__react-navigation-stack-mobile-chrome-viewport-fix').remove = () => {};
+
 for (const [name, colour] of Object.entries(theme.colors)) {
   document.documentElement.style.setProperty(`--${name}`, colour);
 }

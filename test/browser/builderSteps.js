@@ -14,7 +14,7 @@ export const builderOn = (page) => {
     tick,
     done: () => tap('Done'),
     start: async (name, category) => {
-      await openMore(page, 'Templates');
+      await openMore(page, 'Form templates');
       await tap('New template');
       await type('Template name', name);
       await tap(/^Category/);
