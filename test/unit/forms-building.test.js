@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
+import { isDeepStrictEqual } from 'node:util';
 import * as f from '../../rules/forms/build.js';
 import { templateChanges } from '../../rules/forms/building/changes.js';
 import {
@@ -8,12 +9,14 @@ import {
   removeField,
   renameOption,
 } from '../../rules/forms/building/edits.js';
+import { termsOnOffer, testsOnOffer } from '../../rules/forms/building/offers.js';
 import { readChoices } from '../../rules/forms/building/pastedChoices.js';
 import { withFormula } from '../../rules/forms/building/results.js';
 import { bracketAt, formulaOf, stepsOf, withBracketAt } from '../../rules/forms/building/steps.js';
 import { templateFaults } from '../../rules/forms/faults.js';
-import { findField, unitsOf } from '../../rules/forms/fields.js';
+import { allFields, conditionsOf, findField, termsOf, unitsOf } from '../../rules/forms/fields.js';
 import { startFill } from '../../rules/forms/fill.js';
+import { listStarters } from '../../rules/starters/index.js';
 import { convert, inSystem, tidyUnit } from '../../rules/units.js';
 import { describeFormula } from '../../src/i18n/formSentences.js';
 import { calculated, field, group, number, q } from '../support/formFields.js';
@@ -192,4 +195,23 @@ test('units convert exactly, never between weight and volume, and are read as ty
     ),
     ['lb/ac', 'L/ha', 't/ha', 'mg/kg', 'm³', 'bales', 'CFU/100 mL', 'mS/cm'],
   );
+});
+
+test('every rule of every starter can be picked from the menus', () => {
+  for (const { name, fields } of ['metric', 'imperial'].flatMap((system) => listStarters(system))) {
+    const fieldOf = (key) => findField(fields, key);
+    for (const each of allFields(fields)) {
+      const offered = termsOnOffer(fields, each.key, true);
+      for (const term of termsOf(conditionsOf(each), each.formula)) {
+        const typed = term.of || ['amount', 'date', 'lookUp'].includes(term.op);
+        assert.ok(
+          typed || offered.some((offer) => isDeepStrictEqual(offer, term)),
+          `${name}: ${each.label}`,
+        );
+      }
+      for (const { left, is } of conditionsOf(each).flatMap(({ tests }) => tests)) {
+        assert.ok(testsOnOffer(left, fieldOf).includes(is), `${name}: ${each.label}`);
+      }
+    }
+  }
 });

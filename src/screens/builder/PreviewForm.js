@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { titleOf } from '../../i18n/formSentences.js';
 import { keptAnswers, startingAnswers } from '../../../rules/forms/defaults.js';
 import { convert, SYSTEM_UNITS } from '../../../rules/units.js';
@@ -19,7 +19,6 @@ const labelled = (fields) =>
     ...field,
     label: titleOf(field),
     ...(field.fields && { fields: labelled(field.fields) }),
-    ...(field.type.endsWith('Choice') && { options: field.options ?? [] }),
   }));
 
 /** Form Fill's own controls on a trial asset. Answers go into `tried`, and nowhere else. */
@@ -34,7 +33,7 @@ const PreviewForm = ({ fields, tried, scrollRef }) => {
       fields: labelled(fields),
       values: {
         ...startingAnswers(fields, { now, utcOffsetMin, memberId }),
-        ...keptAnswers(fields, tried),
+        ...keptAnswers(fields, tried.values),
       },
       record: { areaHa, capturedAt: new Date(now).toISOString(), utcOffsetMin },
     };
@@ -44,10 +43,17 @@ const PreviewForm = ({ fields, tried, scrollRef }) => {
     scrollRef,
     onChange: (path) => {
       const [key] = path.split('.');
-      Object.assign(tried, { [key]: form.read().values[key] });
+      Object.assign(tried.values, { [key]: form.read().values[key] });
     },
   });
-  const check = async () => (await form.check()) && showNotice(t('builder_preview_passed'));
+  // Errors that were on show stay on show through the next edit.
+  useEffect(() => {
+    if (tried.checked) form.formControl.handleSubmit(() => {})();
+  }, [form, tried]);
+  const check = async () => {
+    Object.assign(tried, { checked: true });
+    if (await form.check()) showNotice(t('builder_preview_passed'));
+  };
   return (
     <>
       <FieldNote

@@ -12,7 +12,7 @@ const PAUSE_MS = 250;
 const PreviewPage = ({ beside }) => {
   const { name, fields } = useDraft();
   const scrollRef = useRef(null);
-  const [tried] = useState({});
+  const [tried] = useState({ values: {}, checked: false });
   const [shown, setShown] = useState({ fields, edition: 0 });
   useEffect(() => {
     if (fields === shown.fields) return undefined;

@@ -17,6 +17,7 @@ const landingIndex = (heights, from, distance) => {
 const SortableList = ({ items, keyOf, renderItem, onReorder, scrollRef }) => {
   const heights = useRef(new Map());
   const [from, setFrom] = useState(null);
+  const [gap, setGap] = useState(0);
   const [to, setTo] = useState(null);
   const target = (index, distance) =>
     landingIndex(
@@ -24,6 +25,11 @@ const SortableList = ({ items, keyOf, renderItem, onReorder, scrollRef }) => {
       index,
       distance,
     );
+  const asideBy = (index) => {
+    if (!gap) return 0;
+    if (index > from && index <= to) return -gap;
+    return index < from && index >= to ? gap : 0;
+  };
   return (
     <View>
       {items.map((item, index) => (
@@ -31,17 +37,18 @@ const SortableList = ({ items, keyOf, renderItem, onReorder, scrollRef }) => {
           key={keyOf(item)}
           scrollRef={scrollRef}
           lifted={index === from}
-          landing={index === to && to !== from && (to < from ? 'top' : 'bottom')}
+          aside={asideBy(index)}
           render={(handle) => renderItem(item, handle, index)}
           onHeight={(height) => height && heights.current.set(keyOf(item), height)}
           onMove={(distance) => {
             setFrom(index);
+            setGap(heights.current.get(keyOf(item)));
             setTo(target(index, distance));
           }}
           onDrop={(distance) => {
             const landed = target(index, distance);
             setFrom(null);
-            setTo(null);
+            setGap(0);
             if (landed !== index) onReorder(index, landed);
           }}
         />

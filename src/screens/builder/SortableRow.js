@@ -4,8 +4,8 @@ import Icon from '../../components/Icon.js';
 import theme from '../../themes/theme.js';
 import useDrag from './useDrag.js';
 
-/** One row of a SortableList. `landing` is the edge, `top` or `bottom`, where a dragged row would go. */
-const SortableRow = ({ scrollRef, lifted, landing, onHeight, onMove, onDrop, render }) => {
+/** One row of a SortableList. It stands `aside` by some distance to make way for a dragged one. */
+const SortableRow = ({ scrollRef, lifted, aside, onHeight, onMove, onDrop, render }) => {
   const { gesture, shift } = useDrag(scrollRef, { onMove, onDrop });
   // Hidden from screen readers, which reorder by the buttons.
   const handle = (
@@ -18,10 +18,12 @@ const SortableRow = ({ scrollRef, lifted, landing, onHeight, onMove, onDrop, ren
   return (
     <Animated.View
       onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
-      style={[lifted && styles.lifted, { transform: [{ translateY: shift }] }]}
+      style={[
+        lifted && styles.lifted,
+        { transform: [{ translateY: shift }, { translateY: aside }] },
+      ]}
     >
       {render(handle)}
-      {landing && <View style={[styles.landing, { [landing]: 0 }]} />}
     </Animated.View>
   );
 };
@@ -34,14 +36,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  lifted: { ...theme.shadow, zIndex: 1, opacity: 0.85, backgroundColor: theme.colors.page },
-  landing: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    height: 4,
-    backgroundColor: theme.colors.action,
-  },
+  lifted: { ...theme.shadow, zIndex: 1, backgroundColor: theme.colors.page },
 });
 
 export default SortableRow;

@@ -195,6 +195,8 @@ export default {
   builder_term_amount: 'A number',
   builder_term_date: 'A fixed date',
   builder_term_lookUp: 'A number per choice',
+  builder_term_total: 'A total of rows',
+  builder_term_answer: 'An answer',
   builder_term_nested: 'A calculation',
   builder_nested_start: 'What does that calculation start with?',
   builder_something_else: 'Use something else',

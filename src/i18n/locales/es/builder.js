@@ -199,6 +199,8 @@ export default {
   builder_term_amount: 'Un número',
   builder_term_date: 'Una fecha fija',
   builder_term_lookUp: 'Un número por opción',
+  builder_term_total: 'Un total de filas',
+  builder_term_answer: 'Una respuesta',
   builder_term_nested: 'Un cálculo',
   builder_nested_start: '¿Con qué empieza ese cálculo?',
   builder_something_else: 'Usar otra cosa',

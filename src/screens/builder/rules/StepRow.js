@@ -19,6 +19,7 @@ const StepRow = ({ op, term, onOperation, onTerm, onRemove }) => {
         <IconButton
           icon={OPERATION_ICONS[op]}
           label={sentence('builder_change_operation', { label: name })}
+          active
           onPress={onOperation}
           style={styles.operation}
         />
@@ -50,11 +51,7 @@ const StepRow = ({ op, term, onOperation, onTerm, onRemove }) => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: theme.space.xs },
-  operation: {
-    minHeight: theme.control,
-    marginRight: theme.space.xs,
-    backgroundColor: theme.colors.tint,
-  },
+  operation: { minHeight: theme.control, marginRight: theme.space.xs },
   button: { minHeight: theme.control },
   term: { flex: 1 },
   plain: { paddingVertical: theme.space.lg },

@@ -46,6 +46,7 @@ const TermChooser = ({
   const { fields, fieldOf, labelOf } = useDraft();
   const [form, setForm] = useState(FORMS[current?.op] ? current.op : null);
   const [nesting, setNesting] = useState(false);
+  const [totalling, setTotalling] = useState(current?.op === 'total');
   const [query, setQuery] = useState('');
   const choose = (term) => onChoose(term, nesting);
   const offers = termsOnOffer(fields, fieldKey, self);
@@ -82,7 +83,10 @@ const TermChooser = ({
     .filter((term) => anyAnswer || isQuantity(term, fieldOf, other))
     .map((term) => ({ term, title: describeFormula(term, labelOf) }));
   const matches = textMatcher(query);
-  const found = rows.filter(({ title }) => matches(title));
+  // A group gives five totals of each number, so they wait behind a tile or a search.
+  const found = rows.filter(({ term, title }) =>
+    query ? matches(title) : (term.op === 'total') === totalling,
+  );
   const wantsDate = other && isOnDates(other, fieldOf);
   const fixed = {
     amount: !wantsDate,
@@ -96,6 +100,13 @@ const TermChooser = ({
       label: t(`builder_term_${op}`),
       onPress: () => setForm(op),
     }));
+  if (rows.some(({ term }) => term.op === 'total')) {
+    tiles.push({
+      icon: totalling ? 'format-list-bulleted' : 'sigma',
+      label: t(totalling ? 'builder_term_answer' : 'builder_term_total'),
+      onPress: () => setTotalling(!totalling),
+    });
+  }
   if (nestable && !nesting) {
     tiles.push({
       icon: 'code-parentheses',
@@ -103,12 +114,11 @@ const TermChooser = ({
       onPress: () => setNesting(true),
     });
   }
-  const menu = tiles.length > 0 && <Tiles tiles={tiles} />;
 
   return (
     <>
       {nesting && <Text variant='strong'>{t('builder_nested_start')}</Text>}
-      {!anyAnswer && menu}
+      {tiles.length > 0 && <Tiles tiles={tiles} />}
       {rows.length >= SEARCH_FROM && <SearchBox value={query} onChange={setQuery} />}
       <View>
         {found.slice(0, MOST_ROWS).map(({ term, title }) => (
@@ -124,7 +134,6 @@ const TermChooser = ({
         {found.length > MOST_ROWS && <EmptyState message={t('builder_search_for_more')} />}
         {Boolean(query) && !found.length && <EmptyState message={t('no_matches')} />}
       </View>
-      {anyAnswer && menu}
     </>
   );
 };
