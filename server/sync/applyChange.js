@@ -20,17 +20,18 @@ const store = async (ledger, change, sender, { entry, receipts, merged }) => {
   const stored = entry?.row;
   const checked = await checkRow(table, { row: merged.row, stored, member, store: ledger, now });
   const row = await joinDeletionAbove(ledger, table, checked);
+  // The notice takes the earlier place in the order, so it never arrives after the row.
+  if (merged.concurrent && merged.taken && changedFields(table, row, stored).length) {
+    ledger.notify(entry, 'overwritten', member.id);
+  } else if (merged.concurrent && row.deleted && !stored.deleted) {
+    ledger.notify({ ...entry, row }, 'trashed', member.id);
+  }
   await ledger.put(table, row, {
     ...(merged.taken && { editedAt: row.updatedAt, editor }),
     receipts: JSON.stringify({ ...receipts, [editor]: change.row.updatedAt }),
     body: row === change.row ? change.body : undefined,
   });
   if (!stored) return;
-  if (merged.concurrent && merged.taken && changedFields(table, row, stored).length) {
-    ledger.notify(entry, 'overwritten', member.id);
-  } else if (merged.concurrent && row.deleted && !stored.deleted) {
-    ledger.notify({ ...entry, row }, 'trashed', member.id);
-  }
   if (row.deleted && !stored.deleted) await deleteBelow(ledger, table, row, sender);
   else if (stored.deleted && row.deletionId !== stored.deletionId) {
     await restoreBelow(ledger, table, stored, sender);

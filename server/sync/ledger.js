@@ -1,7 +1,7 @@
 import { newId } from '../../rules/ids.js';
 import { linksUnder, stampAfter } from '../../rules/sync.js';
 import { TABLES } from '../../rules/tables/index.js';
-import { inChunks } from '../store/plainSql.js';
+import { readNotices, writeNotices } from '../store/notices.js';
 import { lockOrg, readEntries, writeEntries } from '../store/rows.js';
 import { audienceOf, joinAudiences } from './audience.js';
 
@@ -96,6 +96,11 @@ export const openLedger = async (trx, orgId) => {
       notices.push({ orgId, editor, seq: nextSeq(), body });
       undoSteps.push(() => notices.pop());
     },
+    /** A device's notices since a place in the order, those of this transaction included. */
+    noticesFor: async (editor, afterSeq) => [
+      ...(await readNotices(trx, orgId, editor, afterSeq, firstSeq)),
+      ...notices.filter((each) => each.editor === editor).map(({ body }) => JSON.parse(body)),
+    ],
     /** Runs `work`, and takes back what it wrote if it throws. */
     attempt: async (work) => {
       const { seq } = org;
@@ -115,8 +120,7 @@ export const openLedger = async (trx, orgId) => {
         trx,
         entries.filter((each) => each?.seq > firstSeq),
       );
-      for (const chunk of inChunks(notices))
-        await trx.insertInto('notices').values(chunk).execute();
+      await writeNotices(trx, notices);
       await lockOrg(trx, orgId, org.seq - firstSeq);
     },
   };

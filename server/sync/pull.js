@@ -1,5 +1,6 @@
 import { isManager } from '../../rules/roles.js';
 import { SYNC_LIMITS } from '../../rules/sync.js';
+import { readNotices } from '../store/notices.js';
 import { runSql } from '../store/plainSql.js';
 import { EVERYONE } from '../store/rows.js';
 import { readCursor, writeCursor } from './cursor.js';
@@ -23,14 +24,19 @@ const endOfPage = async (db, orgId, from, head, maxBytes) => {
 };
 
 const listsByTable = async (db, item, condition, params) => {
+  // Grouping by an expression keeps SQLite from walking the whole organisation in table order.
   const lists = await runSql(
     db,
     `SELECT "tableName", string_agg(${item}, ',') AS list FROM rows
      WHERE ${IN_PAGE} AND ${condition} GROUP BY "tableName" || '', "tableName"`,
     params,
   );
-  return `{${lists.map(({ tableName, list }) => `"${tableName}":[${list}]`)}}`;
+  return lists.map(({ tableName, list }) => `"${tableName}":[${list}]`);
 };
+
+// JSON with each table on a line of its own, so that a device can store its rows without parsing them.
+const pageText = (head, { notices = [], dropped = [], tables = [] }) =>
+  `${JSON.stringify({ ...head, notices }).slice(0, -1)},"dropped":{${dropped}},"tables":{\n${tables.join('\n,')}\n}}`;
 
 /**
  * The JSON text of the page after a cursor. Rows go out as they were stored, unparsed.
@@ -45,20 +51,16 @@ export const pullPage = async (db, { member, editor, since, maxBytes }) => {
   const to = from < org.seq ? await endOfPage(db, orgId, from, org.seq, maxBytes) : from;
   const cursor = writeCursor(org, member, to);
   const head = { cursor, more: to < org.seq, progress: to / org.seq, restart, role: member.role };
-  if (to === from) return JSON.stringify({ ...head, notices: [], dropped: {}, tables: {} });
+  if (to === from) return pageText(head, {});
 
   const [page, me] = [[orgId, from, to], `%${member.id}%`];
   const lost = `NOT ${includes('audience')} AND ${includes('pastAudience')}`;
   const [tables, dropped] = isManager(member)
-    ? [await listsByTable(db, 'body', 'true', page), '{}']
+    ? [await listsByTable(db, 'body', 'true', page), []]
     : [
         await listsByTable(db, 'body', includes('audience'), [...page, me]),
         await listsByTable(db, `'"' || id || '"'`, lost, [...page, me, me]),
       ];
-  const notices = await runSql(db, `SELECT body FROM notices WHERE ${IN_PAGE} AND editor = ?`, [
-    ...page,
-    editor,
-  ]);
-  const rest = `"notices":[${notices.map(({ body }) => body)}],"dropped":${dropped},"tables":${tables}`;
-  return `${JSON.stringify(head).slice(0, -1)},${rest}}`;
+  const notices = await readNotices(db, orgId, editor, from, to);
+  return pageText(head, { notices, dropped, tables });
 };

@@ -88,6 +88,10 @@ const applyPush = async (ledger, { memberId, editor, since, changes, now, onFaul
     allAsSent &&=
       accepted && !instead && (await ledger.entry(change.table, change.row.id)).seq > seqBefore;
   }
+  // A device must hear that its edit lost no later than it is given the row that replaces it.
+  if (results.some(({ row, hidden }) => row || hidden)) {
+    return { results, notices: await ledger.noticesFor(editor, cursor.seq) };
+  }
   // A device that was up to date, and whose rows are all that is new, need not pull them back.
   const isCurrent = allAsSent && cursor.seq === seqBefore && org.seq === seqBefore + changes.length;
   return { results, ...(isCurrent && { cursor: writeCursor(org, member, org.seq) }) };

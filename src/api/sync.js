@@ -20,10 +20,27 @@ export const pushChanges = ({ api, orgId, deviceId }, since, changes) =>
     })
     .then(expecting((reply) => reply?.results?.length === changes.length));
 
-/** The page of changes after a cursor. */
+// The server puts each table on a line of its own, between the page's head and its closing braces.
+const readPage = (text) => {
+  try {
+    const [head, ...lines] = text.split('\n');
+    const tables = lines.slice(0, -1).filter(Boolean);
+    const named = (line) => [line.split('"', 2)[1], line.slice(line.indexOf('['))];
+    return { ...JSON.parse(head + lines.at(-1)), tables: Object.fromEntries(tables.map(named)) };
+  } catch {
+    return null;
+  }
+};
+
+/** The page of changes after a cursor. Each of its `tables` is the JSON text of a list of rows. */
 export const pullPage = ({ api, orgId, deviceId }, since, maxBytes) =>
   api
-    .request({ url: '/sync/pull', params: { orgId, deviceId, since, maxBytes } })
+    .request({
+      url: '/sync/pull',
+      params: { orgId, deviceId, since, maxBytes },
+      responseType: 'text',
+    })
+    .then(readPage)
     .then(expecting((page) => typeof page?.cursor === 'string'));
 
 /** Which of these photos' bytes the server lacks. */

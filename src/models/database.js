@@ -1,4 +1,8 @@
+import { buildDeferredIndexes } from './deferredIndexes.js';
 import migrations from './migrations/index.js';
+
+// Bulk writes spend most of their time on statement journals and checkpoints without these.
+const PRAGMAS = ['temp_store = MEMORY', 'wal_autocheckpoint = 8000', 'cache_size = -8000'];
 
 const readerOn = (run) => ({
   all: run,
@@ -14,6 +18,8 @@ const migrate = async (db) => {
   }
   if (version === migrations.length) return;
   await db.transaction(async (tx) => {
+    // A migration may name an index that an unfinished first download has put off.
+    if (version) await buildDeferredIndexes(tx);
     for (const statement of migrations.slice(version).flat()) await tx.run(statement);
     await tx.run(`PRAGMA user_version = ${migrations.length}`);
   });
@@ -61,6 +67,7 @@ export const openDatabase = async (driver) => {
     },
     close: () => enqueue(() => driver.close()),
   };
+  for (const pragma of PRAGMAS) await db.all(`PRAGMA ${pragma}`);
   await migrate(db);
   return db;
 };

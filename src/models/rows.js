@@ -25,13 +25,16 @@ export const findRows = (reader, table, ids) =>
 export const findRow = async (reader, table, id) =>
   (await findRows(reader, table, [id]))[0] ?? null;
 
-/** Stores whole rows, given as the text of a JSON array, in one statement. Marks nothing pending. */
+/**
+ * Stores whole rows, given as the text of a JSON array, in one statement. Marks nothing pending.
+ * `jsonb_each` parses the text once; `json_each` would parse each row again for every column.
+ */
 export const storeRows = async (tx, table, json) => {
   const { columns } = TABLES[table];
   const names = columns.map((column) => `"${column}"`);
   await tx.run(
     `INSERT INTO ${table} (${names})
-     SELECT ${columns.map((column) => `value ->> '${column}'`)} FROM json_each(?) WHERE true
+     SELECT ${columns.map((column) => `value ->> '${column}'`)} FROM jsonb_each(?) WHERE true
      ON CONFLICT (id) DO UPDATE SET ${names.slice(1).map((name) => `${name} = excluded.${name}`)}`,
     [json],
   );

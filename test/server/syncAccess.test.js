@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { changeMember } from '../../src/api/accounts.js';
 import { startNewEpoch } from '../../server/sync/cursor.js';
+import { discard } from '../../src/services/sync/resolve.js';
 import { snapshotOrg } from '../sync/crew.js';
 import { fieldRow, photoBytes, photoRow, timeRow, workRow } from '../sync/farm.js';
 import { NOTHING, scenesOnOneServer, syncAll } from '../sync/scene.js';
@@ -69,6 +70,18 @@ test('a promotion brings the rows that were hidden, and a demotion takes them aw
   assert.ok(await worker.row('records', own.id));
   const [{ row, reason }] = await worker.items('rejected');
   assert.deepEqual([row.values.note, reason.code], ['as a manager', 'not_allowed']);
+});
+
+test('a discarded notice does not come back when a change of role downloads all again', async () => {
+  const { admin, manager, plot } = await newScene();
+  for (const phone of [manager, admin])
+    await phone.save('assets', { id: plot.id, name: phone.role });
+  await syncAll(manager, admin, manager);
+  assert.equal((await manager.counts()).overwritten, 1);
+  await discard(manager.device, await manager.items('overwritten'));
+  await changeMember(admin.device, manager.memberId, { role: 'worker' });
+  await manager.sync();
+  assert.deepEqual(await manager.counts(), NOTHING);
 });
 
 test("a deactivated member's work waits on the device, and syncs on reactivation", async () => {

@@ -140,7 +140,8 @@ test("a Wi-Fi login page's 200 acknowledges nothing", async () => {
 });
 
 test('5,000 imported fields go up and come down in bounded pieces, and the download resumes', async () => {
-  const { manager, worker, farm } = await newScene();
+  const { manager, admin, farm, secondPhone } = await newScene();
+  const fresh = await secondPhone(admin);
   const fields = times(5000, (place) => fieldRow(farm.id, `${place}`, { place, corners: 40 }));
   await manager.save('assets', fields);
   const [sizes, shares] = [[], []];
@@ -150,15 +151,18 @@ test('5,000 imported fields go up and come down in bounded pieces, and the downl
     if (sizes.length === 3) throw noAnswer();
     return reply;
   };
-  for (const phone of [manager, worker]) {
+  for (const phone of [manager, fresh]) {
     [phone.meddle, sizes.length, shares.length] = [weigh, 0, 0];
     await assert.rejects(phone.sync((share) => shares.push(share)));
-    const sofar = phone === worker ? await phone.count('assets') : (await phone.counts()).pending;
+    const sofar = phone === fresh ? await phone.count('assets') : (await phone.counts()).pending;
     assert.ok(sofar > 1000 && sofar < 4000);
     await phone.sync((share) => shares.push(share));
     assert.ok(Math.max(...sizes) < SYNC_LIMITS.pageBytes * 1.05 && sizes.length < 12);
   }
-  assert.equal(await worker.count('assets'), 5002);
+  assert.equal(await fresh.count('assets'), 5002);
+  const indexes = ({ device }) =>
+    device.db.all('SELECT name, sql FROM sqlite_schema ORDER BY name');
+  assert.deepEqual(await indexes(fresh), await indexes(manager));
   assert.ok(shares.length > 3 && shares.every((share, i) => share > (shares[i - 1] ?? 0)));
 });
 

@@ -2,7 +2,7 @@ import syncedTable from './syncedTable.js';
 
 export default [
   'CREATE TABLE localValues (key TEXT PRIMARY KEY, value TEXT NOT NULL)',
-  // src/models/outbox.js, keptEdits.js and services/sync/resync.js describe these three.
+  // src/models/outbox.js, keptEdits.js and services/sync/resync.js describe these.
   `CREATE TABLE outbox (
     tableName TEXT NOT NULL, rowId TEXT NOT NULL, revision INTEGER NOT NULL DEFAULT 1,
     state TEXT NOT NULL DEFAULT 'pending', reason TEXT, base TEXT,
@@ -11,6 +11,7 @@ export default [
   `CREATE TABLE keptEdits (
     tableName TEXT NOT NULL, rowId TEXT NOT NULL, kind TEXT NOT NULL, stamp TEXT NOT NULL,
     reason TEXT, copy TEXT NOT NULL, UNIQUE (tableName, rowId, kind, stamp))`,
+  'CREATE TABLE heardNotices (id TEXT PRIMARY KEY) WITHOUT ROWID',
   `CREATE TABLE unconfirmed (
     tableName TEXT NOT NULL, rowId TEXT NOT NULL, PRIMARY KEY (tableName, rowId)) WITHOUT ROWID`,
   syncedTable('organisations', 'name TEXT, unitSystem TEXT, createdAt TEXT'),

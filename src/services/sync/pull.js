@@ -1,7 +1,8 @@
 import { changedFields } from '../../../rules/sync.js';
 import { TABLES } from '../../../rules/tables/index.js';
 import { pullPage } from '../../api/sync.js';
-import { keepEdits } from '../../models/keptEdits.js';
+import { buildDeferredIndexes, deferIndexes } from '../../models/deferredIndexes.js';
+import { keepEdits, keepNotices } from '../../models/keptEdits.js';
 import { readLocalValue, writeLocalValue } from '../../models/localValues.js';
 import { clearEntries } from '../../models/outbox.js';
 import { dropRows, findRow, storeRows } from '../../models/rows.js';
@@ -18,9 +19,7 @@ const entriesOf = async (tx, table) => {
 };
 
 /** Gives the rows that may be stored. A pending row is never overwritten; a rejected one is kept first. */
-const makeRoom = async (tx, table, rows) => {
-  const entries = await entriesOf(tx, table);
-  if (!entries.size) return rows;
+const makeRoom = async (tx, table, rows, entries) => {
   for (const theirs of rows.filter(({ id }) => entries.get(id)?.state === 'rejected')) {
     const row = await findRow(tx, table, theirs.id);
     if (row.deleted !== theirs.deleted || changedFields(table, row, theirs).length) {
@@ -33,36 +32,38 @@ const makeRoom = async (tx, table, rows) => {
   return rows.filter(({ id }) => !entries.has(id));
 };
 
+const storeTable = async (tx, table, text, { resync, ...owner }) => {
+  const entries = await entriesOf(tx, table);
+  if (!entries.size && !resync) return storeRows(tx, table, text);
+  const sent = JSON.parse(text);
+  const ids = sent.map(({ id }) => id);
+  if (resync) await confirmRows(tx, table, ids);
+  const free = await makeRoom(tx, table, sent, entries);
+  const rows = resync === 'restored' ? await compareWithBackup(tx, table, free, owner) : free;
+  return storeRows(tx, table, JSON.stringify(rows));
+};
+
 const storePage = async (tx, { memberId, deviceId }, page) => {
   const member = { id: memberId, role: page.role };
+  const isFirstDownload = !(await readLocalValue(tx, 'downloaded'));
+  if (isFirstDownload && page.more) await deferIndexes(tx);
   if (page.restart) await beginResync(tx, page.restart, deviceId);
   const resync = await readLocalValue(tx, 'resync');
-  for (const [table, sent] of known(page.tables)) {
-    let rows = await makeRoom(tx, table, sent);
-    if (resync) {
-      const ids = sent.map(({ id }) => id);
-      await confirmRows(tx, table, ids);
-    }
-    if (resync === 'restored') {
-      rows = await compareWithBackup(tx, table, rows, { member, deviceId });
-    }
-    await storeRows(tx, table, JSON.stringify(rows));
+  for (const [table, text] of known(page.tables)) {
+    await storeTable(tx, table, text, { resync, member, deviceId });
   }
   for (const [table, ids] of known(page.dropped)) {
     const entries = await entriesOf(tx, table);
     const gone = ids.filter((id) => !entries.has(id));
     await dropRows(tx, table, gone);
   }
-  await keepEdits(
-    tx,
-    page.notices
-      .filter(({ table }) => table in TABLES)
-      .map(({ byMemberId, ...notice }) => ({ ...notice, reason: { byMemberId } })),
-  );
+  await keepNotices(tx, page.notices);
   await writeLocalValue(tx, 'cursor', page.cursor);
   if (page.more) return;
   if (resync) await finishResync(tx, resync, member);
-  if (!(await readLocalValue(tx, 'downloaded'))) await writeLocalValue(tx, 'downloaded', true);
+  if (!isFirstDownload) return;
+  await buildDeferredIndexes(tx);
+  await writeLocalValue(tx, 'downloaded', true);
 };
 
 /**

@@ -1,6 +1,7 @@
 import Problem from '../../../rules/problem.js';
 import { SYNC_LIMITS } from '../../../rules/sync.js';
 import { pushChanges } from '../../api/sync.js';
+import { keepNotices } from '../../models/keptEdits.js';
 import { readLocalValue, writeLocalValue } from '../../models/localValues.js';
 import { findEntries, listPushOrder } from '../../models/outbox.js';
 import { findRows } from '../../models/rows.js';
@@ -65,6 +66,7 @@ const send = async (workspace, pace, batch) => {
   const answers = batch.map((change, i) => ({ ...change, result: reply.results[i] }));
   await workspace.db.transaction(async (tx) => {
     await acknowledge(tx, answers);
+    await keepNotices(tx, reply.notices);
     if (reply.cursor) await writeLocalValue(tx, 'cursor', reply.cursor);
   });
   return answers.filter(({ result }) => result.status >= 500);

@@ -71,7 +71,7 @@ export const putBack = (workspace, items) =>
         await forgetEdit(tx, item.keptId);
       }
     }
-    await forgetRecovered(tx);
+    await forgetRecovered(tx, workspace.deviceId);
   });
 
 const withdraw = async (tx, entry) => {

@@ -23,7 +23,7 @@ const exchange = async (workspace, pace, onProgress) => {
   });
   const restarted = await pull(workspace, pace, onProgress);
   const released = await db.transaction(async (tx) => {
-    await forgetRecovered(tx);
+    await forgetRecovered(tx, workspace.deviceId);
     return releaseWaiting(tx);
   });
   if (failure && !restarted) throw failure;
