@@ -57,11 +57,26 @@ const barePercent = (terms, fieldOf) => {
 
 const firstFault = (items, faultOf) => items.reduce((fault, item) => fault ?? faultOf(item), null);
 
-/** Why a formula can never be worked out as it was meant, as `{ code }` with details; else null. */
-export const formulaFault = (formula, fieldOf) => {
+const scales = ({ op }) => op === 'multiply' || op === 'divide';
+
+// `Weight × Moisture ÷ 100` is right in a spreadsheet, but here the % has already done the dividing.
+const needlessHundred = (terms, units) => {
+  const factors = terms.filter(scales).flatMap(({ of }) => of);
+  const hundred = factors.some(({ value, unit }) => value === 100 && !unit);
+  return hundred && units.includes('%') ? { code: 'needless_hundred' } : null;
+};
+
+/**
+ * Why a formula can never be worked out as it was meant, as `{ code }` with details; else null.
+ * `resultUnit` is the unit that it is given in, if any.
+ */
+export const formulaFault = (formula, fieldOf, resultUnit) => {
   if (!kindsOf(formula, fieldOf).length) return { code: 'units_clash' };
-  return firstFault(termsOf([], formula), ({ op, of }) =>
-    of && op !== 'multiply' && op !== 'divide' ? barePercent(of, fieldOf) : null,
+  const terms = termsOf([], formula);
+  return (
+    firstFault(terms, (term) =>
+      term.of && !scales(term) ? barePercent(term.of, fieldOf) : null,
+    ) ?? needlessHundred(terms, [resultUnit, ...terms.map((term) => unitOfTerm(term, fieldOf))])
   );
 };
 
@@ -71,7 +86,9 @@ export const testFault = ({ left, is, right, options }, fieldOf) => {
     const [lefts, rights] = [kindsOf(left, fieldOf), kindsOf(right, fieldOf)];
     const meet = lefts.some((a) => rights.some((b) => commonKind(a, b) !== null));
     if (!meet) return { code: 'units_clash' };
-    const within = formulaFault(left, fieldOf) ?? formulaFault(right, fieldOf);
+    const within =
+      formulaFault(left, fieldOf, unitOfTerm(right, fieldOf)) ??
+      formulaFault(right, fieldOf, unitOfTerm(left, fieldOf));
     return within ?? barePercent([left, right], fieldOf);
   }
   const source = fieldOf(left.key);
@@ -98,7 +115,8 @@ const ruleFault = (node, byKey) => {
   return (
     firstFault(references, (term) => referenceFault(term, node, byKey)) ??
     firstFault(tests, (test) => testFault(test, fieldOf)) ??
-    (field.formula && (formulaFault(field.formula, fieldOf) ?? resultFault(field, fieldOf)))
+    (field.formula &&
+      (formulaFault(field.formula, fieldOf, field.unit) ?? resultFault(field, fieldOf)))
   );
 };
 

@@ -50,6 +50,7 @@ test('each fault names its field', () => {
     unusable_field: field('x', 'text', when(f.is('crop', 'yes'))),
     needs_total: calculated('x', a('rate'), 'fl oz/ac'),
     needs_unit: calculated('x', f.minus(amount(100), amount(20, '%')), '%'),
+    needless_hundred: calculated('x', f.times(f.over(a('area'), f.AREA), amount(100)), '%'),
     units_clash: field('x', 'text', when(compare(amount(1, 'oz'), 'gt', amount(1, 'fl oz')))),
     wrong_result: calculated('x', a('area'), 'L'),
     unfit_meaning: number('x', 'kg', { meaning: 'reentryInterval' }),

@@ -199,6 +199,8 @@ export default {
   builder_term_answer: 'An answer',
   builder_term_nested: 'A calculation',
   builder_nested_start: 'What does that calculation start with?',
+  builder_amount_hint:
+    'Units and percentages are converted for you, so leave out conversion factors.',
   builder_something_else: 'Use something else',
   builder_search_for_more: 'Search to find the rest.',
   builder_depends_on: 'Depends on',
@@ -243,6 +245,7 @@ export default {
     '%{other} has an answer per row. Use its total, average, count, lowest or highest.',
   fault_no_test_options: 'Pick a choice of %{other} to test for.',
   fault_needs_unit: 'Give the number %{value} its unit, %{unit}.',
+  fault_needless_hundred: 'Take out the 100. A percentage is converted for you.',
   fault_units_clash:
     'The units do not fit together, as when a weight is added to a volume or a number lacks its unit.',
   fault_wrong_result: 'Its calculation does not give this unit. Pick the result’s unit again.',

@@ -203,6 +203,8 @@ export default {
   builder_term_answer: 'Una respuesta',
   builder_term_nested: 'Un cálculo',
   builder_nested_start: '¿Con qué empieza ese cálculo?',
+  builder_amount_hint:
+    'Las unidades y los porcentajes se convierten solos: no pongas factores de conversión.',
   builder_something_else: 'Usar otra cosa',
   builder_search_for_more: 'Busca para ver el resto.',
   builder_depends_on: 'Depende de',
@@ -247,6 +249,7 @@ export default {
     '%{other} tiene una respuesta por fila. Usa su total, media, recuento, mínimo o máximo.',
   fault_no_test_options: 'Elige una opción de %{other} para la prueba.',
   fault_needs_unit: 'Pon al número %{value} su unidad, %{unit}.',
+  fault_needless_hundred: 'Quita el 100. Los porcentajes se convierten solos.',
   fault_units_clash:
     'Las unidades no encajan, como al sumar un peso a un volumen o si a un número le falta su unidad.',
   fault_wrong_result: 'Su cálculo no da esta unidad. Vuelve a elegir la unidad del resultado.',

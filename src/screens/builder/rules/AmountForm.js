@@ -28,7 +28,12 @@ const AmountForm = ({ current, beside, onChoose }) => {
         onChange={setValue}
         onSubmitEditing={accept}
       />
-      <UnitField label={t('setting_unit')} value={unit} onChange={setUnit} />
+      <UnitField
+        label={t('setting_unit')}
+        hint={!beside && t('builder_amount_hint')}
+        value={unit}
+        onChange={setUnit}
+      />
       <Button label={t('builder_use')} disabled={!ready} onPress={accept} />
     </>
   );
