@@ -10,6 +10,7 @@ const SIZES = {
   volume: {
     mL: 1e-6,
     L: 0.001,
+    hL: 0.1,
     '100 L': 0.1,
     'm³': 1,
     'fl oz': GALLON / 128,
@@ -99,11 +100,11 @@ const COUNTERPARTS = {
   ),
 };
 
-/** The unit that stands for this one in a unit system. Bushels, like shared units, stay as they are. */
+/** The unit that stands for this one in a unit system. Grain measures, like shared units, stay. */
 export const unitInSystem = (unit, unitSystem) => {
   if (!unit) return unit;
   const parts = UNITS.has(unit) ? [unit] : unit.split('/');
-  if (parts.includes('bu')) return unit;
+  if (parts.includes('bu') || parts.includes('hL')) return unit;
   return parts.map((part) => COUNTERPARTS[unitSystem].get(part) ?? part).join('/');
 };
 
@@ -113,17 +114,17 @@ export const inSystem = ({ value, unit }, unitSystem) => {
   return { value: convert(value, unit, shown), unit: shown };
 };
 
-const RATES =
+const LISTED_FIRST =
+  '%, kg, lb, t, ton, L, gal, ha, ac, m, ft, cm, in, h, d, °C, °F, ' +
   'L/ha, mL/ha, m³/ha, gal/ac, qt/ac, pt/ac, fl oz/ac, kg/ha, g/ha, t/ha, lb/ac, oz/ac, cwt/ac, ' +
   'ton/ac, seeds/ha, seeds/ac, seeds/m², plants/ha, plants/ac, plants/m², bu/ac, bu/ha, lb/bu, ' +
   'kg/bu, kg/L, g/L, lb/gal, L/100 L, mL/100 L, gal/100 gal, L/min, L/h, m³/h, gal/min, gal/h, ' +
   'ha/h, ac/h';
 
 /** The units that the builder offers by name. Any other may be typed. */
-export const COMMON_UNITS = [
-  ...RATES.split(', '),
-  ...[...UNITS.keys()].filter((unit) => !unit.startsWith('100 ')),
-];
+export const COMMON_UNITS = [...new Set([...LISTED_FIRST.split(', '), ...UNITS.keys()])].filter(
+  (unit) => !unit.startsWith('100 '),
+);
 
 const SPELLINGS = new Map([
   ...[...UNITS.keys()].map((unit) => [unit.toLowerCase(), unit]),

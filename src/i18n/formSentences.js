@@ -2,6 +2,7 @@ import { isOnDates } from '../../rules/forms/infer.js';
 import { formatDate, formatQuantity } from './format.js';
 import { t } from './i18n.js';
 
+const LEVELS = { add: 1, subtract: 1, multiply: 2, divide: 2 };
 const SIGNS = { add: '+', subtract: '−', multiply: '×', divide: '÷' };
 
 /** A field's label, or words that say it has none yet. */
@@ -36,7 +37,9 @@ export const describeFormula = (formula, labelOf, nested) => {
   if (op === 'date') return formatDate(formula.date);
   if (key) return sentence(`form_term_${how ?? op}`, { label });
   if (!of) return t(`form_term_${op}`);
-  const terms = of.map((term) => describeFormula(term, labelOf, true));
+  // `a × b ÷ c` reads from the left as it is worked, so its first part needs no brackets.
+  const leads = (term, index) => index === 0 && LEVELS[op] && LEVELS[op] === LEVELS[term.op];
+  const terms = of.map((term, index) => describeFormula(term, labelOf, !leads(term, index)));
   const words = SIGNS[op]
     ? terms.join(` ${SIGNS[op]} `)
     : sentence(`form_term_${op}`, {

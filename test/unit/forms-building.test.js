@@ -114,7 +114,7 @@ test('a formula comes apart into steps and goes together again', () => {
   assert.deepEqual([formulaOf(steps), bracketAt(formula, [2])], [formula, dry]);
   assert.equal(
     describeFormula(withBracketAt(formula, [2, 1], f.plus(a('p'), a('r'))), String),
-    '(((gross − tare) × (100 % − (p + r))) ÷ x ÷ y) rounded up',
+    '((gross − tare) × (100 % − (p + r)) ÷ x ÷ y) rounded up',
   );
 });
 

@@ -12,6 +12,7 @@ export default {
   unit_ac: { one: 'acre', other: 'acres' },
   unit_ml: { one: 'millilitre', other: 'millilitres' },
   unit_l: { one: 'litre', other: 'litres' },
+  unit_hl: { one: 'hectolitre', other: 'hectolitres' },
   unit_100l: '100 litres',
   unit_m3: { one: 'cubic metre', other: 'cubic metres' },
   unit_floz: { one: 'US fluid ounce', other: 'US fluid ounces' },

@@ -12,6 +12,7 @@ export default {
   unit_ac: { one: 'acre', other: 'acres' },
   unit_ml: { one: 'mililitro', other: 'mililitros' },
   unit_l: { one: 'litro', other: 'litros' },
+  unit_hl: { one: 'hectolitro', other: 'hectolitros' },
   unit_100l: '100 litros',
   unit_m3: { one: 'metro cúbico', other: 'metros cúbicos' },
   unit_floz: { one: 'onza líquida (EE. UU.)', other: 'onzas líquidas (EE. UU.)' },
