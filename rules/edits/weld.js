@@ -3,28 +3,29 @@ import { distanceM } from '../geometry/measure.js';
 import { fromParts, partsOf, pathsOf, samePosition } from '../geometry/parts.js';
 import { growBox, nearestOnPaths } from '../geometry/plane.js';
 
-const WELD_M = 0.01;
+// Files from other programs round their coordinates to about this.
+const ROUNDING_M = 0.01;
 
 /**
  * Gives a function that makes a path pass exactly through those of `vertices` that it passes within
- * a centimetre of. A point snapped to an edge is never exactly on it, and without this the two
+ * `reachM` of. A point snapped to an edge is never exactly on it, and without this the two
  * shapes would keep a hairline gap or overlap.
  */
-export const welderTo = (vertices) => {
+export const welderTo = (vertices, reachM = 0.001) => {
   if (!vertices.length) return (path) => path;
   const index = indexBoxes(vertices.map(([x, y]) => [x, y, x, y]));
   const near = (...ends) =>
     index
-      .search(...growBox(boxOfPaths([ends]), WELD_M))
+      .search(...growBox(boxOfPaths([ends]), reachM))
       .map((i) => vertices[i])
-      .filter((vertex) => nearestOnPaths([ends], vertex, WELD_M))
+      .filter((vertex) => nearestOnPaths([ends], vertex, reachM))
       .sort((a, b) => distanceM(ends[0], a) - distanceM(ends[0], b));
   return (path) =>
     path
       .map((point) => near(point)[0] ?? point)
       .flatMap((point, i, moved) => {
         const next = moved[i + 1];
-        const isBetween = (vertex) => [point, next].every((end) => distanceM(end, vertex) > WELD_M);
+        const isBetween = (vertex) => [point, next].every((end) => distanceM(end, vertex) > reachM);
         return [point, ...(next ? near(point, next).filter(isBetween) : [])];
       })
       .filter((point, i, all) => !i || !samePosition(point, all[i - 1]));
@@ -32,7 +33,7 @@ export const welderTo = (vertices) => {
 
 /** A polygon made to pass through the vertices of `others` that lie on its edges. */
 export const weldPolygon = (geometry, others) => {
-  const weld = welderTo(others.flatMap(pathsOf).flat());
+  const weld = welderTo(others.flatMap(pathsOf).flat(), ROUNDING_M);
   return fromParts(
     'polygon',
     partsOf(geometry).map((rings) => rings.map(weld)),

@@ -2,11 +2,11 @@ import { holdsFields } from '../../../rules/edits/details.js';
 import { countPoints, movePoint, removePath, removePoint } from '../../../rules/edits/outline.js';
 import { activeOutline, chooseTool, editOutline, placePoint } from '../../../rules/edits/steps.js';
 import { startWalk, WALK_LIMITS_M } from '../../../rules/edits/walk.js';
-import { goToMe } from '../../components/map/MapButtons.js';
-import { confirm, showNotice } from '../../components/notices.js';
+import Problem from '../../../rules/problem.js';
+import { confirm, showNotice, showProblem } from '../../components/notices.js';
 import { formatLength } from '../../i18n/format.js';
 import { t } from '../../i18n/i18n.js';
-import { locationState } from '../../services/location.js';
+import { locationState, requestLocation } from '../../services/location.js';
 import { keepInView } from './camera.js';
 
 const POOR_FIX_M = WALK_LIMITS_M.at(-1);
@@ -34,20 +34,23 @@ const explained = (name, ...rest) => ({
   detail: t(`editor_about_${name}`),
 });
 
-const placeAtMe = ({ editor, map, unitSystem }) =>
-  goToMe(async (position) => {
-    const { accuracyM } = locationState().fix ?? {};
-    const accuracy = formatLength(accuracyM, unitSystem);
-    const question = {
-      title: t('editor_poor_fix', { accuracy }),
-      action: t('editor_place_anyway'),
-      destructive: false,
-    };
-    if (accuracyM > POOR_FIX_M && !(await confirm(question))) return;
-    editor.edit((step) => placePoint(step, position));
-    keepInView(map, [position]);
-    if (accuracy) showNotice(t('editor_placed_at_me', { accuracy }));
-  });
+const placeAtMe = async ({ editor, map, unitSystem }) => {
+  const { position, accuracyM } = (await requestLocation()) ?? {};
+  if (!position) {
+    showProblem(new Problem(`location_${locationState().status}`));
+    return;
+  }
+  const accuracy = formatLength(accuracyM, unitSystem);
+  const question = {
+    title: t('editor_poor_fix', { accuracy }),
+    action: t('editor_place_anyway'),
+    destructive: false,
+  };
+  if (accuracyM > POOR_FIX_M && !(await confirm(question))) return;
+  editor.edit((step) => placePoint(step, position));
+  keepInView(map, [position]);
+  showNotice(t('editor_placed_at_me', { accuracy }));
+};
 
 /** Ends a walk without using it, after a question if anything was recorded. */
 export const discardWalk = async ({ walk, setWalk }) => {
