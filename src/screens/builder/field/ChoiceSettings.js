@@ -1,15 +1,13 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { moved, renameOption, withOptions } from '../../../../rules/forms/building/edits.js';
 import Button from '../../../components/Button.js';
 import IconButton from '../../../components/IconButton.js';
 import Section from '../../../components/Section.js';
 import Text from '../../../components/Text.js';
 import Toggle from '../../../components/Toggle.js';
-import Touchable from '../../../components/Touchable.js';
 import { sentence } from '../../../i18n/formSentences.js';
 import { t } from '../../../i18n/i18n.js';
-import theme from '../../../themes/theme.js';
+import HandleRow from '../HandleRow.js';
 import MoveButtons from '../MoveButtons.js';
 import SortableList from '../SortableList.js';
 import { useDraft } from '../useDraft.js';
@@ -30,22 +28,24 @@ const ChoiceSettings = ({ field, set, scrollRef }) => {
   const onReorder = (from, to) => change((list) => moved(list, from, to));
 
   const renderItem = (label, handle, index) => (
-    <View style={styles.row}>
-      {handle}
-      <Touchable style={styles.words} onPress={() => setRenaming(label)}>
-        <Text>{label}</Text>
-      </Touchable>
-      {reordering ? (
-        <MoveButtons {...{ label, index, onReorder }} count={items.length} />
-      ) : (
-        <IconButton
-          icon='close'
-          color='muted'
-          label={sentence('builder_remove_named', { label })}
-          onPress={() => change((list) => list.filter((option) => option !== label))}
-        />
-      )}
-    </View>
+    <HandleRow
+      handle={handle}
+      onPress={() => setRenaming(label)}
+      trailing={
+        reordering ? (
+          <MoveButtons {...{ label, index, onReorder }} count={items.length} />
+        ) : (
+          <IconButton
+            icon='close'
+            color='muted'
+            label={sentence('builder_remove_named', { label })}
+            onPress={() => change((list) => list.filter((option) => option !== label))}
+          />
+        )
+      }
+    >
+      <Text>{label}</Text>
+    </HandleRow>
   );
 
   return (
@@ -83,15 +83,5 @@ const ChoiceSettings = ({ field, set, scrollRef }) => {
     </Section>
   );
 };
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderBottomWidth: 1,
-    borderColor: theme.colors.divider,
-  },
-  words: { flex: 1 },
-});
 
 export default ChoiceSettings;
