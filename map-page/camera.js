@@ -2,7 +2,9 @@ import { metresPerPixelAt } from '../rules/mercator.js';
 
 export const MAX_ZOOM = 22;
 // The buttons stand at the right, and banners at the top.
-const FIT = { paddingTopLeft: [24, 40], paddingBottomRight: [72, 40], maxZoom: 18 };
+const FIT = { paddingTopLeft: [24, 40], paddingBottomRight: [72, 40], animate: false };
+// A block of trial plots needs a closer look than a well, which needs its surroundings.
+const [SHAPE_ZOOM, POINT_ZOOM] = [20, 18];
 const FIELD_ZOOM = 16;
 
 export const toLeafletBounds = ([west, south, east, north]) => [
@@ -29,7 +31,8 @@ const createCamera = (map, scene, send) => {
   let [started, moving, zooming, afterZoom] = [false, false, false, null];
 
   const show = ({ bbox, center, zoom = Math.max(map.getZoom(), FIELD_ZOOM) }) => {
-    if (bbox) map.fitBounds(toLeafletBounds(bbox), { ...FIT, animate: false });
+    const maxZoom = bbox && bbox[0] === bbox[2] && bbox[1] === bbox[3] ? POINT_ZOOM : SHAPE_ZOOM;
+    if (bbox) map.fitBounds(toLeafletBounds(bbox), { ...FIT, maxZoom });
     else map.setView([center[1], center[0]], zoom, { animate: false });
   };
 

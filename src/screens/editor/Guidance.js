@@ -12,9 +12,10 @@ import { describeRefusal } from './wording.js';
 const KINDS = ['polygon', 'line', 'point'];
 
 // A hint leaves once it has been followed, to give the map back.
-const hintOf = ({ step, shapeChanged }) => {
+const hintOf = ({ step, shapeChanged }, farOut) => {
   const { tool, shape, merged } = step;
   const points = countPoints(activeOutline(step));
+  if (farOut && !points) return 'editor_hint_zoom';
   if (originOf(step)) return `editor_hint_${tool}_placed`;
   if (tool === 'move' || tool === 'merge') return !merged.length && `editor_hint_${tool}`;
   if (!points) return `editor_hint_${tool === 'draw' ? shape.kind : tool}`;
@@ -25,7 +26,7 @@ const hintOf = ({ step, shapeChanged }) => {
   );
 };
 
-const bannerOf = (editor, fault) => {
+const bannerOf = (editor, fault, farOut) => {
   if (editor.refusal) {
     const reason = describeRefusal(editor.refusal);
     return {
@@ -34,14 +35,14 @@ const bannerOf = (editor, fault) => {
     };
   }
   if (fault) return { tone: 'warning', message: t(`shape_fault_${fault.kind}`) };
-  const hint = !editor.walk && hintOf(editor);
+  const hint = !editor.walk && hintOf(editor, farOut);
   return hint && { message: t(hint) };
 };
 
 /** What to do next, or what is wrong, over the top of the map. */
-const Guidance = ({ editor, fault, saving }) => {
+const Guidance = ({ editor, fault, saving, farOut }) => {
   const { asset, step, walk, edit } = editor;
-  const banner = (editor.refusal || !saving.overlaps) && bannerOf(editor, fault);
+  const banner = (editor.refusal || !saving.overlaps) && bannerOf(editor, fault, farOut);
   // A feature that was added in the tree has no kind of shape yet.
   const choosesKind =
     asset?.level === 'feature' &&

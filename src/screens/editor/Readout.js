@@ -25,7 +25,11 @@ const linesOf = (step, pieces, unitSystem) => {
     return [area({ geometry }, ...merged), t('editor_shapes', { count: merged.length + 1 })];
   if (tool === 'split' && pieces.length) {
     const areas = pieces.map((piece) => `${piece.label} ${area(piece)}`);
-    return [t('editor_pieces', { count: pieces.length }), areas[0], areas.slice(1).join(' · ')];
+    return [
+      t('editor_pieces', { count: pieces.length }),
+      areas[0],
+      areas.length > 2 ? `${areas[1]} …` : areas[1],
+    ];
   }
   if (tool === 'pivot') {
     const [from, to] = [layout.bearing, layout.endBearing].map((degrees) =>
@@ -49,14 +53,14 @@ const linesOf = (step, pieces, unitSystem) => {
   return [area({ geometry }), perimeter, lastLine];
 };
 
-/** The live figures of a step, always in three lines. */
-const Readout = ({ step, pieces }) => {
+/** The live figures of a step, in three lines. A shape with a `fault` has no true area. */
+const Readout = ({ step, pieces, fault }) => {
   const [figure, ...notes] = linesOf(step, pieces, useUnitSystem());
   return (
     <View role='group' aria-label={t('editor_figures')} style={styles.readout}>
-      <Text variant='title'>{figure}</Text>
+      <Text variant='title'>{fault ? '–' : figure}</Text>
       {[0, 1].map((line) => (
-        <Text key={line} variant='small' color='muted' numberOfLines={1}>
+        <Text key={line} variant='small' color='muted' numberOfLines={2}>
           {notes[line] || '\u00a0'}
         </Text>
       ))}

@@ -26,12 +26,12 @@ import { boxAroundShapes, keepInView, showLayout } from './camera.js';
 import CoordinatesSheet from './CoordinatesSheet.js';
 import LayoutSheet from './LayoutSheet.js';
 import SaveSheet from './SaveSheet.js';
-import { discardWalk, toolActions } from './toolActions.js';
+import { toolActions } from './toolActions.js';
 import Toolbar from './Toolbar.js';
 import useEditor from './useEditor.js';
 import useNeighbours from './useNeighbours.js';
 import useSaving from './useSaving.js';
-import useWalk from './useWalk.js';
+import useWalk, { discardWalk } from './useWalk.js';
 import Workbench from './Workbench.js';
 
 const boxAround = (step) =>
@@ -100,23 +100,27 @@ const ShapeEditor = ({ start }) => {
     else edit(applyTool);
   };
 
-  const history = (
+  const controls = (
     <>
       <IconButton icon='undo' label={t('undo')} disabled={!undo} onPress={undo} />
       <IconButton icon='redo' label={t('redo')} disabled={!redo} onPress={redo} />
+      {inTool && (
+        <IconButton icon='close' color='action' label={t('cancel')} onPress={cancelTool} />
+      )}
     </>
   );
-  const cancel = inTool && { label: t('cancel'), onPress: cancelTool };
 
   return (
-    <Screen header={<Header title={titleOf(editor)} right={history} action={cancel} />}>
+    <Screen header={<Header title={titleOf(editor)} right={controls} />}>
       <Workbench
         {...{ editor, fit, neighbours, saving }}
         mapRef={setMap}
         toolbar={<Toolbar {...toolActions({ editor, map, neighbours, unitSystem, openSheet })} />}
         mainButton={
           <Button
-            label={t(`editor_finish_${walk ? 'walk' : step.tool}`)}
+            label={t(
+              !walk && savesResult(step) ? 'save' : `editor_finish_${walk ? 'walk' : step.tool}`,
+            )}
             busy={saving.surveying}
             style={styles.main}
             onPress={finish}

@@ -6,11 +6,11 @@ import { t } from '../../i18n/i18n.js';
 import theme from '../../themes/theme.js';
 import ToolButton from './ToolButton.js';
 
-/** The `quick` actions, always one tap away, and `more`: beside them on a tablet, in a menu on a phone. */
+/** The `quick` actions, always one tap away, and `more`: in a menu on an upright phone, else beside them. */
 const Toolbar = ({ quick, more }) => {
   const [open, setOpen] = useState(false);
   const { width, height, fontScale } = useWindowDimensions();
-  const spread = useWide() && height >= 600;
+  const spread = useWide() || width > height;
   const usable = more.filter(({ disabled }) => !disabled);
   const menu = {
     icon: 'tools',

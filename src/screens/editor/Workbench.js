@@ -23,11 +23,11 @@ const Workbench = ({ editor, mapRef, fit, neighbours, saving, mainButton, toolba
         crosshair={scene.sketch.handles}
         onViewChange={neighbours.onViewChange}
       >
-        <Guidance {...{ editor, fault, saving }} />
+        <Guidance {...{ editor, fault, saving }} farOut={neighbours.farOut} />
       </MapView>
       <ScrollView style={beside ? styles.side : styles.foot}>
         <View style={styles.summary}>
-          <Readout step={live} pieces={pieces} />
+          <Readout step={live} pieces={pieces} fault={fault} />
           {mainButton}
         </View>
         {toolbar}
@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
   bench: { flex: 1 },
   row: { flexDirection: 'row' },
   foot: { flexGrow: 0, maxHeight: '50%', borderTopWidth: 1, borderColor: theme.colors.divider },
-  side: { flexGrow: 0, width: 340, borderLeftWidth: 1, borderColor: theme.colors.divider },
+  side: { flexGrow: 0, width: 310, borderLeftWidth: 1, borderColor: theme.colors.divider },
   summary: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,8 +2,8 @@ import { originOf, resultOf } from '../../../rules/edits/steps.js';
 import { boxOfPaths } from '../../../rules/geometry/boxes.js';
 import { pathsOf } from '../../../rules/geometry/parts.js';
 
-// From further out than this, a field is a few pixels wide.
-const FIELD_METRES_PER_PIXEL = 20;
+/** From further out than this a finger covers whole fields, and the view may hold thousands. */
+export const FIELD_METRES_PER_PIXEL = 20;
 
 /** Brings positions into view, unless they already are at a scale that shows fields. */
 export const keepInView = (map, positions) => {

@@ -52,12 +52,6 @@ const placeAtMe = async ({ editor, map, unitSystem }) => {
   showNotice(t('editor_placed_at_me', { accuracy }));
 };
 
-/** Ends a walk without using it, after a question if anything was recorded. */
-export const discardWalk = async ({ walk, setWalk }) => {
-  const question = { title: t('editor_discard_walk'), action: t('discard') };
-  if (walk.track.length < 2 || (await confirm(question))) setWalk(null);
-};
-
 const walkActions = ({ editor, unitSystem }) => {
   const { paused, limitM } = editor.walk;
   const change = (patch) => () => editor.setWalk((walk) => ({ ...walk, ...patch }));
@@ -74,7 +68,6 @@ const walkActions = ({ editor, unitSystem }) => {
       title: t('editor_walk_limit', { accuracy: formatLength(limitM, unitSystem) }),
       onPress: change({ limitM: nextLimit }),
     },
-    action('discard_walk', 'delete-outline', true, () => discardWalk(editor)),
   ];
 };
 
@@ -102,7 +95,7 @@ export const toolActions = (context) => {
     action('gps', 'map-marker-radius-outline', placing, () => placeAtMe(context)),
     step.layout
       ? action('size', 'tune-variant', true, () => openSheet('layout'))
-      : action('delete', 'vector-point-minus', hasPoint, () => change(removePoint)),
+      : action('delete', 'minus-thick', hasPoint, () => change(removePoint)),
     {
       ...action(
         'snap',

@@ -8,15 +8,14 @@ import { boundsOf } from '../../../rules/hierarchy.js';
 import useLocalValue from '../../hooks/useLocalValue.js';
 import { useLocalQuery } from '../../hooks/useWorkspace.js';
 import { assetsInBox } from '../../models/assets.js';
+import { FIELD_METRES_PER_PIXEL } from './camera.js';
 
 const SNAP_PIXELS = 16;
 const MARGIN_PIXELS = 100;
-// Further out than this a finger covers whole fields, and the view may hold thousands.
-const WIDEST_METRES_PER_PIXEL = 20;
 
-/** The shapes in view, and snapping to them. Pass `onViewChange` to the map. */
+/** The shapes in view, and snapping to them. None are read while the map is `farOut`. */
 const useNeighbours = ({ id, step }) => {
-  const [box, setBox] = useState(null);
+  const [box, setBox] = useState();
   const [snapOff, keepSnapOff] = useLocalValue('snapOff');
   const read = async (db) =>
     (box ? await assetsInBox(db, box) : [])
@@ -29,11 +28,12 @@ const useNeighbours = ({ id, step }) => {
   });
 
   return {
+    farOut: box === null,
     snapping: !snapOff,
     toggleSnapping: () => keepSnapOff(!snapOff),
     onViewChange: ({ bbox, metresPerPixel }) =>
       setBox(
-        metresPerPixel > WIDEST_METRES_PER_PIXEL
+        metresPerPixel > FIELD_METRES_PER_PIXEL
           ? null
           : growBox(bbox, MARGIN_PIXELS * metresPerPixel),
       ),

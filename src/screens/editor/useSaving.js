@@ -11,10 +11,8 @@ import { saveShape, saveShapes } from '../../services/shapes.js';
 const detailsFor = ({ step, details, asset }, pieces, parents) => {
   const { tool, shape, merged } = step;
   const { names, featureType, parentId } = details.draw;
-  const type =
-    tool === 'plots'
-      ? 'trial'
-      : (featureType ?? (holdsFields(asset) ? null : likelyType(shape.kind, parents[0])));
+  const usual = tool === 'merge' ? 'boundary' : likelyType(shape.kind, parents[0]);
+  const type = tool === 'plots' ? 'trial' : (featureType ?? (holdsFields(asset) ? null : usual));
   const offered = {
     draw: () => names,
     plots: () => [t('editor_plot_name')],

@@ -1,8 +1,16 @@
 import { useEffect } from 'react';
 import { recordFix } from '../../../rules/edits/walk.js';
+import { confirm } from '../../components/notices.js';
+import { t } from '../../i18n/i18n.js';
 import keepAwake from '../../platform/keepAwake.js';
 import { followLocation, locationState } from '../../services/location.js';
 import { keepInView } from './camera.js';
+
+/** Ends a walk without using it, after a question if anything was recorded. */
+export const discardWalk = async ({ walk, setWalk }) => {
+  const question = { title: t('editor_discard_walk'), action: t('discard') };
+  if (walk.track.length < 2 || (await confirm(question))) setWalk(null);
+};
 
 /** Feeds each fix to the walk while one is being recorded, with the screen on and the walker in view. */
 const useWalk = ({ walk, setWalk }, map) => {
