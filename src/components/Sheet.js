@@ -10,7 +10,7 @@ import Text from './Text.js';
  * A modal sheet from the foot of a phone, or a dialog on a tablet. Render it only while it is open.
  * `flush` drops the padding, for rows. `tall` gives a fixed height and no scrolling, for a List.
  */
-const Sheet = ({ title, onClose, footer, flush, tall, children }) => {
+const Sheet = ({ title, onClose, footer, flush, tall, scrollRef, children }) => {
   const wide = useWide();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -50,6 +50,7 @@ const Sheet = ({ title, onClose, footer, flush, tall, children }) => {
             <View style={styles.fill}>{children}</View>
           ) : (
             <ScrollView
+              ref={scrollRef}
               keyboardShouldPersistTaps='handled'
               contentContainerStyle={!flush && styles.padded}
             >

@@ -19,5 +19,6 @@ export default {
     bin: '#7A4E2B',
     other: '#566873',
   },
+  ramp: ['#FFF3B0', '#FDC156', '#F0802B', '#C93A2A', '#7A1240'],
   crops: ['#D9A000', '#2E8B46', '#1F78B4', '#B5519C', '#D2601A', '#12978F', '#6A4FC2', '#7A4E2B'],
 };

@@ -1,0 +1,134 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { boundsOf } from '../../../rules/hierarchy.js';
+import { isAdmin } from '../../../rules/roles.js';
+import AssetPicker from '../../components/AssetPicker.js';
+import Banner from '../../components/Banner.js';
+import Button from '../../components/Button.js';
+import Chips from '../../components/Chips.js';
+import MapView from '../../components/map/MapView.js';
+import NumberField from '../../components/NumberField.js';
+import Page from '../../components/Page.js';
+import SelectField from '../../components/SelectField.js';
+import Toggle from '../../components/Toggle.js';
+import { useMe } from '../../hooks/useMembers.js';
+import { useTemplates } from '../../hooks/useTemplates.js';
+import { useAction, useRow } from '../../hooks/useWorkspace.js';
+import { formatQuantity } from '../../i18n/format.js';
+import { t } from '../../i18n/i18n.js';
+import { startSession } from '../../services/rapid.js';
+import useGrid from './useGrid.js';
+
+const CATEGORY = { scout: 'scouting', soil: 'soil' };
+const PLACES = ['field', 'zone', 'feature'];
+
+const RapidStartScreen = ({ navigation, route }) => {
+  const [assetId, setAssetId] = useState(route.params?.assetId ?? null);
+  const [mode, setMode] = useState('scout');
+  const [picked, setPicked] = useState({});
+  const [gridded, setGridded] = useState(true);
+  const asset = useRow('assets', assetId);
+  const templates = useTemplates();
+  const admin = isAdmin(useMe());
+  const wanted = mode === 'soil' && gridded && Boolean(asset);
+  const grid = useGrid(asset?.geometry, wanted);
+  const markers = useMemo(
+    () =>
+      grid.positions?.map((position, i) => ({
+        id: `${i}`,
+        position,
+        label: `${i + 1}`,
+        style: 'hollow',
+      })),
+    [grid.positions],
+  );
+  const starting = useAction(startSession, {
+    onSuccess: ({ id }) => {
+      navigation.goBack();
+      navigation.navigate('RapidSession', { sessionId: id });
+    },
+  });
+
+  const suits = ({ category }) => category === CATEGORY[mode];
+  const forms = [...(templates ?? [])].sort((a, b) => suits(b) - suits(a));
+  const templateId = picked[mode] ?? forms.find(suits)?.id ?? null;
+  const start = () =>
+    starting.mutate({ assetId, templateId, mode, gridSpacingM: wanted ? grid.spacingM : null });
+  const ready = asset && templateId && !grid.error;
+  const gallery = {
+    label: t('starter_gallery'),
+    onPress: () => navigation.navigate('StarterGallery'),
+  };
+  return (
+    <Page
+      title={t('rapid_new')}
+      footer={
+        <Button
+          label={t('rapid_start')}
+          disabled={!ready}
+          busy={starting.isPending}
+          onPress={start}
+        />
+      }
+    >
+      <Chips
+        hideLabel
+        label={t('rapid_mode')}
+        options={Object.keys(CATEGORY).map((value) => ({ value, label: t(`rapid_mode_${value}`) }))}
+        value={mode}
+        onChange={setMode}
+      />
+      <AssetPicker
+        required
+        label={t('level_field')}
+        levels={PLACES}
+        value={assetId}
+        onChange={setAssetId}
+      />
+      <SelectField
+        required
+        label={t('rapid_form')}
+        options={forms.map(({ id, name }) => ({ value: id, label: name }))}
+        value={templateId}
+        onChange={(id) => setPicked({ ...picked, [mode]: id })}
+      />
+      {templates?.length === 0 && (
+        <Banner message={t('rapid_no_forms')} action={admin && gallery} />
+      )}
+      {mode === 'soil' && <Toggle label={t('rapid_grid')} value={gridded} onChange={setGridded} />}
+      {wanted && (
+        <>
+          <Chips
+            hideLabel
+            label={t('rapid_presets')}
+            options={grid.presets}
+            value={grid.spacing}
+            onChange={grid.setSpacing}
+          />
+          <NumberField
+            label={t('rapid_spacing')}
+            unit={grid.unit}
+            value={grid.spacing}
+            onChange={grid.setSpacing}
+            error={grid.error}
+            hint={markers && t('rapid_point_count', { count: markers.length })}
+          />
+          {Boolean(grid.fits) && (
+            <Button
+              kind='quiet'
+              label={t('rapid_use_spacing', { spacing: formatQuantity(grid.fits, grid.unit) })}
+              onPress={() => grid.setSpacing(grid.fits)}
+            />
+          )}
+          <View pointerEvents='none' style={styles.preview}>
+            <MapView controls={false} fit={boundsOf(asset)} markers={markers} />
+          </View>
+        </>
+      )}
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({ preview: { height: 300 } });
+
+export default RapidStartScreen;
