@@ -2,7 +2,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { showProblem } from '../components/notices.js';
 import { FILTER_TABLES } from '../models/recordFilter.js';
-import { lastJobId, listRecords } from '../models/records.js';
+import { lastJob, listRecords } from '../models/records.js';
 import { indexRecords } from '../models/recordSearch.js';
 import { readRecord, RECORD_TABLES } from '../models/recordDetail.js';
 import { useLocalQuery, useOnShow, useWorkspace } from './useWorkspace.js';
@@ -25,10 +25,10 @@ export const useRecords = (filter, limit) => {
 export const useRecord = (id) =>
   useLocalQuery(['record', id], RECORD_TABLES, (db) => readRecord(db, id)).data;
 
-/** The id of the record that "Repeat last" would repeat, or null. */
-export const useLastJobId = () => {
+/** The `{ id, name }` of the record that "Repeat last" would repeat, or null. */
+export const useLastJob = () => {
   const { memberId } = useWorkspace();
-  return useLocalQuery(['lastJob'], ['records', 'templates'], (db) => lastJobId(db, memberId)).data;
+  return useLocalQuery(['lastJob'], ['records', 'templates'], (db) => lastJob(db, memberId)).data;
 };
 
 /** Indexes records in the background while the screen shows, so that a search need not wait. */

@@ -30,14 +30,20 @@ export const listRecords = async (db, filter, limit) => {
 export const lastAnswers = async (db, authorId, templateId) =>
   (await listRecords(db, { authorId, templateId, status: 'submitted' }, 1))[0]?.values;
 
-/** The id of a member's latest submitted record outside rapid entry whose form is still in use. */
-export const lastJobId = async (reader, authorId) =>
-  (
-    await reader.get(
-      `SELECT id FROM records WHERE authorId = ? AND deleted = 0 AND status = 'submitted'
-         AND sessionId IS NULL
-         AND +templateId NOT IN (SELECT id FROM templates WHERE archived OR deleted)
-       ORDER BY capturedAt DESC LIMIT 1`,
-      [authorId],
-    )
-  )?.id;
+/** The `id` and form `name` of a member's latest submitted record, rapid points and archived forms aside. */
+export const lastJob = (reader, authorId) =>
+  reader.get(
+    `SELECT id, (SELECT name FROM templateVersions WHERE id = templateVersionId) AS name
+     FROM records WHERE authorId = ? AND deleted = 0 AND status = 'submitted' AND +sessionId IS NULL
+       AND +templateId NOT IN (SELECT id FROM templates WHERE archived OR deleted)
+     ORDER BY capturedAt DESC LIMIT 1`,
+    [authorId],
+  );
+
+/** The name and area of each of these assets, in the order given. */
+export const assetAreas = (reader, ids) =>
+  reader.all(
+    `SELECT assets.id, name, areaHa FROM json_each(?) AS chosen
+     JOIN assets ON assets.id = chosen.value ORDER BY chosen.key`,
+    [JSON.stringify(ids)],
+  );

@@ -22,7 +22,8 @@ const NO_POSITION = { lat: null, lon: null, accuracyM: null };
 /** The key of the local value that holds an unfinished edit of a submitted record. */
 export const editKey = (recordId) => `recordEdit:${recordId}`;
 
-const checkOwner = async (reader, memberId, record) => {
+/** Refuses a record that this member may not change. */
+export const checkOwner = async (reader, memberId, record) => {
   if (!ownerWrites(await findRow(reader, 'members', memberId), record)) {
     throw new Problem('not_allowed');
   }
@@ -99,7 +100,8 @@ const settleAll = async (reader, workspace, { batch, ...input }) => {
   const shared = { ...input, values: withoutTypedArea(fields, input.values), oneOfSeveral: true };
   const all = [];
   for (const place of batch) {
-    const id = all.length ? undefined : input.id;
+    // Ids follow from the form's, so that a second Submit of the same form adds nothing.
+    const id = all.length && input.id ? idFrom(input.id, place.assetId) : input.id;
     all.push(await settle(reader, workspace, { ...shared, ...place, id }));
   }
   return all;

@@ -1,11 +1,9 @@
 import { useMemo, useState } from 'react';
+import { boxAround } from '../../../rules/records/position.js';
 import { t } from '../../i18n/i18n.js';
 import Button from '../Button.js';
 import MapView from '../map/MapView.js';
 import Sheet from '../Sheet.js';
-
-// About 200 m each way.
-const MARGIN = 0.002;
 
 /** A map on which a tap places a position. */
 const PositionSheet = ({ title, value, onPlaced, onClose }) => {
@@ -15,9 +13,7 @@ const PositionSheet = ({ title, value, onPlaced, onClose }) => {
     () => (position ? [{ id: 'place', position, style: 'active' }] : []),
     [position],
   );
-  const fit = value
-    ? [value.lon - MARGIN, value.lat - MARGIN, value.lon + MARGIN, value.lat + MARGIN]
-    : undefined;
+  const fit = value ? boxAround(value) : undefined;
   const onTap = (tap) => {
     setPosition(tap.position);
     setMoved(true);

@@ -1,21 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { answerType } from '../../../rules/forms/fields.js';
 import { headlinesOf } from '../../../rules/records/summary.js';
 import { dotted } from '../../components/assetLook.js';
-import Badge from '../../components/Badge.js';
 import { CATEGORY_ICONS } from '../../components/categoryIcons.js';
 import ListRow from '../../components/ListRow.js';
-import SyncBadge from '../../components/SyncBadge.js';
 import Text from '../../components/Text.js';
 import { useUnitSystem } from '../../hooks/useMembers.js';
-import { useUnsynced } from '../../hooks/useSync.js';
 import { useWorkspace } from '../../hooks/useWorkspace.js';
 import { describeAnswer } from '../../i18n/answers.js';
 import { formatDate, formatTime } from '../../i18n/format.js';
 import { t } from '../../i18n/i18n.js';
-import theme from '../../themes/theme.js';
+import RecordBadges from './RecordBadges.js';
 
 const summaryOf = ({ version, values }, unitSystem) =>
   headlinesOf(version.fields, values)
@@ -32,7 +28,6 @@ const placeOf = ({ assetName: name, batch }) =>
 const RecordRow = ({ record, dated, ...row }) => {
   const navigation = useNavigation();
   const { memberId } = useWorkspace();
-  const unsynced = useUnsynced('records')?.get(record.id);
   const summary = summaryOf(record, useUnitSystem());
   const draft = record.status === 'draft';
   const screen = draft && record.authorId === memberId ? 'FormFill' : 'RecordDetail';
@@ -50,18 +45,9 @@ const RecordRow = ({ record, dated, ...row }) => {
           {summary}
         </Text>
       )}
-      {(draft || unsynced) && (
-        <View style={styles.badges}>
-          {draft && <Badge icon='pencil-outline' label={t('record_status_draft')} />}
-          <SyncBadge state={unsynced} />
-        </View>
-      )}
+      <RecordBadges record={record} />
     </ListRow>
   );
 };
-
-const styles = StyleSheet.create({
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.space.xs },
-});
 
 export default memo(RecordRow);
