@@ -2,6 +2,7 @@ import moment from 'moment';
 import { subtreeIds } from './assets.js';
 import { searchTerms } from './recordSearch.js';
 import { LIST } from './rows.js';
+import { SEASON_TABLES, seasonCondition } from './seasons.js';
 
 // Under more assets than this, walking the time index finds a page sooner than sorting them all.
 const MANY_ASSETS = 200;
@@ -9,7 +10,7 @@ const EQUALS = ['templateId', 'category', 'authorId', 'sessionId'];
 const STATUSES = { draft: "records.status = 'draft'", submitted: "records.status = 'submitted'" };
 
 /** The tables whose changes can alter what a filter finds. */
-export const FILTER_TABLES = ['records', 'assets', 'templateVersions', 'members'];
+export const FILTER_TABLES = ['records', 'assets', 'templateVersions', 'members', ...SEASON_TABLES];
 
 const term = (sql, ...params) => ({ sql, params });
 
@@ -33,11 +34,12 @@ const statusTerm = (status) =>
  * `status` is `draft`, `submitted`, `pending` or `rejected`. Pass the `db`, never a transaction.
  */
 export const recordFilter = async (db, filter) => {
-  const { assetId, from, to, status, search } = filter;
+  const { assetId, seasonId, from, to, status, search } = filter;
   const terms = [
     term('records.deleted = 0'),
     ...EQUALS.map((column) => filter[column] && term(`records.${column} = ?`, filter[column])),
     assetId && (await assetTerm(db, assetId)),
+    seasonId && (await seasonCondition(db, seasonId)),
     from && term('records.capturedAt >= ?', moment(from).toISOString()),
     to && term('records.capturedAt <= ?', moment(to).endOf('day').toISOString()),
     status && statusTerm(status),

@@ -15,7 +15,7 @@ import YesNoAnswer from './YesNoAnswer.js';
 
 // Each type's control, given what every input takes and the field's place in its form.
 const CONTROLS = {
-  text: (input, place) => <TextAnswer {...input} {...place} />,
+  text: (input, place) => <TextAnswer input={input} {...place} />,
   number: (input, { field, worked }) => <NumberAnswer {...input} {...{ field, worked }} />,
   date: (input) => <DateField {...input} />,
   dateTime: (input) => <DateField withTime {...input} />,

@@ -3,6 +3,7 @@ import ButtonRow from '../../components/ButtonRow.js';
 import Chips from '../../components/Chips.js';
 import DateField from '../../components/DateField.js';
 import PersonAnswer from '../../components/fields/PersonAnswer.js';
+import SeasonPicker from '../../components/SeasonPicker.js';
 import SelectField from '../../components/SelectField.js';
 import { useTemplates } from '../../hooks/useTemplates.js';
 import { t } from '../../i18n/i18n.js';
@@ -16,6 +17,7 @@ const FilterFields = ({ filter, onChange, names = ALL }) => {
   const has = (name) => names.includes(name);
   const bind = (name, label) => ({
     label: t(label),
+    placeholder: t('records_any'),
     value: filter[name] ?? null,
     onChange: (value) => onChange({ ...filter, [name]: value }),
   });
@@ -35,6 +37,9 @@ const FilterFields = ({ filter, onChange, names = ALL }) => {
           {...bind('templateId', 'record_form')}
           options={templates.map(({ id, name }) => ({ value: id, label: name }))}
         />
+      )}
+      {has('seasonId') && (
+        <SeasonPicker assetId={filter.assetId} {...bind('seasonId', 'record_season')} />
       )}
       {has('dates') && (
         <ButtonRow>

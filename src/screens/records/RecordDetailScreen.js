@@ -17,6 +17,7 @@ import { useAction } from '../../hooks/useWorkspace.js';
 import { formatDateTime } from '../../i18n/format.js';
 import { t } from '../../i18n/i18n.js';
 import { editKey } from '../../services/records.js';
+import RecordSeason from '../seasons/RecordSeason.js';
 import EditHistory from './EditHistory.js';
 import RecordAnswers from './RecordAnswers.js';
 import RecordBadges from './RecordBadges.js';
@@ -86,6 +87,7 @@ const RecordDetailScreen = ({
         </Detail>
       )}
       {notes && <Detail label={t('notes')} value={notes} />}
+      <RecordSeason record={record} />
       <RecordFacts {...found} />
       {edits.length > 0 && <EditHistory {...found} />}
       {record.status === 'submitted' && (

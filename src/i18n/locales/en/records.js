@@ -100,6 +100,7 @@ export default {
   record_repeat_last: 'Repeat last',
   record_repeat_named: 'Repeat last: %{name}',
   record_replaced: '%{value} (changed)',
+  record_season: 'Season',
   record_several_assets: '%{name} and %{count} more',
   record_show_on_map: 'Show on map',
   record_status: 'Status',
@@ -117,6 +118,7 @@ export default {
   record_weather_windMs: 'wind %{value}',
 
   records_all: 'See all',
+  records_any: 'All',
   records_clear_filters: 'Clear filters',
   records_dates_crossed: 'This is before the first day.',
   records_empty: 'No records yet. Fill in a form to record work, scouting or a harvest.',

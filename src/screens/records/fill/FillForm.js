@@ -10,6 +10,7 @@ import IconButton from '../../../components/IconButton.js';
 import Page from '../../../components/Page.js';
 import { formatDateTime } from '../../../i18n/format.js';
 import { describeProblem, t } from '../../../i18n/i18n.js';
+import ReentryBanner from '../../seasons/ReentryBanner.js';
 import Circumstances from './Circumstances.js';
 import useFillActions from './useFillActions.js';
 import useRecordForm from './useRecordForm.js';
@@ -75,6 +76,7 @@ const FillForm = ({ opened, onSubmitted }) => {
       <View ref={top} collapsable={false}>
         <WhereFields form={form} opened={opened} />
       </View>
+      {!editing && assets.length === 1 && <ReentryBanner assetId={assets[0].id} />}
       <FormFields form={answers} sharedArea={several} />
       {(!ownPhotos || input.photoIds?.length > 0) && (
         <Bound

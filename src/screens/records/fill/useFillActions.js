@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import confirmHarvest from '../../../components/confirmHarvest.js';
 import scrollTo from '../../../components/fields/scrollTo.js';
 import { showNotice } from '../../../components/notices.js';
 import { useAction } from '../../../hooks/useWorkspace.js';
 import { t } from '../../../i18n/i18n.js';
 import { keepEdit } from '../../../services/recordForms.js';
-import { saveDraft, submitRecords } from '../../../services/records.js';
+import { previewRecords, saveDraft, submitRecords } from '../../../services/records.js';
 import useDeleteRecord from '../useDeleteRecord.js';
 
 /** The ways out of Form Fill, as mutations. `views` are refs to the `scroll`, `top` and `foot`. */
@@ -34,6 +35,7 @@ const useFillActions = ({ opened, form, views, onSubmitted }) => {
 
   const submit = useAction(async (workspace) => {
     if (!(await isValid())) return;
+    if (!(await confirmHarvest(workspace, await previewRecords(workspace, read())))) return;
     const records = await autosave.finish(() => submitRecords(workspace, read()));
     if (editing) leave(t('saved'));
     else onSubmitted(records);
