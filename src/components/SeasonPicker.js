@@ -5,7 +5,7 @@ import { seasonDates, seasonTitle } from '../i18n/seasons.js';
 import SelectField from './SelectField.js';
 
 /** Picks a harvest year or, given an `assetId`, one of that field's own seasons. */
-const SeasonPicker = ({ assetId, value, onChange, label = t('season') }) => {
+const SeasonPicker = ({ assetId, value, onChange, placeholder, label = t('season') }) => {
   const chosenField = value?.startsWith(yearId('')) ? null : value?.split(':')[0];
   // A season stays on show when the filter's asset changes, so that it can be seen and cleared.
   const seasons = [...(useSeasons(assetId) ?? []), ...(useSeasons(chosenField) ?? [])];
@@ -23,7 +23,7 @@ const SeasonPicker = ({ assetId, value, onChange, label = t('season') }) => {
   return (
     <SelectField
       clearable
-      {...{ label, options, value, onChange }}
+      {...{ label, placeholder, options, value, onChange }}
       emptyMessage={t('season_none')}
     />
   );

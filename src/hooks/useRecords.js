@@ -2,9 +2,10 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { showProblem } from '../components/notices.js';
 import { FILTER_TABLES } from '../models/recordFilter.js';
-import { lastJob, listRecords } from '../models/records.js';
+import { deliveryOf, lastJob, listRecords } from '../models/records.js';
 import { indexRecords } from '../models/recordSearch.js';
 import { readRecord, RECORD_TABLES } from '../models/recordDetail.js';
+import { SYNC_TABLES } from '../models/syncItems.js';
 import { useLocalQuery, useOnShow, useWorkspace } from './useWorkspace.js';
 
 // Long enough for the screen's own reads to go first.
@@ -30,6 +31,13 @@ export const useLastJob = () => {
   const { memberId } = useWorkspace();
   return useLocalQuery(['lastJob'], ['records', 'templates'], (db) => lastJob(db, memberId)).data;
 };
+
+/** `deliveryOf` for some records. They count as pending until it is known. */
+export const useDelivery = (ids) =>
+  useLocalQuery(['delivery', ids], SYNC_TABLES, (db) => deliveryOf(db, ids), {
+    placeholderData: 'pending',
+    gcTime: 0,
+  }).data;
 
 /** Indexes records in the background while the screen shows, so that a search need not wait. */
 export const useSearchIndexing = () => {

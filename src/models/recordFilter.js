@@ -1,12 +1,9 @@
 import moment from 'moment';
 import { subtreeIds } from './assets.js';
-import { searchTerms } from './recordSearch.js';
-import { LIST } from './rows.js';
+import { amongTerm, searchTerms } from './recordSearch.js';
 import { SEASON_TABLES, seasonCondition } from './seasons.js';
 
-// Under more assets than this, walking the time index finds a page sooner than sorting them all.
-const MANY_ASSETS = 200;
-const EQUALS = ['templateId', 'category', 'authorId', 'sessionId'];
+const EQUALS = ['templateId', 'category', 'sessionId'];
 const STATUSES = { draft: "records.status = 'draft'", submitted: "records.status = 'submitted'" };
 
 /** The tables whose changes can alter what a filter finds. */
@@ -14,11 +11,9 @@ export const FILTER_TABLES = ['records', 'assets', 'templateVersions', 'members'
 
 const term = (sql, ...params) => ({ sql, params });
 
-const assetTerm = async (db, assetId) => {
-  const ids = await subtreeIds(db, assetId);
-  const column = ids.length > MANY_ASSETS ? '+records.assetId' : 'records.assetId';
-  return term(`${column} IN ${LIST}`, JSON.stringify(ids));
-};
+// One person may have written most records, so any other index is the better one.
+const authorTerm = ({ authorId, assetId, templateId, status }) =>
+  term(`${assetId || templateId || status === 'draft' ? '+' : ''}records.authorId = ?`, authorId);
 
 const statusTerm = (status) =>
   STATUSES[status]
@@ -38,7 +33,8 @@ export const recordFilter = async (db, filter) => {
   const terms = [
     term('records.deleted = 0'),
     ...EQUALS.map((column) => filter[column] && term(`records.${column} = ?`, filter[column])),
-    assetId && (await assetTerm(db, assetId)),
+    filter.authorId && authorTerm(filter),
+    assetId && amongTerm('assetId', await subtreeIds(db, assetId)),
     seasonId && (await seasonCondition(db, seasonId)),
     from && term('records.capturedAt >= ?', moment(from).toISOString()),
     to && term('records.capturedAt <= ?', moment(to).endOf('day').toISOString()),

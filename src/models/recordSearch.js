@@ -39,6 +39,15 @@ export const indexRecords = async (db, wanted = () => true) => {
   for (let more = true; more && wanted();) more = await db.transaction(indexStep);
 };
 
+// With more ids than this, walking the time index finds a page sooner than sorting all their records.
+const MANY_IDS = 200;
+
+/** A WHERE term for records whose `column` is one of these ids. */
+export const amongTerm = (column, ids) => ({
+  sql: `${ids.length > MANY_IDS ? '+' : ''}records.${column} IN ${LIST}`,
+  params: [JSON.stringify(ids)],
+});
+
 const NAMES = {
   assetId: 'SELECT id, name FROM assets WHERE deleted = 0',
   templateVersionId: 'SELECT id, name FROM templateVersions',
@@ -64,8 +73,9 @@ export const searchTerms = async (db, query) => {
     for (const [column, rows] of Object.entries(names)) {
       const ids = rows.filter(({ name }) => matches(name)).map(({ id }) => id);
       if (!ids.length) continue;
-      ways.push(`records.${column} IN ${LIST}`);
-      params.push(JSON.stringify(ids));
+      const named = amongTerm(column, ids);
+      ways.push(named.sql);
+      params.push(...named.params);
     }
     return { sql: `(${ways.join(' OR ')})`, params };
   });

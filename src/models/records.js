@@ -1,5 +1,7 @@
+import { PHOTO_FILES } from './outbox.js';
 import { recordFilter } from './recordFilter.js';
-import { findRows, selectRows } from './rows.js';
+import { findRows, LIST, selectRows } from './rows.js';
+import { listUnsynced } from './syncItems.js';
 
 /** The newest records of a filter, each with its form `version`, `assetName` and `authorName`. */
 export const listRecords = async (db, filter, limit) => {
@@ -47,3 +49,16 @@ export const assetAreas = (reader, ids) =>
      JOIN assets ON assets.id = chosen.value ORDER BY chosen.key`,
     [JSON.stringify(ids)],
   );
+
+/** `rejected` or `pending` while the server lacks any of these records or their photos; else null. */
+export const deliveryOf = async (reader, ids) => {
+  const photos = await reader.all(`SELECT id FROM photos WHERE recordId IN ${LIST}`, [
+    JSON.stringify(ids),
+  ]);
+  const [records, files] = [
+    await listUnsynced(reader, 'records'),
+    await listUnsynced(reader, PHOTO_FILES),
+  ];
+  const states = [...ids.map((id) => records.get(id)), ...photos.map(({ id }) => files.get(id))];
+  return ['rejected', 'pending'].find((state) => states.includes(state)) ?? null;
+};

@@ -22,6 +22,7 @@ import EditHistory from './EditHistory.js';
 import RecordAnswers from './RecordAnswers.js';
 import RecordBadges from './RecordBadges.js';
 import RecordFacts from './RecordFacts.js';
+import RejectionBanner from './RejectionBanner.js';
 import useDeleteRecord from './useDeleteRecord.js';
 
 /** One record, as it was filled in. Edit controls show only to its author and to managers. */
@@ -60,6 +61,7 @@ const RecordDetailScreen = ({
 
   return (
     <Page title={version.name} action={mayEdit && { label: t('edit'), onPress: edit }}>
+      <RejectionBanner recordId={recordId} />
       {mayEdit && unsavedEdit && (
         <Banner
           tone='warning'

@@ -1,4 +1,5 @@
 // react-native-fs on a real temporary folder.
+import crypto from 'node:crypto';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
@@ -16,3 +17,10 @@ export const unlink = (file) => fs.promises.rm(file, { recursive: true });
 export const exists = async (file) => fs.existsSync(file);
 export const copyFile = (from, to) => fs.promises.copyFile(from, to);
 export const moveFile = (from, to) => fs.promises.rename(from, to);
+export const read = async (file, length, position, encoding) =>
+  (await fs.promises.readFile(file)).subarray(position, position + length).toString(encoding);
+export const hash = async (file, algorithm) =>
+  crypto
+    .createHash(algorithm)
+    .update(await fs.promises.readFile(file))
+    .digest('hex');

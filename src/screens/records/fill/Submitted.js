@@ -11,7 +11,7 @@ import Icon from '../../../components/Icon.js';
 import Page from '../../../components/Page.js';
 import SyncBadge from '../../../components/SyncBadge.js';
 import Text from '../../../components/Text.js';
-import { useUnsynced } from '../../../hooks/useSync.js';
+import { useDelivery } from '../../../hooks/useRecords.js';
 import { useRow } from '../../../hooks/useWorkspace.js';
 import { describeAnswer } from '../../../i18n/answers.js';
 import { formatDateTime } from '../../../i18n/format.js';
@@ -43,9 +43,7 @@ const Figures = ({ record, fields }) => (
 /** Says that the records are safe, whether the server has them yet, and what each came to. */
 const Submitted = ({ records, version: { name, fields } }) => {
   const navigation = useNavigation();
-  const unsynced = useUnsynced('records');
-  const states = records.map(({ id }) => (unsynced ? unsynced.get(id) : 'pending'));
-  const state = ['rejected', 'pending'].find((one) => states.includes(one));
+  const state = useDelivery(records.map(({ id }) => id));
   const [first] = records;
   const { warnings } = settleAnswers(fields, first.values, first);
   const open = (params) => navigation.replace('FormFill', params);
