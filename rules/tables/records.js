@@ -82,5 +82,7 @@ export const photos = defineTable({
   refs: { recordId: 'records', authorId: 'members' },
   under: ['recordId'],
   followsParent: true,
+  // Whoever took a photo keeps it even without the record, or its bytes could never be sent.
+  canRead: (member, row) => isManager(member) || row.authorId === member.id,
   canWrite: ownerWrites,
 });

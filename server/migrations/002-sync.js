@@ -12,7 +12,6 @@ const STATEMENTS = [
   'CREATE INDEX "rowsInOrder" ON rows ("orgId", seq, bytes)',
   'CREATE INDEX "rowsByParent" ON rows ("parentId", "tableName", "orgId") WHERE "parentId" IS NOT NULL',
   'CREATE INDEX "rowsByLookup" ON rows (lookup, "tableName", "orgId") WHERE lookup IS NOT NULL',
-  'CREATE INDEX "rowsByTable" ON rows ("orgId", "tableName")',
   // Edits that lost after their device had been told that they were stored.
   `CREATE TABLE notices (
     "orgId" TEXT NOT NULL, editor TEXT NOT NULL, seq INTEGER NOT NULL, body TEXT NOT NULL,

@@ -22,25 +22,19 @@ export const lockOrg = async (trx, orgId, count = 0) => {
   return (await runSql(trx, text, [count, orgId]))[0];
 };
 
-const conditionFor = (table, field, values) => {
+/**
+ * The entries of a table, deleted ones included, whose `field` holds one of the values. The field is
+ * `id` or one of the two that are indexed.
+ */
+export const readEntries = async (db, orgId, table, field, values) => {
   const { under, lookupBy } = TABLES[table];
   const column = { [lookupBy]: 'lookup', [under[0]]: '"parentId"', id: 'id' }[field];
-  if (column) return [`${column} IN (${marksFor(values)})`, values];
-  // Without an index, the text narrows the rows that have to be parsed.
-  const patterns = values.map((value) => `%${JSON.stringify(value).replace(/\W/g, '_')}%`);
-  return [values.map(() => 'body LIKE ?').join(' OR '), patterns];
-};
-
-/** The entries of a table, deleted ones included, whose `field` holds one of the values. */
-export const readEntries = async (db, orgId, table, field, values) => {
+  if (!column) throw new Error(`${table}.${field} is not indexed on the server`);
   const entries = [];
   for (const chunk of inChunks(values)) {
-    const [condition, params] = conditionFor(table, field, chunk);
-    const wanted = new Set(chunk);
-    const found = await runSql(db, `${SELECT} AND (${condition})`, [orgId, table, ...params]);
-    for (const { body, ...entry } of found) {
-      const row = JSON.parse(body);
-      if (wanted.has(row[field])) entries.push({ ...entry, table, row });
+    const text = `${SELECT} AND ${column} IN (${marksFor(chunk)})`;
+    for (const entry of await runSql(db, text, [orgId, table, ...chunk])) {
+      entries.push({ ...entry, table, row: JSON.parse(entry.body) });
     }
   }
   return entries;

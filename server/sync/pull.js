@@ -24,11 +24,10 @@ const endOfPage = async (db, orgId, from, head, maxBytes) => {
 };
 
 const listsByTable = async (db, item, condition, params) => {
-  // Grouping by an expression keeps SQLite from walking the whole organisation in table order.
   const lists = await runSql(
     db,
     `SELECT "tableName", string_agg(${item}, ',') AS list FROM rows
-     WHERE ${IN_PAGE} AND ${condition} GROUP BY "tableName" || '', "tableName"`,
+     WHERE ${IN_PAGE} AND ${condition} GROUP BY "tableName"`,
     params,
   );
   return lists.map(({ tableName, list }) => `"${tableName}":[${list}]`);

@@ -1,7 +1,7 @@
 import { createContext, useContext, useEffect, useMemo } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { countItems, listUnsynced, SYNC_TABLES } from '../models/syncItems.js';
+import { countItems, findRejection, listUnsynced, SYNC_TABLES } from '../models/syncItems.js';
 import { selectOnline } from '../redux/connection.js';
 import { syncStatusChanged, syncStatusCleared } from '../redux/syncStatus.js';
 import { createSchedule } from '../services/sync/schedule.js';
@@ -60,6 +60,10 @@ export const useSyncRunner = (workspace) => {
 /** A Map from row id to `pending` or `rejected`, for the rows of a table that the server lacks. */
 export const useUnsynced = (table) =>
   useLocalQuery(['unsynced', table], SYNC_TABLES, (db) => listUnsynced(db, table)).data;
+
+/** The server's reason for refusing a row, or nothing. */
+export const useRejection = (table, id) =>
+  useLocalQuery(['rejection', table, id], SYNC_TABLES, (db) => findRejection(db, table, id)).data;
 
 /** How many items the sync sheet has of each kind; undefined while it loads. */
 export const useSyncCounts = () => useLocalQuery(['syncCounts'], SYNC_TABLES, countItems).data;

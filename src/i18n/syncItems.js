@@ -69,6 +69,9 @@ export const describeDifferences = (item, unitSystem) => {
     if (key === 'areaHa' && table === 'assets') {
       return difference(key, t('sync_shape'), (area) => formatArea(area, unitSystem));
     }
+    if (key === 'status' && table === 'workOrders') {
+      return difference(key, t('work_status'), (status) => status && t(`work_status_${status}`));
+    }
     const hasWords = key in WORDED && (row[key] || current?.[key]);
     return hasWords ? difference(key, t(WORDED[key]), (words) => words ?? '') : [];
   });

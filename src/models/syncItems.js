@@ -30,6 +30,15 @@ export const listUnsynced = async (reader, table) => {
   return new Map(found.map(({ rowId, kind }) => [rowId, kind]));
 };
 
+/** The server's reason for refusing a row, or null. */
+export const findRejection = async (reader, table, id) => {
+  const item = await reader.get(
+    `SELECT reason FROM (${ITEMS}) WHERE tableName = ? AND rowId = ? AND kind = 'rejected'`,
+    [table, id],
+  );
+  return item ? JSON.parse(item.reason) : null;
+};
+
 /**
  * The items of one kind. Each has its `table`, the member's own `row`, the row that is `current` on
  * this device, any `reason`, and a `keptId` if `row` is a kept copy.

@@ -5,6 +5,7 @@ import { startNewEpoch } from '../../server/sync/cursor.js';
 import { discard } from '../../src/services/sync/resolve.js';
 import { snapshotOrg } from '../sync/crew.js';
 import { fieldRow, photoBytes, photoRow, timeRow, workRow } from '../sync/farm.js';
+import { noAnswer } from '../sync/link.js';
 import { NOTHING, scenesOnOneServer, syncAll } from '../sync/scene.js';
 
 const newScene = scenesOnOneServer();
@@ -70,6 +71,21 @@ test('a promotion brings the rows that were hidden, and a demotion takes them aw
   assert.ok(await worker.row('records', own.id));
   const [{ row, reason }] = await worker.items('rejected');
   assert.deepEqual([row.values.note, reason.code], ['as a manager', 'not_allowed']);
+});
+
+test("a manager demoted before a photo's upload can still send it", async () => {
+  const { admin, manager, worker, record } = await newScene();
+  const draft = await record(worker, { status: 'draft' });
+  await syncAll(worker, manager);
+  const { hash } = await addPhoto(manager, draft.id);
+  manager.meddle = (deliver, { url }) =>
+    url.startsWith('/photos') ? Promise.reject(noAnswer()) : deliver();
+  await assert.rejects(manager.sync());
+  await changeMember(admin.device, manager.memberId, { role: 'worker' });
+  manager.meddle = null;
+  await manager.sync();
+  assert.equal(await manager.row('records', draft.id), null);
+  assert.match(await worker.request({ url: `/photos/${hash}` }), new RegExp(draft.id));
 });
 
 test('a discarded notice does not come back when a change of role downloads all again', async () => {

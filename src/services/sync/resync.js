@@ -55,14 +55,16 @@ export const compareWithBackup = async (tx, table, rows, { member, deviceId }) =
   const [toStore, kept] = [[], []];
   for (const theirs of rows) {
     const row = here.get(theirs.id);
-    const isLater = row?.updatedAt > theirs.updatedAt;
+    const isEdited = Boolean(row) && changedFields(table, row, theirs).length > 0;
+    const isLater =
+      row?.updatedAt > theirs.updatedAt && (isEdited || row.deletionId !== theirs.deletionId);
     if (isLater && mayGiveBack(member, table, row, theirs)) {
       await markPending(tx, table, [[row.id]], { restores: theirs.deletionId ?? '' });
       continue;
     }
     toStore.push(theirs);
     if (isLater && table !== 'members') kept.push({ table, kind: 'unrestored', row });
-    else if (row?.deviceId === deviceId && changedFields(table, row, theirs).length) {
+    else if (isEdited && row.deviceId === deviceId) {
       kept.push({ table, kind: 'overwritten', row });
     }
   }
