@@ -6,8 +6,8 @@ import {
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker';
-import { base64 } from '@scure/base';
 import Share from 'react-native-share';
 import Problem from '../../rules/problem.js';
 
@@ -31,7 +31,7 @@ export const pickFile = async () => {
     const source = { localPath: () => localPath(file) };
     const readBytes = async () => {
       const path = await source.localPath();
-      return base64.decode(await readFile(path, 'base64').finally(() => unlink(path)));
+      return fromBase64(await readFile(path, 'base64').finally(() => unlink(path)));
     };
     return { name: file.name ?? '', size: file.size, source, readBytes };
   } catch (error) {

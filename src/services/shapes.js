@@ -31,15 +31,19 @@ const checkHolds = (level, children) => {
   if (misfit) throw new Problem('type_cannot_hold', { name: misfit.name });
 };
 
-const keepEarlier = (tx, { now, memberId }, { id, geometry, areaHa, lengthM }) =>
-  tx.save('earlierShapes', {
-    assetId: id,
-    geometry,
-    areaHa,
-    lengthM,
-    replacedAt: new Date(now()).toISOString(),
-    replacedBy: memberId,
-  });
+/** Keeps the shapes of assets that are about to get new ones. */
+export const keepEarlier = (tx, { now, memberId }, assets) =>
+  tx.save(
+    'earlierShapes',
+    assets.map(({ id, geometry, areaHa, lengthM }) => ({
+      assetId: id,
+      geometry,
+      areaHa,
+      lengthM,
+      replacedAt: new Date(now()).toISOString(),
+      replacedBy: memberId,
+    })),
+  );
 
 /**
  * Makes an asset from a shape, or changes the one with this `id` and keeps the shape that it had.
@@ -55,7 +59,7 @@ export const saveShape = (
     if (stored && stored.level !== columns.level)
       checkHolds(columns.level, await currentWhere(tx, 'parentId', [id]));
     if (stored?.geometry && JSON.stringify(stored.geometry) !== JSON.stringify(geometry))
-      await keepEarlier(tx, workspace, stored);
+      await keepEarlier(tx, workspace, [stored]);
     if (draftId) await writeShapeDraft(tx, draftId, null);
     return placeAsset(tx, { id, name, parentId, ...columns });
   });

@@ -1,1 +1,4 @@
-export default { homes: {}, details: {}, flows: {} };
+import ImportReportScreen from './ImportReportScreen.js';
+import ImportScreen from './ImportScreen.js';
+
+export default { flows: { ImportShapes: ImportScreen, ImportReport: ImportReportScreen } };

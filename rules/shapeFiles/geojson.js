@@ -1,0 +1,49 @@
+import Problem from '../problem.js';
+import { checkFeatureCount } from './limits.js';
+import { plainProperties } from './properties.js';
+
+const isGeometry = (item) => Boolean(item?.type && (item.coordinates ?? item.geometries));
+
+const parse = (text) => {
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    const count = (mark) => text.split(mark).length;
+    if (count('{') > count('}')) throw new Problem('import_cut_short');
+    if (/}\s*\n\s*{/.test(text)) throw new Problem('import_wrong_kind', { kind: 'JSON Lines' });
+    throw new Problem('import_bad_json', { reason: error.message.slice(0, 120) });
+  }
+};
+
+const itemsOf = (json) => {
+  if (json.type === 'Topology') throw new Problem('import_wrong_kind', { kind: 'TopoJSON' });
+  if (json.geometryType) throw new Problem('import_wrong_kind', { kind: 'Esri JSON' });
+  if (Array.isArray(json.features)) return json.features;
+  const items = [json].flat();
+  if (items.some((item) => item?.type === 'Feature' || isGeometry(item))) return items;
+  throw new Problem('import_not_geojson');
+};
+
+// The member that GeoJSON had until 2016. A link to a definition is never followed.
+const systemOf = (crs) => {
+  if (!crs) return null;
+  const { name, code, href } = crs.properties ?? {};
+  const system = String(name ?? code ?? href ?? crs);
+  return /CRS:*84$|\b4326$/i.test(system) ? null : system;
+};
+
+const featureOf = (item) => {
+  if (isGeometry(item)) return { geometry: item, properties: {} };
+  const entries = typeof item?.properties === 'object' ? Object.entries(item.properties ?? {}) : [];
+  const properties = plainProperties(entries);
+  if (['string', 'number'].includes(typeof item?.id)) properties.id ??= item.id;
+  return { geometry: item?.geometry, properties };
+};
+
+/** Reads a collection, a feature, a bare geometry or a list of them into one layer. */
+export const readGeoJson = (text) => {
+  const json = parse(text);
+  const items = itemsOf(json);
+  checkFeatureCount(items.length);
+  return { features: items.map(featureOf), system: systemOf(json.crs ?? items[0]?.geometry?.crs) };
+};

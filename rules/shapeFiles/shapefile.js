@@ -1,0 +1,127 @@
+import moment from 'moment';
+import { parseDbf, parseShp } from 'shpjs';
+import { fromParts, partsOf } from '../geometry/parts.js';
+import { nestRings } from '../geometry/tidyRings.js';
+import Problem from '../problem.js';
+import { checkFeatureCount } from './limits.js';
+import { plainProperties } from './properties.js';
+import { decodeText, encodingNamed } from './text.js';
+
+const HEADER = 100;
+const SHAPE_TYPE_AT = 32;
+const POLYGON_TYPES = [5, 15, 25];
+const POLYLINE = 3;
+const MULTIPATCH = 31;
+const DELETED_MARK = 0x2a;
+
+// A table states its encoding as a Windows code page: in its .cpg, or as a byte of its header.
+const CODE_PAGES = {
+  65001: 'utf-8',
+  866: 'ibm866',
+  932: 'shift_jis',
+  936: 'gbk',
+  949: 'euc-kr',
+  950: 'big5',
+};
+const HEADER_PAGES = {
+  0x03: '1252',
+  0x57: '1252',
+  0x58: '1252',
+  0x59: '1252',
+  0xc8: '1250',
+  0xc9: '1251',
+  0xca: '1254',
+  0xcb: '1253',
+  0xcc: '1257',
+  0x26: '866',
+  0x65: '866',
+  0x13: '932',
+  0x4d: '936',
+  0x4e: '949',
+  0x4f: '950',
+  0x50: '874',
+};
+
+const encodingOf = (dbf, cpg) => {
+  const stated = (cpg && decodeText(cpg).trim()) || HEADER_PAGES[dbf[29]] || 'utf-8';
+  const page = stated.replace(/^(ANSI|OEM|CP)\s*(?=\d)/i, '');
+  return encodingNamed(
+    CODE_PAGES[page] ??
+      page.replace(/^(ISO\s*)?8859-?/i, 'iso-8859-').replace(/^\d+$/, 'windows-$&'),
+  );
+};
+
+const viewOf = (bytes) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+
+// shpjs stops without a word at a record that is cut short, so the records are counted first.
+const checkRecords = (shp) => {
+  const view = viewOf(shp);
+  let [at, count] = [HEADER, 0];
+  const end = view.getUint32(24) * 2;
+  if (view.getUint32(0) !== 9994) throw new RangeError('not a shapefile');
+  while (at < end) {
+    at += 8 + view.getUint32(at + 4) * 2;
+    count += 1;
+    checkFeatureCount(count);
+  }
+  if (at > shp.length) throw new RangeError('cut short');
+  return end;
+};
+
+// shpjs sorts a polygon's rings by their boxes and drops those that it cannot place, so it is asked
+// for the same record as a polyline. A shapefile winds its rings the other way from GeoJSON.
+const readGeometries = (bytes) => {
+  const shp = bytes.slice(0, checkRecords(bytes));
+  if (shp[SHAPE_TYPE_AT] === MULTIPATCH)
+    throw new Problem('import_wrong_kind', { kind: 'MultiPatch' });
+  if (!POLYGON_TYPES.includes(shp[SHAPE_TYPE_AT])) return parseShp(shp);
+  shp[SHAPE_TYPE_AT] = POLYLINE;
+  return parseShp(shp).map(
+    (rings) =>
+      rings && fromParts('polygon', nestRings(partsOf(rings).map((ring) => ring.reverse()))),
+  );
+};
+
+const dayOf = (date) => (Number.isNaN(date.getTime()) ? null : moment(date).format('YYYY-MM-DD'));
+
+// Null for a row that was deleted but left in the file.
+const readRows = (dbf, encoding) => {
+  const view = viewOf(dbf);
+  const [count, start, length] = [
+    view.getUint32(4, true),
+    view.getUint16(8, true),
+    view.getUint16(10, true),
+  ];
+  if (start + count * length > dbf.length) throw new RangeError('cut short');
+  checkFeatureCount(count);
+  // shpjs expects the rows straight after the column list, where some writers leave a gap.
+  let columnsEnd = 32;
+  while (columnsEnd < start && dbf[columnsEnd] !== 0x0d) columnsEnd += 32;
+  const packed = dbf.slice().copyWithin(columnsEnd + 1, start);
+  return parseDbf(packed, encoding).map((row, i) =>
+    dbf[start + i * length] === DELETED_MARK
+      ? null
+      : plainProperties(
+          Object.entries(row).map(([key, value]) => [
+            key,
+            value instanceof Date ? dayOf(value) : value,
+          ]),
+        ),
+  );
+};
+
+/** Reads the bytes of a shapefile's parts into one layer. Only `shp` is needed. */
+export const readShapefile = ({ name, shp, dbf, prj, cpg }, encoding) => {
+  try {
+    const geometries = readGeometries(shp);
+    const rows = dbf ? readRows(dbf, encoding ?? encodingOf(dbf, cpg)) : geometries.map(() => ({}));
+    if (rows.length !== geometries.length) throw new RangeError('the parts disagree');
+    const features = geometries.map((geometry, i) => ({ geometry, properties: rows[i] }));
+    return {
+      features: features.filter(({ properties }) => properties),
+      system: (prj && decodeText(prj).trim()) || null,
+    };
+  } catch (error) {
+    throw error instanceof Problem ? error : new Problem('import_bad_shapefile', { name });
+  }
+};

@@ -1,0 +1,69 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { draftsOf, KINDS } from '../../../rules/shapeFiles/drafts.js';
+import { totalsOf } from '../../../rules/shapeFiles/read.js';
+import { dotted, sizeLabel } from '../../components/assetLook.js';
+import Card from '../../components/Card.js';
+import Icon from '../../components/Icon.js';
+import Text from '../../components/Text.js';
+import Touchable from '../../components/Touchable.js';
+import { useUnitSystem } from '../../hooks/useMembers.js';
+import { t } from '../../i18n/i18n.js';
+import theme from '../../themes/theme.js';
+import TickSheet from './TickSheet.js';
+
+/** What is in the file and what is ticked. A tap opens the list in which shapes are unticked. */
+const PreviewSummary = ({ file, drafts, choices, onChange }) => {
+  const unitSystem = useUnitSystem();
+  const [ticking, setTicking] = useState(false);
+  const totals = useMemo(() => totalsOf(drafts), [drafts]);
+  const counts = KINDS.filter((kind) => totals[kind]).map((kind) =>
+    t(`import_count_${kind}`, { count: totals[kind] }),
+  );
+  const { keys, types, unticked } = choices;
+  const all = useMemo(
+    () => ticking && draftsOf(file.shapes, file.name, { keys, types, unticked: [] }),
+    [ticking, file, keys, types],
+  );
+  return (
+    <>
+      <Touchable onPress={() => setTicking(true)}>
+        <Card style={styles.card}>
+          <View style={styles.words}>
+            <Text variant='heading'>
+              {dotted(...counts, sizeLabel(totals, unitSystem)) || t('import_nothing_ticked')}
+            </Text>
+            <Text variant='small' color='muted'>
+              {t('import_features', { count: file.features, name: file.name })}
+            </Text>
+            {file.skipped.length > 0 && (
+              <Text variant='smallStrong' color='warning'>
+                {t('import_will_skip', { count: file.skipped.length })}
+              </Text>
+            )}
+          </View>
+          <View style={styles.action}>
+            <Icon name='format-list-checks' />
+            <Text variant='smallStrong'>{t('import_choose')}</Text>
+          </View>
+        </Card>
+      </Touchable>
+      {ticking && (
+        <TickSheet
+          drafts={all}
+          unticked={unticked}
+          onChange={onChange}
+          onClose={() => setTicking(false)}
+        />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', padding: theme.space.md },
+  words: { flex: 1, gap: 2 },
+  action: { alignItems: 'center' },
+});
+
+export default PreviewSummary;

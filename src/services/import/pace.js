@@ -1,0 +1,23 @@
+import Problem from '../../../rules/problem.js';
+
+const LONGEST_STRETCH_MS = 60;
+
+/**
+ * A `step(done)` for a long job to await. Now and then it reports progress and lets the screen
+ * draw and take a tap; once `signal` is aborted it throws the Problem `cancelled`.
+ */
+const pacedStep = ({ onProgress, signal } = {}) => {
+  let rested = 0;
+  return async (done) => {
+    if (onProgress && Math.abs(Date.now() - rested) >= LONGEST_STRETCH_MS) {
+      onProgress(done);
+      await new Promise((resolve) => {
+        setTimeout(resolve);
+      });
+      rested = Date.now();
+    }
+    if (signal?.aborted) throw new Problem('cancelled');
+  };
+};
+
+export default pacedStep;

@@ -1,0 +1,85 @@
+import { boxOfPaths, indexBoxes } from '../../../rules/geometry/boxes.js';
+import { contains } from '../../../rules/geometry/hit.js';
+import { pathsOf } from '../../../rules/geometry/parts.js';
+import { boundsOf, canSitUnder, checkPlacement } from '../../../rules/hierarchy.js';
+import { newId } from '../../../rules/ids.js';
+import Problem from '../../../rules/problem.js';
+import { foldText } from '../../../rules/text.js';
+import { assetsInBox, listAssets, parentChain } from '../../models/assets.js';
+import { findRow } from '../../models/rows.js';
+
+const keyOf = (level, name) => `${level} ${foldText(name).replace(/\s+/g, ' ')}`;
+
+const chainTo = async (tx, id) => {
+  if (!id) return [];
+  const parent = await findRow(tx, 'assets', id);
+  if (!parent || parent.deleted) throw new Problem('parent_gone');
+  return [...(await parentChain(tx, id)), parent];
+};
+
+/**
+ * Finds each draft's parent: the farm or grower that it names, or else the chosen one. A name that
+ * is new is added to `made`, for the caller to save. `existingOf` makes nothing.
+ */
+export const openParents = async (tx, parentId) => {
+  const chain = await chainTo(tx, parentId);
+  const byName = new Map();
+  const made = [];
+  const add = (asset) => {
+    const key = keyOf(asset.level, asset.name);
+    if (!byName.has(key)) byName.set(key, []);
+    byName.get(key).push(asset);
+    return asset;
+  };
+  (await listAssets(tx, { levels: ['grower', 'farm'] })).forEach(add);
+
+  const find = (level, name, above) => {
+    const namesakes = byName.get(keyOf(level, name)) ?? [];
+    const under = namesakes.find((asset) => asset.parentId === (above?.id ?? null));
+    return under ?? (!above && namesakes.length === 1 ? namesakes[0] : undefined);
+  };
+  const findOrMake = (level, name, above) => {
+    const found = find(level, name, above);
+    if (found) return found;
+    made.push(add({ id: newId(), level, name, parentId: above?.id ?? null }));
+    return made.at(-1);
+  };
+  const holderOf = (level) => chain.findLast((asset) => canSitUnder(level, asset.level));
+  const resolve = (draft, lookUp) => {
+    const grower = draft.grower && lookUp('grower', draft.grower, holderOf('grower'));
+    const farm = draft.farm && lookUp('farm', draft.farm, grower || holderOf('farm'));
+    return farm || grower || chain.at(-1) || null;
+  };
+  return {
+    made,
+    existingOf: (draft) => resolve(draft, find),
+    parentOf: (draft) => {
+      const parent = resolve(draft, findOrMake);
+      checkPlacement(draft, parent);
+      return parent;
+    },
+  };
+};
+
+// A zone often shares its edges with its field, so its middle says more than a corner.
+const spotOn = ({ geometry, size }) => {
+  const middle = [(size.west + size.east) / 2, (size.south + size.north) / 2];
+  const [path] = pathsOf(geometry);
+  return contains(geometry, middle) ? middle : path[Math.floor(path.length / 2)];
+};
+
+/** Gives `fieldOf(draft)` for these drafts: the smallest field that it lies in, if any. */
+export const openFields = async (tx, drafts) => {
+  const around = drafts.length ? await assetsInBox(tx, boxOfPaths([drafts.map(spotOn)])) : [];
+  const fields = around.filter(({ level }) => level === 'field');
+  if (!fields.length) return () => undefined;
+  const index = indexBoxes(fields.map(boundsOf));
+  return (draft) => {
+    const spot = spotOn(draft);
+    return index
+      .search(...spot, ...spot)
+      .map((i) => fields[i])
+      .sort((a, b) => a.areaHa - b.areaHa)
+      .find(({ geometry }) => contains(geometry, spot));
+  };
+};
