@@ -1,4 +1,9 @@
-import { button, expect, input, openMore } from './harness.js';
+import { createAsset } from '../../src/services/assets.js';
+import { saveShape } from '../../src/services/shapes.js';
+import { publishTemplate } from '../../src/services/templates.js';
+import { field, number } from '../support/formFields.js';
+import { openDevice } from '../support/people.js';
+import { button, expect, input, openMore, signIn } from './harness.js';
 
 /** The builder's everyday moves, as an admin makes them. */
 export const builderOn = (page) => {
@@ -39,3 +44,46 @@ export const builderOn = (page) => {
     },
   };
 };
+
+/** A device of the admin's, with a field and, if `fields` are given, a soil template. */
+export const seed = async (admin, fields) => {
+  const device = await openDevice(admin);
+  const farm = await createAsset(device, { name: 'Home farm', level: 'farm' });
+  const asset = await saveShape(device, {
+    name: 'Long field',
+    featureType: 'boundary',
+    parentId: farm.id,
+    geometry: {
+      type: 'Polygon',
+      coordinates: [
+        [
+          [-93, 42],
+          [-92.995, 42],
+          [-92.995, 42.002],
+          [-93, 42.002],
+          [-93, 42],
+        ],
+      ],
+    },
+  });
+  const version =
+    fields && (await publishTemplate(device, { name: 'Soil test', category: 'soil', fields }));
+  await device.sync();
+  return { device, farm, asset, version };
+};
+
+export const openSoilTest = async (page, admin) => {
+  await signIn(page, admin);
+  await openMore(page, 'Form templates');
+  await button(page, /^Soil test/).click();
+};
+
+export const startRecord = async (page, name) => {
+  await button(page, `Actions for ${name}`).click();
+  await button(page, 'Fill in').click();
+  await button(page, 'Field or asset').click();
+  await page.getByRole('dialog').getByText('Long field').click();
+};
+
+export const PH = number('ph', null, { label: 'pH', min: 0, max: 14 });
+export const TEXTURE = field('texture', 'text', { label: 'Texture' });
