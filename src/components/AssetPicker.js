@@ -29,7 +29,8 @@ export const useAssetOptions = (levels) => {
   }, [assets, wanted]);
 };
 
-const AssetOptions = ({ levels, ...sheet }) => {
+/** A sheet of the assets of `levels`. Other props are OptionSheet's. */
+export const AssetOptions = ({ levels, ...sheet }) => {
   const options = useAssetOptions(levels);
   return options && <OptionSheet options={options} emptyMessage={t('asset_none')} {...sheet} />;
 };

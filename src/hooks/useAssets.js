@@ -1,4 +1,4 @@
-import { listAssets, parentChain } from '../models/assets.js';
+import { findAssets, listAssets, listBelow, parentChain } from '../models/assets.js';
 import { useLocalQuery } from './useWorkspace.js';
 
 /** Current assets without geometry, of these levels or of all; undefined while they load. */
@@ -12,3 +12,13 @@ export const useParentChain = (id) =>
   useLocalQuery(['parentChain', id], ['assets'], (db) => parentChain(db, id), {
     enabled: Boolean(id),
   }).data;
+
+/** The current assets with these ids. The last answer stands while the next is read. */
+export const useAssetsById = (ids) =>
+  useLocalQuery(['assetsById', ids], ['assets'], (db) => findAssets(db, ids), {
+    placeholderData: (last) => last,
+  }).data;
+
+/** The current assets below one; undefined while they load. */
+export const useAssetsBelow = (id) =>
+  useLocalQuery(['assetsBelow', id], ['assets'], (db) => listBelow(db, id)).data;

@@ -1,4 +1,6 @@
-import { contains } from '../../rules/geometry/hit.js';
+import { sortByName } from '../../rules/assetTree.js';
+import { contains, hits } from '../../rules/geometry/hit.js';
+import { growBox } from '../../rules/geometry/plane.js';
 import { LEVELS } from '../../rules/tables/assets.js';
 import { LIST, selectRows } from './rows.js';
 
@@ -8,11 +10,19 @@ export const CURRENT = 'deleted = 0 AND successorIds IS NULL';
 const LISTED = 'id, parentId, level, featureType, name, areaHa, lengthM, west, south, east, north';
 
 /** Current assets by name, without geometry. */
-export const listAssets = (reader, { levels = LEVELS } = {}) =>
-  reader.all(
-    `SELECT ${LISTED} FROM assets WHERE ${CURRENT} AND level IN ${LIST}
-     ORDER BY name COLLATE NOCASE`,
-    [JSON.stringify(levels)],
+export const listAssets = async (reader, { levels = LEVELS } = {}) =>
+  sortByName(
+    await reader.all(`SELECT ${LISTED} FROM assets WHERE ${CURRENT} AND level IN ${LIST}`, [
+      JSON.stringify(levels),
+    ]),
+  );
+
+/** The current assets with these ids, by name, without geometry. */
+export const findAssets = async (reader, ids) =>
+  sortByName(
+    await reader.all(`SELECT ${LISTED} FROM assets WHERE ${CURRENT} AND id IN ${LIST}`, [
+      JSON.stringify(ids),
+    ]),
   );
 
 /** The assets above this one, from the top down, without geometry. */
@@ -62,3 +72,50 @@ export const fieldAt = async (reader, position) =>
   (await assetsInBox(reader, [...position, ...position]))
     .filter(({ level, geometry }) => level === 'field' && contains(geometry, position))
     .sort((a, b) => a.areaHa - b.areaHa)[0] ?? null;
+
+/**
+ * The assets under a tap, smallest first. A polygon that the tap only comes near is left out when
+ * another holds it, so that a tap beside a fence needs no choice.
+ */
+export const assetsAt = async (reader, position, toleranceM) => {
+  const near = (await assetsInBox(reader, growBox([...position, ...position], toleranceM)))
+    .filter(({ geometry }) => hits(geometry, position, toleranceM))
+    .sort((a, b) => a.areaHa - b.areaHa);
+  const holding = near.filter(({ geometry }) => contains(geometry, position));
+  return holding.length ? near.filter((asset) => !asset.areaHa || holding.includes(asset)) : near;
+};
+
+const BELOW = `WITH RECURSIVE below (assetId) AS (
+  SELECT ?1 UNION SELECT id FROM assets JOIN below ON parentId = assetId WHERE deleted = 0)`;
+
+/** The current assets below one, by name, without geometry. */
+export const listBelow = async (reader, id) =>
+  sortByName(
+    await reader.all(
+      `${BELOW} SELECT ${LISTED} FROM below JOIN assets ON id = assetId
+       WHERE ${CURRENT} AND id != ?1`,
+      [id],
+    ),
+  );
+
+/** How many `assets`, `records` and `workOrders` would be deleted along with an asset. */
+export const countBelow = (reader, id) =>
+  reader.get(
+    `${BELOW} SELECT
+       (SELECT count(*) FROM assets WHERE ${CURRENT} AND id IN below AND id != ?1) AS assets,
+       (SELECT count(*) FROM records WHERE deleted = 0 AND assetId IN below) AS records,
+       (SELECT count(*) FROM workOrders WHERE deleted = 0 AND assetId IN below) AS workOrders`,
+    [id],
+  );
+
+/** The fields that this one was split or merged from, if none of their successors is left beside them. */
+export const listLeftBehind = (reader, id) =>
+  reader.all(
+    `SELECT id FROM assets AS old
+     WHERE successorIds IS NOT NULL AND deleted = 0
+       AND ? IN (SELECT value FROM json_each(successorIds))
+       AND NOT EXISTS (
+         SELECT 1 FROM json_each(old.successorIds) JOIN assets ON assets.id = value
+         WHERE assets.deleted = 0 AND assets.parentId IS old.parentId)`,
+    [id],
+  );

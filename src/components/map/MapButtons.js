@@ -1,41 +1,24 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import Problem from '../../../rules/problem.js';
 import { t } from '../../i18n/i18n.js';
-import { locationState, requestLocation } from '../../services/location.js';
 import theme from '../../themes/theme.js';
 import IconButton from '../IconButton.js';
-import { showProblem } from '../notices.js';
-
-/** Centres a map on the user, or says why it cannot. */
-export const goToMe = async (centreOn) => {
-  const fix = await requestLocation();
-  if (fix) centreOn(fix.position);
-  else
-    showProblem(
-      new Problem(`location_${locationState().status === 'denied' ? 'denied' : 'unavailable'}`),
-    );
-};
+import useLocate from './useLocate.js';
 
 /** Zoom buttons for gloves and mice, and the ways back to the farm and to the user. */
 const MapButtons = ({ move, everything }) => {
-  const [locating, setLocating] = useState(false);
-  const locate = async () => {
-    setLocating(true);
-    await goToMe((center) => move({ center }));
-    setLocating(false);
-  };
+  const locate = useLocate((center) => move({ center }));
   return (
     <View style={styles.column}>
       <View style={styles.group}>
-        {locating ? (
+        {locate.isPending ? (
           <ActivityIndicator
             aria-label={t('map_locating')}
             color={theme.colors.text}
             style={styles.busy}
           />
         ) : (
-          <IconButton icon='crosshairs-gps' label={t('map_locate')} onPress={locate} />
+          <IconButton icon='crosshairs-gps' label={t('map_locate')} onPress={() => locate.mutate()} />
         )}
         {everything && (
           <IconButton

@@ -26,6 +26,9 @@ export default [
     (event) => `CREATE TRIGGER rewordOn${event} AFTER ${event} ON records BEGIN
       INSERT INTO rewordedRecords VALUES (old.rowid) ON CONFLICT DO NOTHING; END`,
   ),
+  `CREATE INDEX pins ON records (lat, lon, assetId, deleted, status)
+   WHERE deleted = 0 AND status = 'submitted'`,
+  'CREATE INDEX deletedRecords ON records (deletionId) WHERE deleted = 1',
   syncedTable('recordEdits', 'recordId TEXT, authorId TEXT, editedAt TEXT, changes TEXT'),
   'CREATE INDEX recordEditsByRecord ON recordEdits (recordId)',
   syncedTable(

@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import Banner from '../../components/Banner.js';
+import Button from '../../components/Button.js';
+import useLocate from '../../components/map/useLocate.js';
+import Text from '../../components/Text.js';
+import { useMapIndex } from '../../hooks/useMapData.js';
+import { t } from '../../i18n/i18n.js';
+import { selectOnline } from '../../redux/connection.js';
+import theme from '../../themes/theme.js';
+
+/** What the user should know at a glance, across the top of the map. */
+const MapNotices = ({ map, children }) => {
+  const online = useSelector(selectOnline);
+  const index = useMapIndex();
+  const locate = useLocate((position) => map.current?.centreOn(position));
+  return (
+    <View style={styles.notices}>
+      {!online && <Banner icon='cloud-off-outline' message={t('map_offline')} style={theme.shadow} />}
+      {children}
+      {index?.bbox === null && (
+        <View style={styles.card}>
+          <Text>{t('map_empty')}</Text>
+          <Button
+            kind='quiet'
+            icon='crosshairs-gps'
+            label={t('map_empty_locate')}
+            busy={locate.isPending}
+            onPress={() => locate.mutate()}
+          />
+        </View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  notices: {
+    position: 'absolute',
+    top: theme.space.sm,
+    left: theme.space.sm,
+    right: theme.space.sm,
+    maxWidth: 420,
+    gap: theme.space.sm,
+    pointerEvents: 'box-none',
+  },
+  card: {
+    ...theme.shadow,
+    gap: theme.space.sm,
+    padding: theme.space.md,
+    borderRadius: theme.radius,
+    backgroundColor: theme.colors.page,
+  },
+});
+
+export default MapNotices;
