@@ -86,15 +86,15 @@ export const assetsAt = async (reader, position, toleranceM) => {
 };
 
 const BELOW = `WITH RECURSIVE below (assetId) AS (
-  SELECT ?1 UNION SELECT id FROM assets JOIN below ON parentId = assetId WHERE deleted = 0)`;
+  SELECT ? UNION SELECT id FROM assets JOIN below ON parentId = assetId WHERE deleted = 0)`;
 
 /** The current assets below one, by name, without geometry. */
 export const listBelow = async (reader, id) =>
   sortByName(
     await reader.all(
       `${BELOW} SELECT ${LISTED} FROM below JOIN assets ON id = assetId
-       WHERE ${CURRENT} AND id != ?1`,
-      [id],
+       WHERE ${CURRENT} AND id != ?`,
+      [id, id],
     ),
   );
 
@@ -102,10 +102,10 @@ export const listBelow = async (reader, id) =>
 export const countBelow = (reader, id) =>
   reader.get(
     `${BELOW} SELECT
-       (SELECT count(*) FROM assets WHERE ${CURRENT} AND id IN below AND id != ?1) AS assets,
+       (SELECT count(*) FROM assets WHERE ${CURRENT} AND id IN below AND id != ?) AS assets,
        (SELECT count(*) FROM records WHERE deleted = 0 AND assetId IN below) AS records,
        (SELECT count(*) FROM workOrders WHERE deleted = 0 AND assetId IN below) AS workOrders`,
-    [id],
+    [id, id],
   );
 
 /** The fields that this one was split or merged from, if none of their successors is left beside them. */

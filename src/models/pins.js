@@ -2,25 +2,26 @@ const PINNED = "records.deleted = 0 AND status = 'submitted'";
 // A record with no position stands on its asset, above the middle so that the name stays clear.
 const SPOT = '(west + east) / 2 AS lon, south + (north - south) * 0.62 AS lat';
 
+const cellsOf = (count, source) => `
+  SELECT json_array(${count}, avg(lon), avg(lat), min(lon), min(lat), max(lon), max(lat)) AS cell
+  FROM ${source} lon BETWEEN ? AND ? AND lat BETWEEN ? AND ?
+  GROUP BY CAST((lat - ?) / ? AS INTEGER) * 1024 + CAST((lon - ?) / ? AS INTEGER)`;
+
 /** Submitted records counted on a `pinGrid`, as the cells that `clusterCells` takes. */
 export const countPins = async (reader, { across, down, bbox: [west, south, east, north] }) => {
+  const grid = [west, east, south, north, south, down, west, across];
   const { cells } = await reader.get(
     `WITH
        unplaced AS (
-         SELECT count, ${SPOT} FROM assets JOIN (
+         SELECT count, ${SPOT} FROM (
            SELECT assetId, count(*) AS count FROM records INDEXED BY pins
-           WHERE ${PINNED} AND lat IS NULL AND lon IS NULL GROUP BY assetId) ON id = assetId),
+           WHERE ${PINNED} AND lat IS NULL AND lon IS NULL GROUP BY assetId)
+         CROSS JOIN assets ON id = assetId),
        cells AS (
-         SELECT json_array(count(*), avg(lon), avg(lat), min(lon), min(lat), max(lon), max(lat)) AS cell
-         FROM records INDEXED BY pins
-         WHERE ${PINNED} AND lon BETWEEN ?1 AND ?3 AND lat BETWEEN ?2 AND ?4
-         GROUP BY CAST((lat - ?2) / ?6 AS INTEGER) * 1024 + CAST((lon - ?1) / ?5 AS INTEGER)
-         UNION ALL
-         SELECT json_array(sum(count), avg(lon), avg(lat), min(lon), min(lat), max(lon), max(lat))
-         FROM unplaced WHERE lon BETWEEN ?1 AND ?3 AND lat BETWEEN ?2 AND ?4
-         GROUP BY CAST((lat - ?2) / ?6 AS INTEGER) * 1024 + CAST((lon - ?1) / ?5 AS INTEGER))
+         ${cellsOf('count(*)', `records INDEXED BY pins WHERE ${PINNED} AND`)}
+         UNION ALL ${cellsOf('sum(count)', 'unplaced WHERE')})
      SELECT '[' || coalesce(group_concat(cell), '') || ']' AS cells FROM cells`,
-    [west, south, east, north, across, down],
+    [...grid, ...grid],
   );
   return JSON.parse(cells);
 };
@@ -35,12 +36,12 @@ export const listPinRecords = (reader, { boxes }, limit) =>
     `SELECT records.id, capturedAt, templateVersions.name FROM records
      LEFT JOIN templateVersions ON templateVersions.id = templateVersionId
      WHERE records.rowid IN (
-       SELECT records.rowid FROM json_each(?1) CROSS JOIN records INDEXED BY pins
+       SELECT records.rowid FROM json_each(?) CROSS JOIN records INDEXED BY pins
        WHERE ${PINNED} AND ${IN_BOX}
        UNION
        SELECT records.rowid FROM records INDEXED BY pins
        WHERE ${PINNED} AND lat IS NULL AND lon IS NULL AND assetId IN (
-         SELECT spots.id FROM (SELECT id, ${SPOT} FROM assets) AS spots, json_each(?1) WHERE ${IN_BOX}))
-     ORDER BY capturedAt DESC LIMIT ?2`,
-    [JSON.stringify(boxes), limit],
+         SELECT spots.id FROM (SELECT id, ${SPOT} FROM assets) AS spots, json_each(?) WHERE ${IN_BOX}))
+     ORDER BY capturedAt DESC LIMIT ?`,
+    [JSON.stringify(boxes), JSON.stringify(boxes), limit],
   );

@@ -65,9 +65,9 @@ export const findDeletedParent = async (reader, deletionId) => {
     for (const ref of under) {
       const parent = await reader.get(
         `SELECT ${TITLES[refs[ref]]} AS heading FROM ${refs[ref]} AS gone
-         WHERE deleted = 1 AND deletionId IS NOT ?1 AND id IN (
-           SELECT ${ref} FROM ${table} WHERE deleted = 1 AND deletionId = ?1)`,
-        [deletionId],
+         WHERE deleted = 1 AND deletionId IS NOT ? AND id IN (
+           SELECT ${ref} FROM ${table} WHERE deleted = 1 AND deletionId = ?)`,
+        [deletionId, deletionId],
       );
       if (parent) return parent.heading ?? '';
     }

@@ -5,6 +5,7 @@ import Page from '../../components/Page.js';
 import { useAssetsById } from '../../hooks/useAssets.js';
 import { useRow } from '../../hooks/useWorkspace.js';
 import { t } from '../../i18n/i18n.js';
+import ReentryBanner from '../seasons/ReentryBanner.js';
 import AssetActions from './AssetActions.js';
 import AssetFacts from './AssetFacts.js';
 import AssetLinks from './AssetLinks.js';
@@ -25,7 +26,12 @@ const AssetDetailScreen = ({ navigation, route }) => {
   const current = !asset.successorIds;
   const onMap = { label: t('map_title'), onPress: () => showOnMap(navigation, { assetId }) };
   return (
-    <Page title={asset.name} action={current && onMap} footer={current && <AssetActions asset={asset} />}>
+    <Page
+      title={asset.name}
+      action={current && onMap}
+      footer={current && <AssetActions asset={asset} />}
+    >
+      <ReentryBanner assetId={assetId} />
       <AssetLinks title={t('asset_replaced')} assets={successors} />
       <AssetFacts asset={asset} />
     </Page>

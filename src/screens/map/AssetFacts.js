@@ -6,6 +6,11 @@ import { useAssetsBelow, useParentChain } from '../../hooks/useAssets.js';
 import { useUnsynced } from '../../hooks/useSync.js';
 import { t } from '../../i18n/i18n.js';
 import theme from '../../themes/theme.js';
+import EarlierShapes from '../editor/EarlierShapes.js';
+import RecentRecords from '../records/RecentRecords.js';
+import SeasonPanel from '../seasons/SeasonPanel.js';
+import GddPanel from '../weather/GddPanel.js';
+import OpenWork from '../work/OpenWork.js';
 import AssetFigures from './AssetFigures.js';
 import AssetLinks from './AssetLinks.js';
 
@@ -25,8 +30,16 @@ const AssetFacts = ({ asset }) => {
     <View style={styles.facts}>
       <SyncBadge state={unsynced?.get(asset.id)} />
       <AssetFigures asset={asset} below={below} />
-      <AssetLinks title={t('asset_children')} assets={below?.filter(({ parentId }) => parentId === asset.id)} />
+      <SeasonPanel asset={asset} />
+      <RecentRecords assetId={asset.id} />
+      <OpenWork assetId={asset.id} />
+      <GddPanel asset={asset} />
+      <AssetLinks
+        title={t('asset_children')}
+        assets={below?.filter(({ parentId }) => parentId === asset.id)}
+      />
       <AssetLinks title={t('asset_parents')} assets={parents} />
+      <EarlierShapes asset={asset} />
       {properties.length > 0 && (
         <Section title={t('asset_properties')}>
           {properties.map(([name, value]) => (

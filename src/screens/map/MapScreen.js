@@ -10,6 +10,7 @@ import { usePins } from '../../hooks/useMapData.js';
 import { useUnitSystem } from '../../hooks/useMembers.js';
 import { t } from '../../i18n/i18n.js';
 import theme from '../../themes/theme.js';
+import RepeatLastButton from '../records/RepeatLastButton.js';
 import LayersSheet from './LayersSheet.js';
 import Legend from './Legend.js';
 import MapHeader from './MapHeader.js';
@@ -29,6 +30,7 @@ const MapScreen = ({ route }) => {
   const choice = useMapChoice(map, pins, layers.hideTypes);
   const { assetId, fieldIds, candidates, setChoice, choose, show } = choice;
   const panel = useChoicePanel(choice);
+  const panelOpen = panel.open ?? true;
   const markers = useMemo(() => pinMarkers(pins), [pins]);
 
   const focus = route.params?.focus;
@@ -58,8 +60,11 @@ const MapScreen = ({ route }) => {
       onTap={choice.onTap}
       onViewChange={onViewChange}
     >
-      <MapNotices map={map} />
-      <View style={styles.corner}>{legend.length > 0 && <Legend entries={legend} />}</View>
+      <MapNotices map={map} brief={panelOpen} />
+      <View style={styles.corner}>
+        {!panelOpen && <RepeatLastButton style={theme.shadow} />}
+        {legend.length > 0 && <Legend entries={legend} />}
+      </View>
     </MapView>
   );
 
@@ -67,7 +72,11 @@ const MapScreen = ({ route }) => {
     <Screen header={header}>
       <MapPanel map={mapView} {...panel} />
       {choosingLayers && (
-        <LayersSheet {...{ layers, types }} onChange={keep} onClose={() => setChoosingLayers(false)} />
+        <LayersSheet
+          {...{ layers, types }}
+          onChange={keep}
+          onClose={() => setChoosingLayers(false)}
+        />
       )}
       {candidates && (
         <ActionSheet

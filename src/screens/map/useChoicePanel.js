@@ -7,6 +7,7 @@ import { useUnitSystem } from '../../hooks/useMembers.js';
 import { useRow } from '../../hooks/useWorkspace.js';
 import { formatArea } from '../../i18n/format.js';
 import { t } from '../../i18n/i18n.js';
+import ReentryBanner from '../seasons/ReentryBanner.js';
 import AssetActions from './AssetActions.js';
 import AssetFacts from './AssetFacts.js';
 import PinRecords from './PinRecords.js';
@@ -31,7 +32,9 @@ const useChoicePanel = ({ assetId, pin, fieldIds, setChoice }) => {
     };
     return {
       onClose,
-      title: count ? dotted(t('count_field', { count }), formatArea(areaHa, unitSystem)) : t('map_select_none'),
+      title: count
+        ? dotted(t('count_field', { count }), formatArea(areaHa, unitSystem))
+        : t('map_select_none'),
       subtitle: t('map_select_hint'),
       summary: <Button label={t('asset_new_record')} disabled={!count} onPress={record} />,
       children: (
@@ -52,6 +55,7 @@ const useChoicePanel = ({ assetId, pin, fieldIds, setChoice }) => {
       subtitle: dotted(kindLabel(asset), sizeLabel(asset, unitSystem), parent?.name),
       summary: (
         <>
+          <ReentryBanner assetId={asset.id} />
           <AssetActions asset={asset} onMap />
           {pin && <PinRecords key={String(pin.position)} titled pin={pin} />}
         </>

@@ -3,6 +3,8 @@ import { KINDS_OF_TYPE } from '../../../rules/geometry/validity.js';
 import { FEATURE_TYPES } from '../../../rules/tables/assets.js';
 import useLocalValue from '../../hooks/useLocalValue.js';
 import { useMapIndex } from '../../hooks/useMapData.js';
+import { useCrops, useReentry } from '../../hooks/useSeasons.js';
+import { formatDateTime } from '../../i18n/format.js';
 import { t } from '../../i18n/i18n.js';
 import mapColors from '../../themes/mapColors.js';
 
@@ -14,6 +16,23 @@ const typeEntry = (type) => ({
   kind: KINDS_OF_TYPE[type][0],
 });
 
+/** Each field's crop colour and re-entry warning for the map page, and the crops' legend. */
+const lookOfFields = (crops, reentry) => {
+  const names = [...new Set(crops?.values())].sort();
+  const colorOf = (crop) => mapColors.crops[names.indexOf(crop) % mapColors.crops.length];
+  const looks = new Map();
+  crops?.forEach((crop, id) => looks.set(id, { color: colorOf(crop), note: crop }));
+  reentry?.forEach((clearsAt, id) => {
+    const warning = [t('map_no_entry_until'), formatDateTime(clearsAt)];
+    looks.set(id, { ...looks.get(id), warning });
+  });
+  const noCrop = { label: t('map_no_crop'), color: mapColors.noCrop };
+  return {
+    fieldLooks: [...looks],
+    cropLegend: [...names.map((label) => ({ label, color: colorOf(label) })), noCrop],
+  };
+};
+
 /** The Map's layer choices, kept on this device, with the `scene` and `legend` that they make. */
 const useLayers = () => {
   const [stored, keep] = useLocalValue('mapLayers');
@@ -21,12 +40,23 @@ const useLayers = () => {
   const present = useMapIndex()?.types ?? [];
   const types = FEATURE_TYPES.filter((type) => present.includes(type));
   const shown = types.filter((type) => !layers.hideTypes.includes(type));
+  const byCrop = layers.colourBy === 'crop';
+  const [crops, reentry] = [useCrops(), useReentry()];
+  const { fieldLooks, cropLegend } = useMemo(
+    () => lookOfFields(byCrop ? crops : null, reentry),
+    [byCrop, crops, reentry],
+  );
   return {
     layers,
     types,
     keep,
-    legend: shown.map(typeEntry),
-    scene: { hideTypes: layers.hideTypes, hideNames: !layers.names },
+    legend: shown.flatMap((type) => (byCrop && type === 'boundary' ? cropLegend : typeEntry(type))),
+    scene: {
+      hideTypes: layers.hideTypes,
+      hideNames: !layers.names,
+      fieldLooks,
+      fieldColor: byCrop ? mapColors.noCrop : null,
+    },
   };
 };
 
