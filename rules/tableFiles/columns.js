@@ -23,8 +23,8 @@ const METRIC_WORDS = {
 };
 
 const UNIT_WORDS = {
-  '°C': /[°º\uFFFD]\s?c\b|[([]c[)\]]|deg(rees)?[ _]?c\b|celsius|[ _]c$/i,
-  '°F': /[°º\uFFFD]\s?f\b|[([]f[)\]]|deg(rees)?[ _]?f\b|fahrenheit|[ _]f$/i,
+  '°C': /[°º\uFFFD]\s?c\b|[([]c[)\]]|deg(rees)?[ _]?c\b|celsius|(temp\w*|max|min)[ _]c$/i,
+  '°F': /[°º\uFFFD]\s?f\b|[([]f[)\]]|deg(rees)?[ _]?f\b|fahrenheit|(temp\w*|max|min)[ _]f$/i,
   '%': /%/,
   'm/s': /m\/s/i,
   'km/h': /km\/?h|kph/i,

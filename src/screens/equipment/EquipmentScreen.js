@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { isManager } from '../../../rules/roles.js';
 import { equipmentInput } from '../../../rules/workInputs.js';
+import { dotted } from '../../components/assetLook.js';
 import Badge from '../../components/Badge.js';
 import Bound from '../../components/Bound.js';
 import EmptyState from '../../components/EmptyState.js';
@@ -64,7 +65,7 @@ const EquipmentScreen = () => {
           <ListRow
             icon='tractor'
             title={item.name}
-            detail={[item.kind, item.identifier].filter(Boolean).join(' · ')}
+            detail={dotted(item.kind, item.identifier)}
             onPress={manager ? () => setEditing(item) : undefined}
           >
             {!item.active && <Badge label={t('equipment_retired')} />}

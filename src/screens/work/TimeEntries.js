@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { timeEntries } from '../../../rules/tables/work.js';
 import { isLong } from '../../../rules/timers.js';
+import { dotted } from '../../components/assetLook.js';
 import Badge from '../../components/Badge.js';
 import Card from '../../components/Card.js';
 import Detail from '../../components/Detail.js';
@@ -46,7 +47,7 @@ const TimeEntries = ({ order }) => {
             flush
             initials={entry.memberName}
             title={entry.memberName}
-            detail={[formatDateTime(entry.start), entry.equipmentName].filter(Boolean).join(' · ')}
+            detail={dotted(formatDateTime(entry.start), entry.equipmentName)}
             figure={entry.end ? formatMinutes(entry.minutes) : t('work_running')}
             onPress={timeEntries.canWrite(me, entry) ? () => setEditing(entry) : undefined}
           >

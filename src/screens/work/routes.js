@@ -1,4 +1,6 @@
+import DashboardScreen from '../dashboard/DashboardScreen.js';
 import EquipmentScreen from '../equipment/EquipmentScreen.js';
+import ExportScreen from '../export/ExportScreen.js';
 import SensorDetailScreen from '../sensors/SensorDetailScreen.js';
 import SensorsScreen from '../sensors/SensorsScreen.js';
 import GddSettingsScreen from '../weather/GddSettingsScreen.js';
@@ -17,6 +19,8 @@ export default {
     SensorDetail: SensorDetailScreen,
     Weather: WeatherScreen,
     GddSettings: GddSettingsScreen,
+    Dashboard: DashboardScreen,
+    Export: ExportScreen,
   },
   flows: { WorkOrderEdit: WorkOrderEditScreen, TableImport: TableImportScreen },
 };

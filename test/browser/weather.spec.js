@@ -1,0 +1,109 @@
+import moment from 'moment';
+import { createAsset } from '../../src/services/assets.js';
+import { setStation } from '../../src/services/weather.js';
+import { openDevice } from '../support/people.js';
+import { button, expect, input, openMore, shown, signIn, test } from './harness.js';
+
+const daysAgo = (count) => moment().subtract(count, 'days').format('YYYY-MM-DD');
+
+const openFarm = async (page, admin, stationId) => {
+  const office = await openDevice(admin);
+  const farm = await createAsset(office, { name: 'Home farm', level: 'farm', parentId: null });
+  if (stationId) await setStation(office, { assetId: farm.id, stationId });
+  await office.sync();
+  await signIn(page, admin);
+};
+
+const chooseFile = async (page, text) => {
+  await button(page, 'Import CSV').click();
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose file').click();
+  await (
+    await chooser
+  ).setFiles({ name: 'data.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
+};
+
+const saveSheet = async (page) => {
+  await button(page, 'Save').click();
+  await expect(button(page, 'Save')).toHaveCount(0);
+};
+
+test('acceptance 8: three typed days give the dashboard a cumulative GDD of 20', async ({
+  page,
+  admin,
+}) => {
+  await openFarm(page, admin);
+  await openMore(page, 'Weather stations');
+  await button(page, 'Name a station').click();
+  await button(page, /^Home farm/).click();
+  await input(page, 'Station').fill('Hill');
+  await saveSheet(page);
+  await button(page, 'Edit').click();
+  await page.getByLabel('Season start').fill(daysAgo(4));
+  await saveSheet(page);
+  await button(page, 'Back').click();
+
+  for (const [ago, max, min] of [
+    [4, '28', '12'],
+    [2, '35', '8'],
+    [1, '9', '2'],
+  ]) {
+    await button(page, 'Add day').click();
+    await page.getByLabel('Date', { exact: true }).fill(daysAgo(ago));
+    await input(page, 'Maximum').fill(max);
+    await input(page, 'Minimum').fill(min);
+    await saveSheet(page);
+  }
+  await openMore(page, 'Dashboard');
+  await expect(shown(page, /^20 °C-days$/)).toBeVisible();
+  await expect(shown(page, 'Days missing').locator('..')).toHaveText('Days missing1');
+});
+
+test("a station's file asks for its unit and date order, and a second import adds nothing", async ({
+  page,
+  admin,
+}) => {
+  await openFarm(page, admin, 'Hill');
+  await openMore(page, 'Weather stations');
+  for (const outcome of [
+    '2 added, 0 changed, 0 already here',
+    '0 added, 0 changed, 2 already here',
+  ]) {
+    await chooseFile(
+      page,
+      'Hill\n\nDate;Max;Min\n01/05/2026;82,4;53,6\n02/05/2026;95;46,4\n03/05/2026;-999;40',
+    );
+    await expect(button(page, 'Import')).toBeDisabled();
+    await page.getByRole('radio', { name: '°F' }).click();
+    await expect(shown(page, /“01\/05\/2026” in row 4/)).toBeVisible();
+    await page.getByRole('radio', { name: 'Day first' }).click();
+    await expect(shown(page, 'No value: row 6')).toBeVisible();
+    await button(page, 'Import').click();
+    await expect(shown(page, outcome)).toBeVisible();
+    await button(page, 'Done').click();
+  }
+  await expect(button(page, /Max 28 °C · Min 12 °C/)).toContainText(/May 1|1 May/);
+});
+
+test('a new sensor takes imported and typed readings, and lists its latest', async ({
+  page,
+  admin,
+}) => {
+  await openFarm(page, admin);
+  await openMore(page, 'Sensors');
+  await button(page, 'Add sensor').click();
+  await input(page, 'Name').fill('Shed logger');
+  await button(page, 'Asset').click();
+  await page.getByRole('radio', { name: /Home farm/ }).click();
+  await saveSheet(page);
+  await button(page, /^Shed logger/).click();
+  await chooseFile(page, '"#","Date Time, GMT-04:00","Temp, °F"\n1,06/21/26 01:00:00 PM,68');
+  await button(page, 'Import').click();
+  await button(page, 'Done').click();
+  await expect(shown(page, /^20 °C$/)).toBeVisible();
+  await button(page, 'Add reading').click();
+  await input(page, 'Air temperature').fill('-1,5');
+  await saveSheet(page);
+  await button(page, 'Back').click();
+  await expect(button(page, /^Shed logger/)).toContainText('-1.5 °C');
+});
