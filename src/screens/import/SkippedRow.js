@@ -7,10 +7,9 @@ import { describeSkip } from '../../i18n/importReport.js';
 /** A shape that was not imported, and why. One whose edges cross opens in the editor. */
 const SkippedRow = ({ shape, mended }) => {
   const navigation = useNavigation();
-  const { geometry, name, featureType, parentId, properties } = shape;
+  const { geometry, name, featureType, parentId } = shape;
   const editable = geometry && !mended;
-  const edit = () =>
-    navigation.navigate('ShapeEditor', { geometry, name, featureType, parentId, properties });
+  const edit = () => navigation.navigate('ShapeEditor', { geometry, name, featureType, parentId });
   return (
     <ListRow
       icon={mended ? 'check' : 'alert-outline'}

@@ -1,0 +1,3 @@
+import { TextDecoder } from '@exodus/bytes/encoding.js';
+
+globalThis.TextDecoder ??= TextDecoder;

@@ -1,0 +1,130 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { guessColumns, nameOf } from '../../rules/shapeFiles/columns.js';
+import { readShapeFile } from '../../rules/shapeFiles/read.js';
+import {
+  feature,
+  geojson,
+  kml,
+  kmlPolygon,
+  placemark,
+  shapefile,
+  square,
+  THREE_AND_A_BROKEN,
+  UTM_15_PRJ,
+  UTM_SQUARE,
+  zip,
+} from '../support/shapeFiles.js';
+import { assertNear } from '../support/shapes.js';
+
+const read = (content, options) => readShapeFile(new Uint8Array(Buffer.from(content)), options);
+const namesOf = (file, list = file.shapes) =>
+  list.map((shape) => nameOf(shape, guessColumns(file.columns).name, 'file.kml'));
+const FIELD = kmlPolygon(square(0, 0));
+// UTM shrinks lengths by 0.9996 on its central meridian.
+const UTM_HA = 4 / 0.9996 ** 2;
+
+test('an empty MultiGeometry and a bad vertex are listed by name with their reasons', async () => {
+  const bad = FIELD.replace('-93.596,42 ', '-93.596,4x2 ');
+  const file = await read(
+    kml(
+      ...['A', 'B', 'C'].map((name) => placemark(name, FIELD)),
+      placemark('Empty', '<MultiGeometry/>'),
+      placemark('Bad', bad),
+    ),
+  );
+  assert.deepEqual(namesOf(file), ['A', 'B', 'C']);
+  assert.deepEqual(namesOf(file, file.skipped), ['Empty', 'Bad']);
+  assert.deepEqual(
+    file.skipped.map(({ fault }) => fault.kind),
+    ['empty', 'bad_position'],
+  );
+});
+
+test('styles and icons are passed over; folders, data and an HTML table become text', async () => {
+  const style =
+    '<Style><IconStyle><Icon><href>https://example.org/pin.png</href></Icon></IconStyle></Style>';
+  const about =
+    '<description><![CDATA[<b>Wet</b><table><tr><td>Crop</td><td>Oats</td></tr></table>]]></description><ExtendedData><Data name="code"><value>007</value></Data></ExtendedData>';
+  const { shapes } = await read(
+    kml(
+      `<Folder><name>Home</name>${style}${placemark('A &amp; B', style + about + FIELD)}</Folder>`,
+    ),
+  );
+  assert.deepEqual(shapes[0].properties, {
+    name: 'A & B',
+    Crop: 'Oats',
+    description: 'Wet',
+    code: '007',
+  });
+  assert.deepEqual(shapes[0].folders, ['Home']);
+});
+
+test('KML reads the same however it was saved', async () => {
+  const plain = kml(placemark('Peña', FIELD));
+  const { shapes } = await read(plain);
+  for (const variant of [
+    `\ufeff${plain}`,
+    Buffer.from(`\ufeff${plain}`, 'utf16le'),
+    Buffer.from(`<?xml version="1.0" encoding="ISO-8859-1"?>${plain}`, 'latin1'),
+    plain.replace(/<(\/?)(\w)/g, '<$1kml:$2'),
+    plain.replaceAll(',', ', '),
+    zip({
+      'doc.kml': kml('<NetworkLink><Link><href>a/b.kml</href></Link></NetworkLink>'),
+      'a/b.kml': plain,
+    }),
+  ])
+    assert.deepEqual((await read(variant)).shapes, shapes);
+});
+
+test('metres are placed by a crs member, a .prj or the user, and never read as degrees', async () => {
+  const features = [feature({}, [UTM_SQUARE])];
+  const parts = shapefile('Rübe', [UTM_SQUARE]);
+  const files = await Promise.all([
+    read(
+      geojson(features, {
+        crs: { type: 'name', properties: { name: 'urn:ogc:def:crs:EPSG::26915' } },
+      }),
+    ),
+    read(zip({ ...parts, 'FIELD.PRJ': UTM_15_PRJ })),
+    read(zip(parts), { system: '32615' }),
+  ]);
+  for (const { shapes } of files) {
+    assertNear(shapes[0].size.areaHa, UTM_HA);
+    assertNear(shapes[0].size.west, -93, 1e-9);
+  }
+  assert.deepEqual(namesOf(files[1]), ['Rübe']);
+  await assert.rejects(read(geojson(features)), { code: 'import_system_missing' });
+  await assert.rejects(read(THREE_AND_A_BROKEN, { system: '32615' }), {
+    code: 'import_system_wrong',
+  });
+  const unknownDatum = UTM_15_PRJ.replace(
+    '"D_WGS_1984",SPHEROID["WGS_1984",6378137.0',
+    '"D_Local",SPHEROID["Local",6378388.0',
+  );
+  await assert.rejects(read(zip({ ...parts, 'field.prj': unknownDatum })), {
+    code: 'import_system_unknown',
+  });
+});
+
+test('a bad file names its cause', async () => {
+  const parts = shapefile('A', [square(0, 0)]);
+  const point = feature({}, [1, 1], 'Point');
+  for (const [code, content] of [
+    ['empty_file', ''],
+    ['cut_short', THREE_AND_A_BROKEN.slice(0, -30)],
+    ['cut_short', kml(placemark('A', FIELD)).slice(0, -20)],
+    ['wrong_kind', '<gpx></gpx>'],
+    ['not_geojson', '{"a":1}'],
+    ['no_features', geojson([])],
+    ['swapped', geojson([feature({}, [42, -93.6], 'Point')])],
+    ['bare_shapefile', parts['field.shp']],
+    ['bad_shapefile', zip({ ...parts, 'field.shp': parts['field.shp'].subarray(0, -8) })],
+    ['bad_archive', zip(parts).subarray(0, -40)],
+    ['too_large', Buffer.alloc(10 * 2 ** 20 + 1)],
+    ['too_many', geojson(Array(5001).fill(point))],
+    ['too_deep', kml('<Folder>'.repeat(100))],
+    ['unpacks_large', zip({ 'doc.kml': new Uint8Array(41 * 2 ** 20) })],
+  ])
+    await assert.rejects(read(content), { code: `import_${code}` });
+});
