@@ -1,0 +1,72 @@
+import { contains } from '../../rules/geometry/hit.js';
+import { at } from '../support/shapes.js';
+import { button, expect, input, openMore, shown, signIn, test } from './harness.js';
+import { mapScene, tapMap } from './mapTouch.js';
+import { choose, newSession, prepareFarm } from './seasonSteps.js';
+
+test('acceptance 7: a 50 m soil grid lies inside the boundary, and its points open the form', async ({
+  page,
+  admin,
+}) => {
+  const {
+    fields: [field],
+  } = await prepareFarm(admin);
+  await signIn(page, admin);
+  await newSession(page, 'Soil sampling', 'West');
+  await input(page, /^Spacing/).fill('10');
+  await expect(shown(page, 'The smallest spacing that fits is 15 m.')).toBeVisible();
+  await input(page, /^Spacing/).fill('50');
+  await expect(shown(page, '40 points')).toBeVisible();
+  await button(page, 'Start session').click();
+  await expect(shown(page, 'Soil sample · 0 of 40')).toBeVisible();
+
+  const { markers } = await mapScene(page);
+  expect(markers.filter(({ position }) => contains(field.geometry, position))).toHaveLength(40);
+  for (const { position, label } of markers) {
+    await tapMap(page, position);
+    await expect(input(page, /^Sample ID/)).toHaveValue(new RegExp(`-${label}$`));
+    await button(page, label === '1' ? 'Save point' : 'Close').click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+  await expect(shown(page, /^50 m N \(0°\) from point 1$/)).toBeVisible();
+  await button(page, 'Skip point').click();
+  await expect(button(page, 'Record point 3')).toBeVisible();
+  await button(page, 'Move point').click();
+  await tapMap(page, at(50, -100));
+  await expect(shown(page, /^7\d(\.\d)? m N \(1\d°\) from point 1$/)).toBeVisible();
+});
+
+test('scouting keeps the previous answers, resumes after an interruption and lists its points', async ({
+  page,
+  admin,
+}) => {
+  await prepareFarm(admin);
+  await signIn(page, admin);
+  await newSession(page, 'Scouting', 'West');
+  await button(page, 'Start session').click();
+  await expect(shown(page, 'Tap the map to drop a point.')).toBeVisible();
+  await tapMap(page, at(60, 100));
+  await input(page, /^Pest/).fill('Aphid');
+  await input(page, /^Plants checked/).fill('20');
+  await input(page, /^Plants affected/).fill('5');
+  await button(page, 'Save point').click();
+  await expect(shown(page, 'Pest scouting · 1 of 1')).toBeVisible();
+
+  await tapMap(page, at(150, -50));
+  await expect(input(page, /^Pest/)).toHaveValue('Aphid');
+  await expect(shown(page, /^Kept/)).toHaveCount(3);
+  await input(page, /^Plants affected/).fill('15');
+  await expect(shown(page, /^Kept/)).toHaveCount(2);
+  await page.reload();
+  await openMore(page, 'Scouting and soil sessions');
+  await button(page, /Unfinished/).click();
+  await expect(input(page, /^Plants affected/)).toHaveValue('15');
+  await button(page, 'Save point').click();
+
+  await button(page, 'End session').click();
+  await expect(button(page, 'Resume')).toBeVisible();
+  await choose(page, 'Colour by', 'Incidence');
+  await expect(button(page, /^Point 1/)).toContainText('25 %');
+  await expect(button(page, /^Point 2/)).toContainText('75 %');
+  expect(new Set((await mapScene(page)).markers.map(({ color }) => color)).size).toBe(2);
+});
