@@ -10,6 +10,7 @@ import ListRow from '../../components/ListRow.js';
 import Loading from '../../components/Loading.js';
 import { confirm } from '../../components/notices.js';
 import Page from '../../components/Page.js';
+import RejectionBanner from '../../components/sync/RejectionBanner.js';
 import useLocalValue from '../../hooks/useLocalValue.js';
 import { useMe } from '../../hooks/useMembers.js';
 import { useRecord } from '../../hooks/useRecords.js';
@@ -22,7 +23,6 @@ import EditHistory from './EditHistory.js';
 import RecordAnswers from './RecordAnswers.js';
 import RecordBadges from './RecordBadges.js';
 import RecordFacts from './RecordFacts.js';
-import RejectionBanner from './RejectionBanner.js';
 import useDeleteRecord from './useDeleteRecord.js';
 
 /** One record, as it was filled in. Edit controls show only to its author and to managers. */
@@ -61,7 +61,7 @@ const RecordDetailScreen = ({
 
   return (
     <Page title={version.name} action={mayEdit && { label: t('edit'), onPress: edit }}>
-      <RejectionBanner recordId={recordId} />
+      <RejectionBanner table='records' id={recordId} />
       {mayEdit && unsavedEdit && (
         <Banner
           tone='warning'

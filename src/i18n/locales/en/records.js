@@ -96,7 +96,6 @@ export default {
   record_notes: 'Notes',
   record_photos: 'Photos',
   record_position: 'Position',
-  record_rejected: 'The server refused this record. %{why}',
   record_repeat: 'Repeat this job',
   record_repeat_last: 'Repeat last',
   record_repeat_named: 'Repeat last: %{name}',

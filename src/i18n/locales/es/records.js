@@ -95,7 +95,6 @@ export default {
   record_notes: 'Notas',
   record_photos: 'Fotos',
   record_position: 'Posición',
-  record_rejected: 'El servidor ha rechazado este registro. %{why}',
   record_repeat: 'Repetir este trabajo',
   record_repeat_last: 'Repetir el último',
   record_repeat_named: 'Repetir el último: %{name}',
