@@ -1,6 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { all, amount, answerOf, compare } from '../../rules/forms/build.js';
+import FieldFrame from '../../src/components/FieldFrame.js';
+import FormFields from '../../src/components/fields/FormFields.js';
+import useAnswers from '../../src/components/fields/useAnswers.js';
+import { field, number } from '../support/formFields.js';
 import { createAdmin } from '../support/people.js';
 import { press, signIn, type, withServer } from './harness.js';
+
+jest.mock('../../src/components/FieldFrame.js', () => {
+  const actual = jest.requireActual('../../src/components/FieldFrame.js');
+  return { __esModule: true, ...actual, default: jest.fn(actual.default) };
+});
 
 const server = withServer();
 
@@ -27,4 +37,19 @@ test('a template with a check is built and published', async () => {
   await press('Publish');
   await press('Publish version 1');
   await screen.findByText('Custom · Version 1');
+}, 120_000);
+
+const Form = ({ fields }) => <FormFields form={useAnswers({ fields })} />;
+
+test('among 200 fields, a keystroke renders only those that it affects', async () => {
+  const showWhen = all(compare(answerOf('n7'), 'gt', amount(5)));
+  const numbers = Array.from({ length: 199 }, (_, i) => number(`n${i}`));
+  render(<Form fields={[...numbers, field('why', 'text', { showWhen })]} />);
+  const renderedBy = (text) => {
+    FieldFrame.mockClear();
+    fireEvent.changeText(screen.getByLabelText('n7'), text);
+    return [...new Set(FieldFrame.mock.calls.map(([{ label }]) => label))];
+  };
+  expect(renderedBy('4')).toEqual(['n7']);
+  expect(renderedBy('42')).toEqual(['n7', 'why']);
 }, 120_000);
