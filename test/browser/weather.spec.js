@@ -1,10 +1,16 @@
 import moment from 'moment';
 import { createAsset } from '../../src/services/assets.js';
-import { setStation } from '../../src/services/weather.js';
-import { openDevice } from '../support/people.js';
-import { button, expect, input, openMore, shown, signIn, test } from './harness.js';
+import { publishTemplate } from '../../src/services/templates.js';
+import { saveDays, saveGddSettings, setStation } from '../../src/services/weather.js';
+import { field } from '../support/formFields.js';
+import { createAdmin, openDevice } from '../support/people.js';
+import scoutedFarm from '../support/scoutedFarm.js';
+import { button, expect, input, openMore, openTab, shown, signIn, test } from './harness.js';
 
-const daysAgo = (count) => moment().subtract(count, 'days').format('YYYY-MM-DD');
+// The browser and the test runner have to agree on when yesterday was.
+test.use({ timezoneId: 'UTC' });
+
+const daysAgo = (count) => moment.utc().subtract(count, 'days').format('YYYY-MM-DD');
 
 const openFarm = async (page, admin, stationId) => {
   const office = await openDevice(admin);
@@ -106,4 +112,44 @@ test('a new sensor takes imported and typed readings, and lists its latest', asy
   await saveSheet(page);
   await button(page, 'Back').click();
   await expect(button(page, /^Shed logger/)).toContainText('-1.5 °C');
+});
+
+test("a field's page shows imperial GDD for the season and since planting, and takes new work", async ({
+  page,
+  server,
+}) => {
+  const admin = await createAdmin(server.url, { unitSystem: 'imperial' });
+  const office = await openDevice(admin);
+  const { farm, south, submit } = await scoutedFarm(office);
+  const fields = [field('crop', 'text', { meaning: 'crop' })];
+  const planting = await publishTemplate(office, {
+    name: 'Planting',
+    category: 'planting',
+    fields,
+  });
+  await submit(
+    planting,
+    south,
+    { crop: 'Corn' },
+    { capturedAt: `${daysAgo(3)}T12:00:00.000Z`, utcOffsetMin: 0 },
+  );
+  await setStation(office, { assetId: farm.id, stationId: 'Hill' });
+  await saveGddSettings(office, { seasonStart: daysAgo(5) });
+  await saveDays(office, {
+    stationId: 'Hill',
+    days: [4, 3].map((ago) => ({ date: daysAgo(ago), tMaxC: 28, tMinC: 12 })),
+  });
+  await office.sync();
+
+  await signIn(page, admin);
+  await openTab(page, 'Assets');
+  await page.getByRole('searchbox').filter({ visible: true }).fill('South');
+  await button(page, /^South/).click();
+  await expect(shown(page, /^36 °F-days$/)).toBeVisible();
+  await expect(shown(page, 'Base 50 °F')).toBeVisible();
+  await expect(shown(page, 'Since planting').locator('..')).toContainText('18 °F-days');
+  await button(page, 'New work order').first().click();
+  await input(page, 'Title').fill('Check emergence');
+  await button(page, 'Save').click();
+  await expect(button(page, /^Check emergence/)).toContainText('South');
 });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import Papa from 'papaparse';
+import { readShapeFile, totalsOf } from '../../rules/shapeFiles/read.js';
 import { countRecords, readDashboard } from '../../src/models/dashboard.js';
 import { listSeasons } from '../../src/models/seasons.js';
 import { saveEquipment } from '../../src/services/equipment.js';
@@ -148,6 +149,14 @@ test('GeoJSON has the shapes with their stored areas, and a feature for each rec
     shapes.features.map(({ properties }) => properties.name),
     ['South'],
   );
+});
+
+test('exported shapes import again with the same area', async () => {
+  const { workspace, north, south } = await open();
+  const text = await textOf(writeGeoJson, workspace, {}, { withRecords: false });
+  const { shapes, skipped } = await readShapeFile(Buffer.from(text), {});
+  assert.deepEqual([shapes.length, skipped], [2, []]);
+  assert.ok(Math.abs(totalsOf(shapes).areaHa - north.areaHa - south.areaHa) < 1e-6);
 });
 
 test('the PDF summary keeps typed markup as text', async () => {
