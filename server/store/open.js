@@ -9,11 +9,26 @@ import migrations from '../migrations/index.js';
 /** Where the SQLite database lies in a data folder. */
 export const databaseFile = (dataDir) => path.join(dataDir, 'farm-data.sqlite');
 
+const KEPT_STATEMENTS = 200;
+const LONGEST_KEPT = 2000;
+
+// Kysely compiles a statement for each call, which costs a small push more than running it.
+const reuseStatements = (database) => {
+  const [prepare, kept] = [database.prepare.bind(database), new Map()];
+  database.prepare = (text) => {
+    if (text.length > LONGEST_KEPT) return prepare(text);
+    if (kept.size > KEPT_STATEMENTS) kept.clear();
+    if (!kept.has(text)) kept.set(text, prepare(text));
+    return kept.get(text);
+  };
+};
+
 const sqliteDialect = (file) => {
   const database = new Sqlite(file);
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
+  reuseStatements(database);
   return new SqliteDialect({ database });
 };
 

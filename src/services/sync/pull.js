@@ -72,6 +72,10 @@ const storePage = async (tx, { memberId, deviceId }, page) => {
  */
 export const pull = async (workspace, pace, onProgress) => {
   const fetchAfter = (cursor) => pace.time(() => pullPage(workspace, cursor, pace.bytes()));
+  const store = async (page) => {
+    await workspace.db.transaction((tx) => storePage(tx, workspace, page));
+    if (page.more) onProgress(page.progress);
+  };
   const since = await readLocalValue(workspace.db, 'cursor');
   let page = await fetchAfter(since);
   if (page.cursor === since && !page.restart) return false;
@@ -81,10 +85,9 @@ export const pull = async (workspace, pace, onProgress) => {
     // The next page travels while this one is stored.
     const [next, stored] = await Promise.allSettled([
       current.more ? fetchAfter(current.cursor) : null,
-      workspace.db.transaction((tx) => storePage(tx, workspace, current)),
+      store(current),
     ]);
     if (stored.reason) throw stored.reason;
-    if (current.more) onProgress(current.progress);
     if (next.reason) throw next.reason;
     restarted ||= Boolean(current.restart);
     page = next.value;
