@@ -49,7 +49,10 @@ const rebuild = (geometry, found) => {
   if (!parts.length) return { geometry, fault: found };
   const rebuilt = fromParts('polygon', parts);
   const left = findFault(rebuilt);
-  return left ? { geometry, fault: left } : { geometry: rebuilt, tidied: true };
+  if (!left) return { geometry: rebuilt, tidied: true };
+  // Rings that are still wrongly nested must have crossed at a vertex.
+  const isPlain = left.kind === 'no_area' || REPAIRABLE.includes(left.kind);
+  return { geometry, fault: isPlain ? left : fault('edges_cross', left.at) };
 };
 
 /**

@@ -53,9 +53,11 @@ export const projectionOf = (system) => {
   )
     throw new Problem('import_system_unknown', { name });
   const { forward } = proj4(source, proj4.WGS84);
+  // South Africa's grids count west and south. Other axis orders are not what files follow.
+  const facesSouth = source.axis === 'wsu';
   const inDegrees = source.projName === 'longlat';
   const project = (x, y) => {
-    const point = Number.isFinite(x + y) ? forward({ x, y }) : null;
+    const point = Number.isFinite(x + y) ? forward({ x, y }, facesSouth) : null;
     if (!point) return [NaN, NaN];
     return [Math.round(point.x * PLACES) / PLACES, Math.round(point.y * PLACES) / PLACES];
   };

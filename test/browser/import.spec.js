@@ -13,11 +13,7 @@ import {
 } from '../support/shapeFiles.js';
 import { button, expect, input, shown, signIn, test } from './harness.js';
 
-const openImport = (page) =>
-  page
-    .getByRole('button', { name: /^Import/ })
-    .first()
-    .click();
+const openImport = (page) => button(page, 'Import file').first().click();
 
 const chooseFile = async (page, name, content, label = 'Choose file') => {
   const chooser = page.waitForEvent('filechooser');
