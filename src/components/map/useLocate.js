@@ -4,11 +4,14 @@ import { locationState, requestLocation } from '../../services/location.js';
 
 const findMe = async () => {
   const fix = await requestLocation();
-  if (fix) return fix.position;
-  throw new Problem(locationState().status === 'denied' ? 'location_denied' : 'location_unavailable');
+  if (fix) return fix;
+  throw new Problem(
+    locationState().status === 'denied' ? 'location_denied' : 'location_unavailable',
+  );
 };
 
-/** A mutation that gives the user's position to `onFound`, or tells them why there is none. */
-const useLocate = (onFound) => useMutation({ mutationFn: findMe, onSuccess: (at) => onFound(at) });
+/** A mutation that calls `onFound(position, fix)`, or tells the user why there is none. */
+const useLocate = (onFound) =>
+  useMutation({ mutationFn: findMe, onSuccess: (fix) => onFound(fix.position, fix) });
 
 export default useLocate;

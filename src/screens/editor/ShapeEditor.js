@@ -18,6 +18,7 @@ import Button from '../../components/Button.js';
 import Header from '../../components/Header.js';
 import IconButton from '../../components/IconButton.js';
 import showOnMap from '../../components/map/showOnMap.js';
+import useLocate from '../../components/map/useLocate.js';
 import { showNotice } from '../../components/notices.js';
 import Screen from '../../components/Screen.js';
 import { useUnitSystem } from '../../hooks/useMembers.js';
@@ -26,7 +27,7 @@ import { boxAroundShapes, keepInView, showLayout } from './camera.js';
 import CoordinatesSheet from './CoordinatesSheet.js';
 import LayoutSheet from './LayoutSheet.js';
 import SaveSheet from './SaveSheet.js';
-import { toolActions } from './toolActions.js';
+import { placeAtFix, toolActions } from './toolActions.js';
 import Toolbar from './Toolbar.js';
 import useEditor from './useEditor.js';
 import useNeighbours from './useNeighbours.js';
@@ -59,6 +60,7 @@ const ShapeEditor = ({ start }) => {
   const { step, walk, edit, undo, redo } = editor;
   const inTool = Boolean(walk) || step.tool !== 'draw';
   const closeSheet = () => openSheet(null);
+  const locate = useLocate((position, fix) => placeAtFix({ editor, map, unitSystem }, fix));
   useWalk(editor, map);
 
   const saving = useSaving(editor, (saved, staysOpen) => {
@@ -115,7 +117,9 @@ const ShapeEditor = ({ start }) => {
       <Workbench
         {...{ editor, fit, neighbours, saving }}
         mapRef={setMap}
-        toolbar={<Toolbar {...toolActions({ editor, map, neighbours, unitSystem, openSheet })} />}
+        toolbar={
+          <Toolbar {...toolActions({ editor, map, neighbours, unitSystem, locate, openSheet })} />
+        }
         mainButton={
           <Button
             label={t(

@@ -2,11 +2,9 @@ import { holdsFields } from '../../../rules/edits/details.js';
 import { countPoints, movePoint, removePath, removePoint } from '../../../rules/edits/outline.js';
 import { activeOutline, chooseTool, editOutline, placePoint } from '../../../rules/edits/steps.js';
 import { startWalk, WALK_LIMITS_M } from '../../../rules/edits/walk.js';
-import Problem from '../../../rules/problem.js';
-import { confirm, showNotice, showProblem } from '../../components/notices.js';
+import { confirm, showNotice } from '../../components/notices.js';
 import { formatLength } from '../../i18n/format.js';
 import { t } from '../../i18n/i18n.js';
-import { locationState, requestLocation } from '../../services/location.js';
 import { keepInView } from './camera.js';
 
 const POOR_FIX_M = WALK_LIMITS_M.at(-1);
@@ -34,12 +32,8 @@ const explained = (name, ...rest) => ({
   detail: t(`editor_about_${name}`),
 });
 
-const placeAtMe = async ({ editor, map, unitSystem }) => {
-  const { position, accuracyM } = (await requestLocation()) ?? {};
-  if (!position) {
-    showProblem(new Problem(`location_${locationState().status}`));
-    return;
-  }
+/** Places a point at a GPS fix, after a question if the fix is poor. */
+export const placeAtFix = async ({ editor, map, unitSystem }, { position, accuracyM }) => {
   const accuracy = formatLength(accuracyM, unitSystem);
   const question = {
     title: t('editor_poor_fix', { accuracy }),
@@ -73,7 +67,7 @@ const walkActions = ({ editor, unitSystem }) => {
 
 /** The toolbar's `quick` and `more` actions for the editor as it stands. */
 export const toolActions = (context) => {
-  const { editor, map, neighbours, unitSystem, openSheet } = context;
+  const { editor, map, neighbours, unitSystem, locate, openSheet } = context;
   const { step, edit, walk, asset } = editor;
   const { kind, selected, paths, open } = activeOutline(step);
   const placing = !walk && step.tool !== 'move' && step.tool !== 'merge';
@@ -92,7 +86,7 @@ export const toolActions = (context) => {
       placing,
       atCrosshair((position) => edit((current) => placePoint(current, position))),
     ),
-    action('gps', 'map-marker-radius-outline', placing, () => placeAtMe(context)),
+    action('gps', 'map-marker-radius-outline', placing && !locate.isPending, () => locate.mutate()),
     step.layout
       ? action('size', 'tune-variant', true, () => openSheet('layout'))
       : action('delete', 'minus-thick', hasPoint, () => change(removePoint)),
