@@ -57,6 +57,11 @@ test('scouting keeps the previous answers, resumes after an interruption and lis
   await expect(shown(page, /^Kept/)).toHaveCount(3);
   await input(page, /^Plants affected/).fill('15');
   await expect(shown(page, /^Kept/)).toHaveCount(2);
+  // A sync reads the database after the answer has been written to it.
+  await page.context().setOffline(true);
+  const synced = page.waitForRequest(/sync\/pull/);
+  await page.context().setOffline(false);
+  await synced;
   await page.reload();
   await openMore(page, 'Scouting and soil sessions');
   await button(page, /Unfinished/).click();

@@ -19,7 +19,13 @@ import { assertNear, rectangle } from '../support/shapes.js';
 const open = async () => {
   const workspace = await localWorkspace();
   const farm = await seasonFarm(workspace);
-  return { workspace, db: workspace.db, ...farm, ...jobsOn(workspace, farm.forms) };
+  return {
+    workspace,
+    db: workspace.db,
+    field: farm.fields[0],
+    ...farm,
+    ...jobsOn(workspace, farm.forms),
+  };
 };
 
 /** A field's seasons with their totals, oldest first, without the upcoming one. */
@@ -32,14 +38,7 @@ const used = ({ inputs }, name = 'Glyphosate') =>
 const pest = { pest: 'Aphid', checked: of(10, null) };
 
 test('a planting takes in the work since the last harvest, and the final harvest closes it', async () => {
-  const {
-    db,
-    fields: [field],
-    plant,
-    spray,
-    harvest,
-    submit,
-  } = await open();
+  const { db, field, plant, spray, harvest, submit } = await open();
   await plant(field, '2025-05-01');
   await spray(field, '2025-06-01');
   await harvest(field, '2025-10-01');
@@ -59,11 +58,7 @@ test('a planting takes in the work since the last harvest, and the final harvest
 });
 
 test('the same planting entered twice is one season, with its seed counted once', async () => {
-  const {
-    db,
-    fields: [field],
-    plant,
-  } = await open();
+  const { db, field, plant } = await open();
   await plant(field, '2026-05-01');
   await plant(field, '2026-05-01', { crop: 'maíz' });
   const seasons = await seasonsOf(db, field);
@@ -76,14 +71,7 @@ test('the same planting entered twice is one season, with its seed counted once'
 });
 
 test('seasons follow an edited or deleted harvest or planting, and a move overrides the date', async () => {
-  const {
-    workspace,
-    db,
-    fields: [field],
-    plant,
-    spray,
-    harvest,
-  } = await open();
+  const { workspace, db, field, plant, spray, harvest } = await open();
   await plant(field, '2025-05-01');
   const cut = await harvest(field, '2025-10-01');
   const late = await spray(field, '2025-10-10');
@@ -103,12 +91,7 @@ test('seasons follow an edited or deleted harvest or planting, and a move overri
 });
 
 test('a cover crop sown into standing corn does not take its harvest', async () => {
-  const {
-    db,
-    fields: [field],
-    plant,
-    harvest,
-  } = await open();
+  const { db, field, plant, harvest } = await open();
   await plant(field, '2026-05-01');
   await plant(field, '2026-09-01', { crop: 'Rye' });
   await harvest(field, '2026-10-15');
@@ -117,14 +100,7 @@ test('a cover crop sown into standing corn does not take its harvest', async () 
 });
 
 test('a late record on a split field is shared by area, and a merge adds it up again', async () => {
-  const {
-    workspace,
-    db,
-    farm,
-    fields: [field],
-    plant,
-    spray,
-  } = await open();
+  const { workspace, db, farm, field, plant, spray } = await open();
   const replace = (old, ...spans) =>
     saveShapes(workspace, {
       shapes: spans.map(([west, east]) => ({
@@ -150,13 +126,7 @@ test('a late record on a split field is shared by area, and a merge adds it up a
 });
 
 test('a record keeps its area when the boundary changes', async () => {
-  const {
-    workspace,
-    db,
-    fields: [field],
-    plant,
-    spray,
-  } = await open();
+  const { workspace, db, field, plant, spray } = await open();
   await plant(field, '2026-05-01');
   await spray(field, '2026-06-01');
   await saveShape(workspace, { ...field, geometry: rectangle(0, -200, 100, 200) });
@@ -164,13 +134,7 @@ test('a record keeps its area when the boundary changes', async () => {
 });
 
 test('seasons come out the same in whatever order the rows arrive', async () => {
-  const {
-    db,
-    fields: [field],
-    plant,
-    spray,
-    harvest,
-  } = await open();
+  const { db, field, plant, spray, harvest } = await open();
   await spray(field, '2025-04-20');
   await plant(field, '2025-05-01');
   await plant(field, '2025-05-01');
@@ -205,11 +169,7 @@ test('seasons come out the same in whatever order the rows arrive', async () => 
 });
 
 test('re-entry is the end plus the longest interval, on that field only', async () => {
-  const {
-    db,
-    fields: [field],
-    spray,
-  } = await open();
+  const { db, field, spray } = await open();
   const products = [12, 48].map((hours) => ({
     product: `P${hours}`,
     rate: of(1, 'L/ha'),
@@ -224,14 +184,7 @@ test('re-entry is the end plus the longest interval, on that field only', async 
 });
 
 test('a harvest warns until the latest pre-harvest interval of its own crop has passed', async () => {
-  const {
-    workspace,
-    forms,
-    fields: [field],
-    plant,
-    spray,
-    harvest,
-  } = await open();
+  const { workspace, forms, field, plant, spray, harvest } = await open();
   await spray(field, '2025-09-01', { product: 'Last year', phi: of(365, 'd') });
   await harvest(field, '2025-10-01');
   await plant(field, '2026-05-01');
@@ -274,14 +227,7 @@ test('a lot traces back to its inputs, and a product or seed lot on to its harve
 });
 
 test('a farm’s own form counts by its meanings, and its products are suggested with their details', async () => {
-  const {
-    workspace,
-    db,
-    forms,
-    fields: [field],
-    plant,
-    submit,
-  } = await open();
+  const { workspace, db, forms, field, plant, submit } = await open();
   const fields = [
     { key: 'a', type: 'text', label: 'What', meaning: 'product' },
     { key: 'b', type: 'number', label: 'How much', unit: 'L/ha', meaning: 'rate' },

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { headlinesOf } from '../../../rules/records/summary.js';
 import Button from '../../components/Button.js';
 import ListRow from '../../components/ListRow.js';
 import SelectField from '../../components/SelectField.js';
@@ -9,6 +8,7 @@ import { useUnitSystem } from '../../hooks/useMembers.js';
 import { describeAnswer } from '../../i18n/answers.js';
 import { t } from '../../i18n/i18n.js';
 import theme from '../../themes/theme.js';
+import { summaryOf } from '../records/RecordRow.js';
 
 const PAGE = 30;
 
@@ -19,9 +19,7 @@ const PointList = ({ points, fields, colouring, onPress }) => {
   const { options, key, setKey, field, legend } = colouring;
   const detailOf = ({ record, skipped }) => {
     if (!record) return t(skipped ? 'rapid_skipped' : 'rapid_to_do');
-    return headlinesOf(fields, record.values)
-      .map((line) => describeAnswer(line.field, line.answer, { unitSystem }))
-      .join(', ');
+    return summaryOf({ version: { fields }, values: record.values }, unitSystem);
   };
   return (
     <>

@@ -13,7 +13,8 @@ import { formatDate, formatTime } from '../../i18n/format.js';
 import { t } from '../../i18n/i18n.js';
 import RecordBadges from './RecordBadges.js';
 
-const summaryOf = ({ version, values }, unitSystem) =>
+/** A record’s main answers in one line. */
+export const summaryOf = ({ version, values }, unitSystem) =>
   headlinesOf(version.fields, values)
     .map(({ field, answer }) => {
       const text = describeAnswer(field, answer, { unitSystem });

@@ -48,7 +48,7 @@ const StarterGalleryScreen = () => {
     <Page flush title={t('starter_gallery')} footer={addAll}>
       <View style={styles.intro}>
         <Text color='muted'>{t('starter_about')}</Text>
-        <UnitSystemChips value={unitSystem} onChange={setUnitSystem} />
+        <UnitSystemChips hint={null} value={unitSystem} onChange={setUnitSystem} />
       </View>
       {starters.map((starter) => (
         <ListRow
