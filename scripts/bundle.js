@@ -72,3 +72,5 @@ assert.doesNotMatch(
   /RNDatePickerManager/,
 );
 console.log(`codegen: ${files.length} files`);
+
+run('node', ['scripts/checkReaders.js']);
