@@ -4,7 +4,6 @@ import {
   arrived,
   confirmSave,
   figures,
-  look,
   NORTH,
   openFarm,
   press,
@@ -17,7 +16,7 @@ import {
   tapAll,
 } from './editorSteps.js';
 import { button, expect, input, openTab, shown, signIn, test } from './harness.js';
-import { dragMap, mapScene, tapMap, viewMap } from './mapTouch.js';
+import { dragMap, mapScene, viewMap } from './mapTouch.js';
 
 const expectAt = (position, east, north, metres = 4) =>
   expect(distanceM(position, at(east, north))).toBeLessThan(metres);
@@ -210,11 +209,8 @@ test('a drag on a boundary of 2,400 points sends only the change to the map', as
 }) => {
   const geometry = wavyRing(2400);
   await openFarm(page, admin, { Dense: geometry });
-  await look(page);
-  await tapMap(page, at(100, 100));
-  await press(page, 'Edit shape');
-  await expect(figures(page)).toBeVisible();
-  await mapScene(page);
+  await startEditing(page, 100, 100);
+  await viewMap(page, [...at(-450, -450), ...at(450, 600)]);
   const frame = page.locator('iframe').last();
   await frame.evaluate(({ contentWindow }) => {
     contentWindow.heard = '';
