@@ -11,3 +11,6 @@ export const tilePacks = defineTable({
     bounds: z.array(z.number()).length(4),
   },
 });
+
+/** The largest tile pack that the server takes, in bytes and in tiles. */
+export const PACK_LIMITS = { bytes: 2 * 1000 ** 3, tiles: 2_000_000 };

@@ -1,6 +1,7 @@
 import { openWorkspace } from '../models/workspace.js';
 import openDriver from '../platform/database.js';
 import openPhotoStore from '../platform/photoStore.js';
+import openPackStore from '../platform/tilePacks.js';
 import createPhotoFiles from './photoFiles.js';
 
 /** Opens this device's database for one member: each user and organisation has a file of its own. */
@@ -10,5 +11,6 @@ export const openDeviceWorkspace = async ({ api, orgId, memberId }) =>
     orgId,
     memberId,
     driver: await openDriver(`farm-${memberId}.sqlite`),
+    packStore: openPackStore(memberId),
     photoFiles: createPhotoFiles(openPhotoStore(memberId)),
   });

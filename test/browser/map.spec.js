@@ -1,5 +1,6 @@
 import { addStarters } from '../../src/services/starters.js';
 import saveFarm from '../support/farm.js';
+import { mbtiles } from '../support/mbtiles.js';
 import { createMember, openDevice } from '../support/people.js';
 import { at } from '../support/shapes.js';
 import { button, expect, input, openMore, openTab, shown, signIn, test } from './harness.js';
@@ -114,4 +115,32 @@ test('a worker gets no drawing or editing controls', async ({ page, admin }) => 
   await tapMap(page, at(300, 480));
   await expect(button(page, 'New record').first()).toBeVisible();
   await expect(button(page, /Draw polygon|Edit shape/)).toHaveCount(0);
+});
+
+test('imagery is added, downloaded, drawn offline and removed', async ({
+  page,
+  admin,
+  context,
+}) => {
+  const tiles = page.frameLocator('iframe').locator('img.leaflet-tile-loaded');
+  await withFarm(admin);
+  await signIn(page, admin);
+  await openMore(page, 'Imagery');
+  const choosing = page.waitForEvent('filechooser');
+  await button(page, 'Add imagery').click();
+  const file = { name: 'June.mbtiles', mimeType: 'application/octet-stream', buffer: mbtiles(1) };
+  await (await choosing).setFiles(file);
+  await button(page, 'Download June').click();
+  await expect(shown(page, 'On this device')).toBeVisible();
+  await context.setOffline(true);
+  await openTab(page, 'Map');
+  await expect(shown(page, 'Offline. Showing what is on this device.')).toBeVisible();
+  await expect(tiles.first()).toBeVisible();
+  await button(page, 'Layers').click();
+  await button(page, 'Manage imagery').click();
+  await button(page, 'Remove June from this device').click();
+  await page.locator('dialog').getByRole('button', { name: 'Remove' }).click();
+  await expect(button(page, 'Download June')).toBeVisible();
+  await openTab(page, 'Map');
+  await expect(tiles).toHaveCount(0);
 });

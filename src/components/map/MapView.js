@@ -2,7 +2,7 @@ import { useEffect, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useLocalValue from '../../hooks/useLocalValue.js';
 import useLocation from '../../hooks/useLocation.js';
-import { useMapIndex } from '../../hooks/useMapData.js';
+import { useMapIndex, usePacks } from '../../hooks/useMapData.js';
 import { useUnitSystem } from '../../hooks/useMembers.js';
 import { t } from '../../i18n/i18n.js';
 import MapFrame from '../../platform/mapFrame.js';
@@ -32,12 +32,15 @@ const MapView = ({
   const frame = useRef(null);
   const index = useMapIndex();
   const [lastView] = useLocalValue('mapView');
+  const [layers] = useLocalValue('mapLayers');
+  const packs = usePacks()?.filter(({ kept }) => kept);
   const { fix } = useLocation({ enabled: location === undefined });
   const bridge = useMapBridge(
     frame,
     {
       ...scene,
       assets: showAssets ? index?.text : null,
+      imagery: layers?.imagery === false ? null : packs,
       location: location ?? fix,
       unitSystem: useUnitSystem(),
     },

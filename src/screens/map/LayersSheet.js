@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import Button from '../../components/Button.js';
 import Chips from '../../components/Chips.js';
 import Sheet from '../../components/Sheet.js';
 import Toggle from '../../components/Toggle.js';
@@ -6,6 +8,11 @@ import { t } from '../../i18n/i18n.js';
 
 /** Chooses what the Map shows. `types` are the feature types that the organisation has. */
 const LayersSheet = ({ layers, types, onChange, onClose }) => {
+  const { navigate } = useNavigation();
+  const openImagery = () => {
+    onClose();
+    navigate('TilePacks');
+  };
   const set = (key) => (value) => onChange({ ...layers, [key]: value });
   return (
     <Sheet title={t('map_tool_layers')} onClose={onClose}>
@@ -27,7 +34,14 @@ const LayersSheet = ({ layers, types, onChange, onClose }) => {
       <View>
         <Toggle label={t('map_layer_names')} value={layers.names} onChange={set('names')} />
         <Toggle label={t('map_layer_pins')} value={layers.pins} onChange={set('pins')} />
+        <Toggle label={t('map_layer_imagery')} value={layers.imagery} onChange={set('imagery')} />
       </View>
+      <Button
+        kind='quiet'
+        icon='satellite-variant'
+        label={t('map_manage_imagery')}
+        onPress={openImagery}
+      />
     </Sheet>
   );
 };
