@@ -1,4 +1,4 @@
-import { addStarters } from '../../src/services/starters.js';
+import { publishTemplate } from '../../src/services/templates.js';
 import saveFarm from '../support/farm.js';
 import { mbtiles } from '../support/mbtiles.js';
 import { createMember, openDevice } from '../support/people.js';
@@ -11,7 +11,8 @@ const heading = (page, name) => page.getByRole('heading', { name, exact: true })
 const withFarm = async (admin) => {
   const device = await openDevice(admin);
   const farm = await saveFarm(device);
-  const { pest } = await addStarters(device, { ids: ['pest'] });
+  const fields = [{ key: 'pest', type: 'text', label: 'Pest' }];
+  const pest = await publishTemplate(device, { name: 'Scouting', category: 'scouting', fields });
   const record = (assetId, [lon, lat] = []) => ({
     templateId: pest.templateId,
     templateVersionId: pest.id,

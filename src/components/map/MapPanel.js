@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import useWide from '../../hooks/useWide.js';
 import theme from '../../themes/theme.js';
 import PanelSheet from './PanelSheet.js';
@@ -40,7 +40,8 @@ const MapPanel = ({ map, open = true, summary, children, ...heading }) => {
 };
 
 const styles = StyleSheet.create({
-  layout: { flex: 1, overflow: 'hidden' },
+  // A browser would scroll a hidden overflow to reach a control in the sheet.
+  layout: { flex: 1, overflow: Platform.OS === 'web' ? 'clip' : 'hidden', minHeight: 0 },
   row: { flexDirection: 'row' },
   side: {
     flexGrow: 0,
