@@ -23,7 +23,7 @@ const createFixtures = (map, scene) => {
       if ('unitSystem' in changes) {
         const imperial = scene.unitSystem === 'imperial';
         scaleBar?.remove();
-        scaleBar = control.scale({ imperial, metric: !imperial }).addTo(map);
+        scaleBar = control.scale({ imperial, metric: !imperial, maxWidth: 140 }).addTo(map);
       }
       if (scene.location) {
         const [lon, lat] = scene.location.position;

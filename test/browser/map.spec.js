@@ -54,6 +54,9 @@ test('taps open shapes, overlaps, pins and several fields', async ({ page, admin
   await expect.poll(async () => (await mapScene(page)).markers?.length).toBe(2);
   await tapMap(page, at(300, 480));
   await expect(shown(page, 'Field · 16 ha · Home Farm')).toBeVisible();
+  await button(page, 'Show more').click();
+  await button(page, 'Show less').click();
+  await expect(shown(page, 'Perimeter')).not.toBeInViewport();
   await tapMap(page, at(100, 80));
   await page.getByRole('dialog').getByRole('button', { name: 'Wet corner' }).click();
   await expect(heading(page, 'Wet corner')).toBeVisible();
@@ -126,7 +129,7 @@ test('imagery is added, downloaded, drawn offline and removed', async ({
   const tiles = page.frameLocator('iframe').locator('img.leaflet-tile-loaded');
   await withFarm(admin);
   await signIn(page, admin);
-  await openMore(page, 'Imagery');
+  await openMore(page, 'Offline imagery');
   const choosing = page.waitForEvent('filechooser');
   await button(page, 'Add imagery').click();
   const file = { name: 'June.mbtiles', mimeType: 'application/octet-stream', buffer: mbtiles(1) };

@@ -56,7 +56,11 @@ const PanelSheet = ({ room, summary, children, ...heading }) => {
                 <IconButton
                   icon={isUp ? 'chevron-down' : 'chevron-up'}
                   label={t(isUp ? 'map_panel_less' : 'map_panel_more')}
-                  onPress={() => (isUp ? sheet.current.collapse() : sheet.current.expand())}
+                  onPress={() => {
+                    setRaised(!isUp);
+                    if (isUp) sheet.current.collapse();
+                    else sheet.current.expand();
+                  }}
                 />
               )}
             </PanelTitle>

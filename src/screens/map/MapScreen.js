@@ -63,7 +63,7 @@ const MapScreen = ({ route }) => {
       <MapNotices map={map} brief={panelOpen} />
       <View style={styles.corner}>
         {!panelOpen && <RepeatLastButton style={theme.shadow} />}
-        {legend.length > 0 && <Legend entries={legend} />}
+        {!panelOpen && legend.length > 0 && <Legend entries={legend} />}
       </View>
     </MapView>
   );
