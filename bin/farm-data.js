@@ -2,7 +2,6 @@
 // Each command is a module in commands/ whose default export takes the remaining arguments.
 const COMMANDS = {
   serve: 'serve                     Run the server and the web app',
-  demo: 'demo [--records N]        Fill a separate data folder with a made-up farm, and serve it',
   inspect:
     'inspect FILE [--json]     Show what importing a shape, weather or sensor file would give',
   backup: 'backup FOLDER             Copy the database, photos and imagery, even while serving',

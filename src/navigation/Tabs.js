@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useWindowDimensions } from 'react-native';
 import { t } from '../i18n/i18n.js';
+import TourOffer from '../screens/more/TourOffer.js';
 import theme from '../themes/theme.js';
 import { DETAILS, HOMES } from './routes.js';
 import ScreenStack from '../components/ScreenStack.js';
@@ -32,7 +33,12 @@ const Tabs = () => {
             name={`${name}Tab`}
             options={{ icon, title: t(`tab_${name.toLowerCase()}`) }}
           >
-            {() => <ScreenStack screens={{ [name]: HOMES[name], ...DETAILS }} />}
+            {() => (
+              <>
+                <ScreenStack screens={{ [name]: HOMES[name], ...DETAILS }} />
+                {name === 'Map' && <TourOffer />}
+              </>
+            )}
           </Tab.Screen>
         ))}
     </Tab.Navigator>

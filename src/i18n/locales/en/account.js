@@ -49,6 +49,61 @@ export default {
   more_trash: 'Trash',
   more_settings: 'Settings',
 
+  organisation: 'Organisation',
+  account: 'Account',
+  this_device: 'This device',
+  language: 'Language',
+  language_device: 'Same as the device',
+  language_hint: 'Numbers and dates follow it. The Spanish is model-translated.',
+  settings_gdd: 'Growing degree days',
+  settings_gdd_detail: 'Base, cap, season start and each farm’s station',
+  switch_organisation: 'Switch organisation',
+  change_password: 'Change password',
+  current_password: 'Current password',
+  new_password: 'New password',
+  password_changed: 'Password changed. Your other devices are signed out.',
+  pending_title: { one: '1 change has not synced', other: '%{count} changes have not synced' },
+  pending_stays:
+    'Nobody else can see this work yet. It stays on this device, and syncs when you open this organisation here again.',
+
+  role: 'Role',
+  role_admin_may: 'All that a manager does, plus members and form templates',
+  role_manager_may: 'Maps fields, assigns work and edits any record',
+  role_worker_may: 'Fills in forms, logs time and edits their own records',
+  members_alone: 'It is only you so far. Make an invite code for each person in your crew.',
+  member_deactivated: 'Deactivated',
+  member_has_access: 'Has access',
+  member_has_access_hint: 'Turning this off ends access at once. Their records stay.',
+  invite_member: 'Invite member',
+  make_invite: 'Make invite code',
+  invite_shown_once:
+    'Pass this code on now: it cannot be shown again. It works once, until %{date}.',
+  invite_send: 'Send',
+  invite_message:
+    'Join us in Farm Data. Choose “I have an invite code”. Server: %{server} Code: %{code}',
+  open_invites: 'Unused invites',
+  invite_expires: 'Expires %{date}',
+  invite_withdraw: 'Withdraw',
+
+  tour_offer: 'New here? Take the tour',
+  tour_replay: 'Take the tour',
+  tour_skip: 'Skip the tour',
+  tour_step: '%{step} of %{steps}',
+  tour_map_title: 'Map your fields',
+  tour_map:
+    'On the Map, draw a boundary, walk it with GPS, or import the files that you already have.',
+  tour_forms_title: 'Set up your forms',
+  tour_forms:
+    'Under More, Form templates, add starter forms from planting to harvest, or build your own with no code.',
+  tour_record_title: 'Record the work',
+  tour_record:
+    'Tap a field and choose New record. Your position and the time are filled in, and every answer is saved as you type.',
+  tour_work_title: 'Track jobs and time',
+  tour_work: 'The Work tab lists what is assigned to you. Start its timer when you begin.',
+  tour_offline_title: 'No signal needed',
+  tour_offline:
+    'Everything saves on this device first, and syncs when you reconnect. The cloud icon shows what is still waiting.',
+
   invalid_characters: 'Use only printable characters.',
   invalid_email: 'Enter an email address, such as name@example.org.',
   invalid_short_password: 'Use at least 8 characters.',
@@ -61,6 +116,8 @@ export default {
   problem_last_admin: 'An organisation needs an admin. Make someone else an admin first.',
   problem_not_a_member:
     'Your access to this organisation has ended. Unsynced work stays on this device until an admin restores it.',
+  problem_plain_http:
+    'The server did not answer. Phones block plain http:// addresses, so use its https:// address.',
   problem_sign_up_closed: 'This server takes new accounts by invite code only.',
   problem_signed_out: 'Sign in again.',
   problem_too_many_attempts: 'Too many attempts. Wait a minute and try again.',

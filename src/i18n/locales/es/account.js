@@ -1,1 +1,130 @@
-export default {};
+export default {
+  sign_in_lead: 'Entra al mapa y los registros de tu finca.',
+  sign_in_action: 'Iniciar sesión',
+  sign_in_link: 'Ya tengo una cuenta',
+  create_account_lead: 'Crea una cuenta para configurar tu propia finca.',
+  create_account_action: 'Crear cuenta',
+  create_account_link: '¿Primera vez? Crea una cuenta',
+  use_invite_lead:
+    'Únete con el código de tu administrador. Si ya tienes cuenta, usa su correo y contraseña.',
+  use_invite_action: 'Unirme',
+  use_invite_link: 'Tengo un código de invitación',
+  server_address: 'Dirección del servidor',
+  invite_code: 'Código de invitación',
+  your_name: 'Tu nombre',
+  email: 'Correo',
+  password: 'Contraseña',
+  password_hint: 'Al menos 8 caracteres.',
+  session_expired:
+    'Tu sesión se cerró. Vuelve a entrar: el trabajo sin sincronizar sigue en este dispositivo.',
+  sign_out: 'Cerrar sesión',
+
+  choose_organisation: 'Organizaciones',
+  new_organisation: 'Nueva organización',
+  new_organisation_lead:
+    'Una organización reúne tus campos, formularios y personal. Tú serás su administrador.',
+  create_organisation: 'Crear organización',
+  organisation_name: 'Nombre de la organización',
+  units: 'Unidades',
+  units_hint: 'Cambia cómo se muestran las cifras, nunca lo registrado.',
+  units_metric: 'Métricas (ha)',
+  units_imperial: 'Imperiales (ac)',
+  role_admin: 'Administrador',
+  role_manager: 'Encargado',
+  role_worker: 'Trabajador',
+
+  more_review: 'Consultar',
+  more_dashboard: 'Panel',
+  more_trace: 'Rastrear un lote o producto',
+  more_export: 'Exportar',
+  more_field: 'En el campo',
+  more_rapid: 'Sesiones de monitoreo y suelo',
+  more_equipment: 'Equipos',
+  more_sensors: 'Sensores',
+  more_weather: 'Estaciones meteorológicas',
+  more_imagery: 'Imágenes sin conexión',
+  more_manage: 'Administrar',
+  more_templates: 'Plantillas de formulario',
+  more_members: 'Miembros',
+  more_trash: 'Papelera',
+  more_settings: 'Ajustes',
+
+  organisation: 'Organización',
+  account: 'Cuenta',
+  this_device: 'Este dispositivo',
+  language: 'Idioma',
+  language_device: 'El del dispositivo',
+  language_hint: 'Los números y las fechas lo siguen. El español está traducido por un modelo.',
+  settings_gdd: 'Grados día de crecimiento',
+  settings_gdd_detail: 'Base, tope, inicio de temporada y estación de cada finca',
+  switch_organisation: 'Cambiar de organización',
+  change_password: 'Cambiar contraseña',
+  current_password: 'Contraseña actual',
+  new_password: 'Contraseña nueva',
+  password_changed: 'Contraseña cambiada. Se cerró la sesión en tus otros dispositivos.',
+  pending_title: { one: '1 cambio sin sincronizar', other: '%{count} cambios sin sincronizar' },
+  pending_stays:
+    'Nadie más puede ver aún este trabajo. Queda en este dispositivo y se sincroniza cuando vuelvas a abrir aquí esta organización.',
+
+  role: 'Rol',
+  role_admin_may: 'Todo lo de un encargado, más los miembros y las plantillas',
+  role_manager_may: 'Mapea campos, asigna trabajo y edita cualquier registro',
+  role_worker_may: 'Llena formularios, anota horas y edita sus propios registros',
+  members_alone:
+    'Por ahora solo estás tú. Crea un código de invitación para cada persona de tu equipo.',
+  member_deactivated: 'Desactivado',
+  member_has_access: 'Tiene acceso',
+  member_has_access_hint:
+    'Al apagarlo, el acceso termina de inmediato. Sus registros se conservan.',
+  invite_member: 'Invitar a alguien',
+  make_invite: 'Crear código',
+  invite_shown_once:
+    'Comparte este código ahora: no se puede volver a mostrar. Sirve una vez, hasta el %{date}.',
+  invite_send: 'Enviar',
+  invite_message:
+    'Únete en Farm Data. Elige «Tengo un código de invitación». Servidor: %{server} Código: %{code}',
+  open_invites: 'Invitaciones sin usar',
+  invite_expires: 'Vence el %{date}',
+  invite_withdraw: 'Retirar',
+
+  tour_offer: '¿Primera vez? Haz el recorrido',
+  tour_replay: 'Hacer el recorrido',
+  tour_skip: 'Omitir el recorrido',
+  tour_step: '%{step} de %{steps}',
+  tour_map_title: 'Mapea tus campos',
+  tour_map: 'En el Mapa, dibuja un límite, recórrelo con GPS o importa los archivos que ya tienes.',
+  tour_forms_title: 'Prepara tus formularios',
+  tour_forms:
+    'En Más, Plantillas de formulario, añade formularios de la siembra a la cosecha, o crea los tuyos sin programar.',
+  tour_record_title: 'Registra el trabajo',
+  tour_record:
+    'Toca un campo y elige Nuevo registro. Tu posición y la hora se llenan solas, y cada respuesta se guarda al escribirla.',
+  tour_work_title: 'Controla tareas y horas',
+  tour_work: 'La pestaña Trabajo muestra lo que tienes asignado. Inicia su cronómetro al empezar.',
+  tour_offline_title: 'No hace falta señal',
+  tour_offline:
+    'Todo se guarda primero en este dispositivo y se sincroniza al reconectar. El icono de nube muestra lo que falta.',
+
+  invalid_characters: 'Usa solo caracteres imprimibles.',
+  invalid_email: 'Escribe un correo, como nombre@example.org.',
+  invalid_short_password: 'Usa al menos 8 caracteres.',
+  invalid_server: 'Escribe la dirección del servidor, como farm.example.org.',
+  invalid_wrong_password: 'Esta no es tu contraseña actual.',
+
+  problem_already_a_member: 'Ya perteneces a esta organización. Inicia sesión para abrirla.',
+  problem_bad_invite:
+    'Este código es incorrecto, ya se usó o venció. Pide otro a tu administrador.',
+  problem_email_taken: 'Ya existe una cuenta con este correo. Inicia sesión.',
+  problem_last_admin: 'Una organización necesita un administrador. Nombra antes a otra persona.',
+  problem_not_a_member:
+    'Tu acceso a esta organización terminó. El trabajo sin sincronizar queda en este dispositivo hasta que un administrador lo restablezca.',
+  problem_plain_http:
+    'El servidor no respondió. Los teléfonos bloquean las direcciones http://; usa su dirección https://.',
+  problem_sign_up_closed: 'Este servidor solo acepta cuentas nuevas con código de invitación.',
+  problem_signed_out: 'Vuelve a iniciar sesión.',
+  problem_too_many_attempts: 'Demasiados intentos. Espera un minuto e inténtalo de nuevo.',
+  problem_wrong_credentials: 'El correo o la contraseña son incorrectos.',
+  open_elsewhere: 'Farm Data está abierto en otra pestaña. Ciérrala y esta se iniciará.',
+  needs_https:
+    'Farm Data guarda sus datos en el navegador, que solo lo permite con HTTPS o en localhost.',
+};
