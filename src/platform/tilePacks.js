@@ -7,7 +7,7 @@ import {
   read,
   unlink,
 } from '@dr.pogodin/react-native-fs';
-import { base64 } from '@scure/base';
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 
 const drop = async (path) => (await exists(path)) && unlink(path);
 
@@ -46,10 +46,10 @@ const openPackStore = (memberId) => {
       }
     },
     read: async (id, offset, length) =>
-      base64.decode(await read(`${folder}/${id}`, length, offset, 'base64')).slice().buffer,
+      fromBase64(await read(`${folder}/${id}`, length, offset, 'base64')).slice().buffer,
     remove: (id) => drop(`${folder}/${id}`),
     /** A tile's bytes in the form that crosses to the map page. */
-    forPage: (bytes) => base64.encode(bytes),
+    forPage: (bytes) => toBase64(bytes),
   };
 };
 
