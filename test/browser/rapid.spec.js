@@ -75,3 +75,22 @@ test('scouting keeps the previous answers, resumes after an interruption and lis
   await expect(button(page, /^Point 2/)).toContainText('75 %');
   expect(new Set((await mapScene(page)).markers.map(({ color }) => color)).size).toBe(2);
 });
+
+test('a point is dropped at the user’s own position', async ({ page, admin, context }) => {
+  const [longitude, latitude] = at(100, 50);
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ longitude, latitude, accuracy: 3 });
+  await prepareFarm(admin);
+  await signIn(page, admin);
+  await newSession(page, 'Soil sampling', 'West');
+  await page.getByRole('switch', { name: 'Lay out a grid' }).click();
+  await button(page, 'Start session').click();
+  await button(page, 'Drop at my position').click();
+  await button(page, 'Save point').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect
+    .poll(async () => (await mapScene(page)).markers)
+    .toMatchObject([
+      { label: '1', position: [expect.closeTo(longitude, 6), expect.closeTo(latitude, 6)] },
+    ]);
+});

@@ -23,11 +23,12 @@ export const withServer = () => {
 
 export const launch = () => render(<App />);
 
+// The last match is the topmost, as when a sheet repeats a button of the screen below it.
 export const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
 
 export const type = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);
 
 /** Launches the app and signs in a person from `test/support/people.js`. */
 export const signIn = async ({ api, email, password, orgName }) => {
