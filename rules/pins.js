@@ -9,8 +9,8 @@ const STEP = 8;
 export const pinGrid = ({ zoom, center, bbox: [west, south, east, north] }) => {
   const across = (360 * CELL) / scaleAt(Math.round(zoom));
   const down = across * Math.cos((Math.round(center[1] / 10) * 10 * Math.PI) / 180);
-  const before = (value, cell) => (Math.floor(value / cell / STEP - 0.5) * STEP) * cell;
-  const beyond = (value, cell) => (Math.ceil(value / cell / STEP + 0.5) * STEP) * cell;
+  const before = (value, cell) => Math.floor(value / cell / STEP - 0.5) * STEP * cell;
+  const beyond = (value, cell) => Math.ceil(value / cell / STEP + 0.5) * STEP * cell;
   return {
     across,
     down,
@@ -29,7 +29,9 @@ export const clusterCells = (cells, zoom) => {
   const near = (x, y) => {
     for (let column = Math.floor(x) - 1; column <= x + 1; column += 1) {
       for (let row = Math.floor(y) - 1; row <= y + 1; row += 1) {
-        const found = squares.get(`${column} ${row}`)?.find((pin) => Math.hypot(pin.x - x, pin.y - y) < 1);
+        const found = squares
+          .get(`${column} ${row}`)
+          ?.find((pin) => Math.hypot(pin.x - x, pin.y - y) < 1);
         if (found) return found;
       }
     }

@@ -18,7 +18,11 @@ const MapButtons = ({ move, everything }) => {
             style={styles.busy}
           />
         ) : (
-          <IconButton icon='crosshairs-gps' label={t('map_locate')} onPress={() => locate.mutate()} />
+          <IconButton
+            icon='crosshairs-gps'
+            label={t('map_locate')}
+            onPress={() => locate.mutate()}
+          />
         )}
         {everything && (
           <IconButton

@@ -18,17 +18,23 @@ const AddAssetSheet = ({ parent, onAdded, onClose }) => {
   const { navigate } = useNavigation();
   const [level, setLevel] = useState(null);
   const parentId = parent?.id;
-  if (level) return <AssetNameSheet levels={[level]} {...{ parentId, onClose }} onSaved={onAdded} />;
+  if (level)
+    return <AssetNameSheet levels={[level]} {...{ parentId, onClose }} onSaved={onAdded} />;
 
   const open = (route, params) => () => {
     onClose();
     navigate(route, { parentId, ...params });
   };
   const named = ['region', 'grower', 'farm', 'field', 'zone'].filter(
-    (option) => canSitUnder(option, parent?.level) && (option !== 'zone' || parent?.level === 'field'),
+    (option) =>
+      canSitUnder(option, parent?.level) && (option !== 'zone' || parent?.level === 'field'),
   );
   return (
-    <Sheet flush title={parent ? t('asset_add_to', { name: parent.name }) : t('asset_add')} onClose={onClose}>
+    <Sheet
+      flush
+      title={parent ? t('asset_add_to', { name: parent.name }) : t('asset_add')}
+      onClose={onClose}
+    >
       {named.map((option) => (
         <ListRow
           key={option}
@@ -39,9 +45,18 @@ const AddAssetSheet = ({ parent, onAdded, onClose }) => {
         />
       ))}
       {Object.entries(DRAWN).map(([kind, icon]) => (
-        <ListRow key={kind} icon={icon} title={t(`map_tool_${kind}_name`)} onPress={open('ShapeEditor', { kind })} />
+        <ListRow
+          key={kind}
+          icon={icon}
+          title={t(`map_tool_${kind}_name`)}
+          onPress={open('ShapeEditor', { kind })}
+        />
       ))}
-      <ListRow icon='file-import-outline' title={t('map_tool_import_name')} onPress={open('ImportShapes')} />
+      <ListRow
+        icon='file-import-outline'
+        title={t('map_tool_import_name')}
+        onPress={open('ImportShapes')}
+      />
     </Sheet>
   );
 };

@@ -26,7 +26,8 @@ const AssetFigures = ({ asset: { level, featureType, geometry, areaHa, lengthM }
   return (
     <Card>
       {Object.entries(figures).map(
-        ([key, value]) => Boolean(value) && <Detail key={key} inline label={t(key)} value={value} />,
+        ([key, value]) =>
+          Boolean(value) && <Detail key={key} inline label={t(key)} value={value} />,
       )}
       {!geometry && ['field', 'zone', 'feature'].includes(level) && (
         <Text variant='small'>{t('asset_no_shape')}</Text>

@@ -37,7 +37,11 @@ const AssetMenu = ({ asset, onMap, onAdded, onClose }) => {
     manager && ['briefcase-plus-outline', 'asset_new_work', open('WorkOrderEdit')],
     ['export-variant', 'asset_export', open('Export', { filter: { assetId } })],
     manager &&
-      onGround && ['vector-square-edit', shaped ? 'asset_edit_shape' : 'asset_draw_shape', open('ShapeEditor')],
+      onGround && [
+        'vector-square-edit',
+        shaped ? 'asset_edit_shape' : 'asset_draw_shape',
+        open('ShapeEditor'),
+      ],
     manager && level !== 'feature' && ['plus', 'asset_add_child', () => setStep('add')],
     manager && ['pencil-outline', 'asset_rename', () => setStep('rename')],
     manager && level !== 'region' && ['file-move-outline', 'asset_move', () => setStep('move')],

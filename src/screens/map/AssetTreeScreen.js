@@ -75,7 +75,11 @@ const AssetTreeScreen = ({ navigation }) => {
         empty={<EmptyState icon='barn' message={query ? t('no_matches') : emptyMessage} />}
       />
       {sheet?.asset && (
-        <AssetMenu asset={sheet.asset} onAdded={({ parentId }) => setOpen(parentId, true)} onClose={close} />
+        <AssetMenu
+          asset={sheet.asset}
+          onAdded={({ parentId }) => setOpen(parentId, true)}
+          onClose={close}
+        />
       )}
       {sheet && !sheet.asset && <AddAssetSheet onClose={close} />}
     </ListPage>

@@ -35,7 +35,12 @@ const MapToolbar = ({ selecting, onSelect, onLayers, style }) => {
           <Tool name='import' icon='file-import-outline' onPress={() => navigate('ImportShapes')} />
         </>
       )}
-      <Tool name='select' icon='checkbox-multiple-marked-outline' active={selecting} onPress={onSelect} />
+      <Tool
+        name='select'
+        icon='checkbox-multiple-marked-outline'
+        active={selecting}
+        onPress={onSelect}
+      />
       <Tool name='layers' icon='layers-outline' onPress={onLayers} />
     </View>
   );

@@ -13,7 +13,14 @@ import theme from '../../themes/theme.js';
 const INDENT = 14;
 
 /** One row of the asset tree. A farm, grower or region shows the total of its fields. */
-const TreeRow = ({ row: { node, depth, open }, unitSystem, syncState, onToggle, onOpen, onMenu }) => {
+const TreeRow = ({
+  row: { node, depth, open },
+  unitSystem,
+  syncState,
+  onToggle,
+  onOpen,
+  onMenu,
+}) => {
   const { name, level, featureType, children, fieldCount, fieldHa } = node;
   const holdsFields = level !== 'field' && fieldCount > 0;
   const size = fieldHa ? formatArea(fieldHa, unitSystem) : sizeLabel(node, unitSystem);
@@ -40,7 +47,12 @@ const TreeRow = ({ row: { node, depth, open }, unitSystem, syncState, onToggle, 
         </Text>
         <SyncBadge state={syncState} />
       </Touchable>
-      <IconButton icon='dots-vertical' color='muted' label={t('asset_actions', { name })} onPress={onMenu} />
+      <IconButton
+        icon='dots-vertical'
+        color='muted'
+        label={t('asset_actions', { name })}
+        onPress={onMenu}
+      />
     </View>
   );
 };

@@ -41,7 +41,8 @@ const useMapChoice = (map, pins, hideTypes) => {
         ({ level, featureType }) =>
           !hideTypes.includes(featureType) && (!choice.fieldIds || level === 'field'),
       );
-      if (pin) choose((candidates.find(({ level }) => level === 'field') ?? candidates[0])?.id, pin);
+      if (pin)
+        choose((candidates.find(({ level }) => level === 'field') ?? candidates[0])?.id, pin);
       else if (candidates.length > 1) setChoice((last) => ({ ...last, candidates }));
       else choose(candidates[0]?.id);
     },
