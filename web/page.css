@@ -79,3 +79,10 @@ dialog button:last-child {
   background: var(--action);
   color: var(--page);
 }
+
+/* A browser scrolls a hidden overflow to reach a control, which would drag the sheet over the map.
+   The sheet's own container sets its overflow inline. */
+[data-testid='map-panel'],
+[data-testid='map-panel'] > [style*='overflow'] {
+  overflow: clip !important;
+}

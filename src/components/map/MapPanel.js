@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import useWide from '../../hooks/useWide.js';
 import theme from '../../themes/theme.js';
 import PanelSheet from './PanelSheet.js';
@@ -15,6 +15,7 @@ const MapPanel = ({ map, open = true, summary, children, ...heading }) => {
   const [room, setRoom] = useState(height);
   return (
     <View
+      testID='map-panel'
       style={[styles.layout, beside && styles.row]}
       onLayout={({ nativeEvent: { layout } }) => layout.height && setRoom(layout.height)}
     >
@@ -40,8 +41,7 @@ const MapPanel = ({ map, open = true, summary, children, ...heading }) => {
 };
 
 const styles = StyleSheet.create({
-  // A browser would scroll a hidden overflow to reach a control in the sheet.
-  layout: { flex: 1, overflow: Platform.OS === 'web' ? 'clip' : 'hidden', minHeight: 0 },
+  layout: { flex: 1, overflow: 'hidden', minHeight: 0 },
   row: { flexDirection: 'row' },
   side: {
     flexGrow: 0,
