@@ -1,5 +1,6 @@
 import { confirm, showNotice } from '../components/notices.js';
 import { t } from '../i18n/i18n.js';
+import { restoreDeletion } from '../services/trash.js';
 import { useAction } from './useWorkspace.js';
 
 /**
@@ -8,7 +9,7 @@ import { useAction } from './useWorkspace.js';
  */
 const useRemoval = (table) => {
   const remove = useAction(({ write }, id) => write((tx) => tx.remove(table, [id])));
-  const restore = useAction(({ write }, deletionId) => write((tx) => tx.restore(deletionId)));
+  const restore = useAction(restoreDeletion);
   return async (id, question) => {
     if (question && !(await confirm({ ...question, action: t('delete') }))) return false;
     const deletionId = await remove.mutateAsync(id).catch(() => null);

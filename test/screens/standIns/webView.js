@@ -31,7 +31,7 @@ const createPage = () => {
       } else if (type === 'camera' && !message.by) {
         page.scene.view = viewFor(message);
         Promise.resolve().then(() => page.post({ type: 'view', ...page.scene.view }));
-      } else if (type === 'answer') page.onAnswer(message.value);
+      }
     },
   };
   return page;
@@ -76,15 +76,6 @@ export const dragMap = async (target, from, to) => {
   for (const [phase, position] of Object.entries({ start: from, move: to, end: to })) {
     await gesture({ type: 'drag', phase, target, from, position });
   }
-};
-
-/** Asks the app one of the page's questions, and gives its answer. */
-export const askApp = async (name, input) => {
-  const page = await topPage();
-  return new Promise((resolve) => {
-    page.onAnswer = resolve;
-    page.post({ type: 'ask', id: 1, name, input });
-  });
 };
 
 /** Ends the WebView's process, as the system does when memory is short. */
