@@ -4,6 +4,7 @@ import { TextInput } from 'react-native';
 import App from '../App.js';
 import { setLanguage, t } from '../src/i18n/i18n.js';
 import theme from '../src/themes/theme.js';
+import './keyboard.js';
 import './page.css';
 
 // bottom-sheet calls this, which react-native-web still has under its older name.

@@ -34,9 +34,16 @@ body,
   max-width: 28em;
   text-align: center;
 }
+/* Navy with white inside it shows on every ground. Inputs darken their own outline. */
 :focus-visible {
   outline: 3px solid var(--text);
   outline-offset: -3px;
+}
+:focus-visible:not(input, textarea, select, [tabindex='-1']) {
+  box-shadow: inset 0 0 0 5px var(--page) !important;
+}
+[tabindex='-1']:focus-visible {
+  outline: none;
 }
 
 dialog {

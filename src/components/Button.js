@@ -10,6 +10,7 @@ const INK = { main: 'page', outline: 'action', text: 'action', quiet: 'text' };
 const Button = ({ label, icon, kind = 'main', busy, disabled, style, ...props }) => (
   <Touchable
     aria-busy={busy}
+    dataSet={{ kind }}
     disabled={disabled || busy}
     style={[styles.button, styles[kind], style]}
     {...props}

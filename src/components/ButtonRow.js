@@ -11,7 +11,7 @@ const ButtonRow = ({ children }) => (
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.space.md },
-  cell: { flexGrow: 1, flexBasis: 140 },
+  cell: { flexGrow: 1, flexShrink: 1, flexBasis: theme.withText(140) },
 });
 
 export default ButtonRow;

@@ -1,9 +1,10 @@
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useWide from '../hooks/useWide.js';
 import { t } from '../i18n/i18n.js';
 import theme from '../themes/theme.js';
 import IconButton from './IconButton.js';
+import Scrim from './Scrim.js';
 import Text from './Text.js';
 
 /**
@@ -26,13 +27,7 @@ const Sheet = ({ title, onClose, footer, flush, tall, scrollRef, children }) => 
         behavior='padding'
         style={[styles.scrim, wide && styles.centred, { paddingTop: top + theme.space.xl }]}
       >
-        <Pressable
-          aria-hidden
-          accessible={false}
-          tabIndex={-1}
-          style={StyleSheet.absoluteFill}
-          onPress={onClose}
-        />
+        <Scrim onPress={onClose} />
         <View
           style={[
             styles.sheet,

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { t } from '../i18n/i18n.js';
 import theme from '../themes/theme.js';
+import enterKey from './enterKey.js';
 import FieldFrame, { inputStyle } from './FieldFrame.js';
 import IconButton from './IconButton.js';
 import Text from './Text.js';
@@ -43,6 +44,7 @@ const TextField = ({
         }}
         style={[inputStyle, props.multiline && styles.multiline]}
         {...(secret && { autoCapitalize: 'none', autoCorrect: false })}
+        {...enterKey}
         {...props}
       />
       {typeof suffix === 'string' ? (

@@ -13,6 +13,7 @@ export const setLanguage = (language) => {
   const [deviceLanguage] = deviceLocale.split('-');
   const chosen = language === 'device' ? deviceLanguage : language;
   i18n.locale = chosen in LANGUAGES ? chosen : 'en';
+  globalThis.document?.documentElement.setAttribute('lang', i18n.locale);
   formatLocale = chosen === deviceLanguage ? deviceLocale : chosen;
 };
 

@@ -4,6 +4,7 @@ import { t } from '../i18n/i18n.js';
 import TourOffer from '../screens/more/TourOffer.js';
 import theme from '../themes/theme.js';
 import { DETAILS, HOMES } from './routes.js';
+import Scene from '../components/Scene.js';
 import ScreenStack from '../components/ScreenStack.js';
 import TabBar from './TabBar.js';
 
@@ -34,10 +35,10 @@ const Tabs = () => {
             options={{ icon, title: t(`tab_${name.toLowerCase()}`) }}
           >
             {() => (
-              <>
+              <Scene>
                 <ScreenStack screens={{ [name]: HOMES[name], ...DETAILS }} />
                 {name === 'Map' && <TourOffer />}
-              </>
+              </Scene>
             )}
           </Tab.Screen>
         ))}

@@ -1,8 +1,10 @@
-import { Platform } from 'react-native';
+import { PixelRatio, Platform } from 'react-native';
 import colors from './colors.js';
 
-// A browser scales `rem` with the user's text size, as a phone scales points.
-const scalable = (points) => (Platform.OS === 'web' ? `${points / 16}rem` : points);
+const WEB = Platform.OS === 'web';
+
+// A browser scales `rem` with the user's text size, as a phone scales a font's points.
+const scalable = (points) => (WEB ? `${points / 16}rem` : points);
 
 const font = (fontFamily, size, lineHeight) => ({
   fontFamily,
@@ -25,6 +27,8 @@ const theme = {
     smallStrong: font(BOLD, 14, 19),
     tab: font(BOLD, 12, 16),
   },
+  /** A width or height that grows with the user's text size, for a box that holds text. */
+  withText: (points) => (WEB ? scalable(points) : points * Math.min(PixelRatio.getFontScale(), 2)),
   space: { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 },
   radius: 6,
   touch: 48,

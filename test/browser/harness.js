@@ -1,3 +1,4 @@
+import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 import { createAdmin } from '../support/people.js';
 import { startServer } from '../support/server.js';
@@ -30,6 +31,24 @@ export const signIn = async (page, { api, email, password, orgName }) => {
   await button(page, 'Sign in').click();
   await page.getByRole('button', { name: orgName }).click();
   await expect(page.getByRole('tablist')).toBeVisible();
+};
+
+/** Asserts that axe finds nothing serious or critical on the screen or sheet that is showing. */
+export const expectAccessible = async (page) => {
+  const findings = async () => {
+    // The map's frame holds only canvases, and axe's way into frames opens a second page.
+    const axe = new AxeBuilder({ page }).setLegacyMode();
+    const { violations } = await axe
+      .options({ iframes: false, resultTypes: ['violations'] })
+      .analyze();
+    return violations
+      .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+      .flatMap(({ id, nodes }) =>
+        nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html}`),
+      );
+  };
+  // A control that is still dimmed by a press, or a toast that is fading, fails only for a moment.
+  await expect.poll(findings, { timeout: 30_000 }).toEqual([]);
 };
 
 /** Collects what must never happen on a page: an uncaught error, a policy breach, an outside request. */
