@@ -15,11 +15,11 @@ const LAYERS = [
 
 const zones = [
   ...LAYERS.slice(1).map((target, i) => ({ target, from: LAYERS.slice(0, i + 1).flat() })),
-  { target: './rules', from: ['./src', './server', './bin', './map-page'] },
-  { target: './server', from: ['./src', './bin'] },
+  { target: './rules', from: ['./src', './server', './bin', './demo', './map-page'] },
+  { target: './server', from: ['./src', './bin', './demo'] },
   {
     target: ['./src', './map-page'],
-    from: ['./server', './bin', './test', './App.js', './index.js'],
+    from: ['./server', './bin', './demo', './test', './App.js', './index.js'],
   },
 ];
 
@@ -111,7 +111,7 @@ export default [
   },
   {
     // The published package installs only what these import.
-    files: ['rules/**', 'server/**', 'bin/**', 'src/{api,models}/**'],
+    files: ['rules/**', 'server/**', 'bin/**', 'demo/**', 'src/{api,models,services}/**'],
     rules: { 'import-x/no-extraneous-dependencies': ['error', { devDependencies: false }] },
   },
   {
@@ -119,7 +119,7 @@ export default [
     languageOptions: { globals: globals.browser },
   },
   {
-    files: ['{server,bin,scripts,test,bench}/**', 'web/plugins.js', '**/*.config.js', '*.cjs'],
+    files: ['{server,bin,demo,scripts,test,bench}/**', 'web/plugins.js', '**/*.config.js', '*.cjs'],
     languageOptions: { globals: globals.node },
   },
   { files: ['{bin,scripts,bench}/**'], rules: { 'no-console': 'off' } },

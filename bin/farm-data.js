@@ -2,6 +2,7 @@
 // Each command is a module in commands/ whose default export takes the remaining arguments.
 const COMMANDS = {
   serve: 'serve                     Run the server and the web app',
+  demo: 'demo [FOLDER]             Serve a made-up farm from its own folder (--records N, --fields N)',
   inspect:
     'inspect FILE [--json]     Show what importing a shape, weather or sensor file would give',
   backup: 'backup FOLDER             Copy the database, photos and imagery, even while serving',

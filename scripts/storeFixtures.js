@@ -13,7 +13,7 @@ import { saveWorkOrder, startTimer } from '../src/services/work.js';
 import { createAdmin, openDevice } from '../test/support/people.js';
 import { jobsOn, seasonFarm } from '../test/support/seasonFarm.js';
 import { startServer } from '../test/support/server.js';
-import sqliteDriver from '../test/support/sqliteDriver.js';
+import sqliteDriver from '../src/platform/database.node.js';
 
 const keep = (file, name, tables) => {
   const target = `test/fixtures/stored/${name}`;

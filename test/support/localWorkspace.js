@@ -1,7 +1,7 @@
 import { newId } from '../../rules/ids.js';
 import { storeRows } from '../../src/models/rows.js';
 import { openWorkspace } from '../../src/models/workspace.js';
-import sqliteDriver from './sqliteDriver.js';
+import sqliteDriver from '../../src/platform/database.node.js';
 
 /** A workspace on an in-memory database with an organisation and one member, and no server. */
 const localWorkspace = async ({ role = 'admin', unitSystem = 'metric', ...options } = {}) => {

@@ -6,23 +6,12 @@ import {
   listOrganisations,
   register,
 } from '../../src/api/accounts.js';
-import { createApi } from '../../src/api/client.js';
-import { openWorkspace } from '../../src/models/workspace.js';
-import { syncOnce } from '../../src/services/sync/sync.js';
+import { clientOf, openHeadless } from '../../src/services/headless.js';
 import memoryPhotoFiles from './photoFiles.js';
-import sqliteDriver from './sqliteDriver.js';
 
 export const PASSWORD = 'rain-on-barley';
 
-/** The app's real client, with its refresh token in memory. */
-export const clientOf = (baseUrl, options) => {
-  let token;
-  const write = async (next) => {
-    token = next;
-  };
-  const tokenStore = { headers: {}, read: async () => token, write, clear: write };
-  return createApi({ baseUrl, tokenStore, ...options });
-};
+export { clientOf };
 
 /** Details for a new account. */
 export const newAccount = (displayName) => ({
@@ -48,17 +37,6 @@ export const createMember = async (admin, role, displayName = `Test ${role}`) =>
   return { ...account, api, orgId: admin.orgId, memberId, orgName: admin.orgName };
 };
 
-/** A person's device without screens: a synced workspace on real SQLite, with `sync()`. */
-export const openDevice = async ({ api, orgId, memberId }, options) => {
-  const device = await openWorkspace({
-    api,
-    orgId,
-    memberId,
-    driver: sqliteDriver(),
-    photoFiles: memoryPhotoFiles(),
-    ...options,
-  });
-  device.sync = () => syncOnce(device);
-  await device.sync();
-  return device;
-};
+/** A person's device without screens, which keeps its photos in memory. */
+export const openDevice = (person, options) =>
+  openHeadless(person, { photoFiles: memoryPhotoFiles(), ...options });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { destination } from '../../rules/geometry/measure.js';
 import { metresPerDegree } from '../../rules/geometry/plane.js';
-import { seededRandom } from './random.js';
+import { seededRandom } from '../../demo/random.js';
 
 export const HOME = [-93.6, 42];
 

@@ -1,4 +1,4 @@
-import sqliteDriver from '../support/sqliteDriver.js';
+import sqliteDriver from '../../src/platform/database.node.js';
 
 /** A database driver for an app that can be killed between any two statements, and started again. */
 const mortalDriver = () => {

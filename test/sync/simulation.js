@@ -6,7 +6,7 @@ import { findRow } from '../../src/models/rows.js';
 import { ITEM_KINDS, listItems } from '../../src/models/syncItems.js';
 import { discard, putBack } from '../../src/services/sync/resolve.js';
 import { syncOnce } from '../../src/services/sync/sync.js';
-import { seededRandom } from '../support/random.js';
+import { seededRandom } from '../../demo/random.js';
 import { startServer } from '../support/server.js';
 import { seedCrew, snapshotOrg } from './crew.js';
 import EDITS from './edits.js';

@@ -11,7 +11,7 @@ import {
 } from '../../rules/geometry/measure.js';
 import { findFault, suitsType } from '../../rules/geometry/validity.js';
 import { validInJsts } from '../support/jsts.js';
-import { seededRandom } from '../support/random.js';
+import { seededRandom } from '../../demo/random.js';
 import {
   assertNear,
   at,

@@ -12,7 +12,7 @@ import { publishTemplate } from '../../src/services/templates.js';
 import { suggestAnswers } from '../../src/services/suggestions.js';
 import { searchTraceable, trace } from '../../src/services/trace.js';
 import localWorkspace from '../support/localWorkspace.js';
-import { seededRandom } from '../support/random.js';
+import { seededRandom } from '../../demo/random.js';
 import { jobsOn, of, seasonFarm } from '../support/seasonFarm.js';
 import { assertNear, rectangle } from '../support/shapes.js';
 

@@ -24,7 +24,7 @@ import { contains } from '../../rules/geometry/hit.js';
 import { boxOf, destination, distanceM, measure } from '../../rules/geometry/measure.js';
 import { findFault } from '../../rules/geometry/validity.js';
 import { validInJsts } from '../support/jsts.js';
-import { seededRandom } from '../support/random.js';
+import { seededRandom } from '../../demo/random.js';
 import { assertNear, at, cornersOf, HOME, polygonOf, rectangle } from '../support/shapes.js';
 
 const hectares = (geometry) => measure(geometry).areaHa;

@@ -4,7 +4,7 @@ import { parsePosition, parsePositions } from '../../rules/edits/coordinates.js'
 import { recordFix, simplifyTrack, startWalk } from '../../rules/edits/walk.js';
 import { distanceM, measure } from '../../rules/geometry/measure.js';
 import { findFault } from '../../rules/geometry/validity.js';
-import { seededRandom } from '../support/random.js';
+import { seededRandom } from '../../demo/random.js';
 import { assertNear, at, polygonOf } from '../support/shapes.js';
 
 test('one place is read however it is typed', () => {

@@ -11,7 +11,7 @@ import appMigrations from '../../src/models/migrations/index.js';
 import { selectRows } from '../../src/models/rows.js';
 import { clientOf, openDevice, PASSWORD } from '../support/people.js';
 import { scratchFolder, startServer } from '../support/server.js';
-import sqliteDriver from '../support/sqliteDriver.js';
+import sqliteDriver from '../../src/platform/database.node.js';
 
 const FOLDER = 'test/fixtures/stored';
 const names = fs.readdirSync(FOLDER).flatMap((file) => file.match(/.+(?=\.sqlite$)/) ?? []);

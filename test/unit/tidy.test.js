@@ -5,7 +5,7 @@ import { repair } from '../../rules/geometry/repair.js';
 import { tidy } from '../../rules/geometry/tidy.js';
 import { signedArea } from '../../rules/geometry/tidyRings.js';
 import { validInJsts } from '../support/jsts.js';
-import { seededRandom } from '../support/random.js';
+import { seededRandom } from '../../demo/random.js';
 
 // '00 40 44' is the ring through (0, 0), (4, 0) and (4, 4). A bar starts a hole.
 const ringOf = (text) =>

@@ -1,4 +1,4 @@
-import sqliteDriver from '../../support/sqliteDriver.js';
+import sqliteDriver from '../../../src/platform/database.node.js';
 import { DocumentDirectoryPath } from './files.js';
 
 /** op-sqlite's interface on real SQLite files, so that data outlives a restart of the app. */
