@@ -44,7 +44,7 @@ export const startCells = ({ order, byKey }, entered, record) => {
       if (!group || !cellOf(group).shown) return null;
       if (node === group) return (cellOf(group).value ?? NO_ROWS).filter(Boolean);
       return cells[node.rank]
-        .filter(({ value }, row) => value !== null && isFilled(group, row))
+        .filter(({ shown }, row) => shown && isFilled(group, row))
         .map(({ value }) => value);
     },
   };

@@ -12,14 +12,17 @@ import {
 } from './quantities.js';
 
 // Formulas and conditions are walked as data. A `scope` gives them `field(key)`, `answer(key)`,
-// `column(key)` (a field's answers down its group), the `record`, and its UTC `offset` in seconds.
+// `column(key)` (a field's answers in the rows that ask it, null where blank), the `record`, and
+// its UTC `offset` in seconds.
 
 const fold = (op, quantities, offset) =>
   quantities.reduce((a, b) => (a === null || a === CLASH ? a : combine(op, a, b, offset)));
 
 const total = ({ how, key }, scope) => {
-  const answers = scope.column(key);
-  if (!answers) return null;
+  const column = scope.column(key);
+  // Only a sum would take a blank for zero. The other totals are of the answers given.
+  if (!column || (how === 'sum' && column.includes(null))) return null;
+  const answers = column.filter((answer) => answer !== null);
   if (how === 'count') return { n: answers.length, kind: PLAIN };
   const quantities = answers.map((answer) => quantityOf(scope.field(key), answer));
   if (!quantities.length || quantities.includes(null)) return null;

@@ -1,5 +1,6 @@
 import { keptAnswers, startingAnswers } from '../forms/defaults.js';
 import { isTreatedArea } from './areas.js';
+import { addsUp, totalsOf } from './totals.js';
 
 const belongsToThatJob = (field) =>
   isTreatedArea(field) ||
@@ -7,19 +8,25 @@ const belongsToThatJob = (field) =>
   (field.type === 'date' && Boolean(field.meaning)) ||
   field.meaning === 'sampleId';
 
-const repeatable = (fields) =>
+const repeatable = (fields, totals) =>
   fields
-    .filter((field) => !belongsToThatJob(field))
-    .map((field) => (field.fields ? { ...field, fields: repeatable(field.fields) } : field));
+    .filter((field) => !belongsToThatJob(field) && !totals.includes(field))
+    .map((field) =>
+      field.fields ? { ...field, fields: repeatable(field.fields, totals) } : field,
+    );
 
 /**
- * The answers that repeat an earlier job. Its evidence, its times and its treated area are left out,
- * and start as on a new form. `context` is that of `startingAnswers`.
+ * The answers that repeat an earlier job. Its evidence, times, treated area and totals are left
+ * out, and start as on a new form. `context` is that of `startingAnswers`.
  */
-export const repeatedAnswers = (fields, earlier, context) => {
+export const repeatedAnswers = (version, earlier, context) => {
+  const { fields } = version;
+  const totals = totalsOf(version).flatMap(({ field, total }) =>
+    total && !field.keepLast && addsUp(field, field.unit) ? field : [],
+  );
   const values = {
     ...startingAnswers(fields, context),
-    ...keptAnswers(repeatable(fields), earlier),
+    ...keptAnswers(repeatable(fields, totals), earlier),
   };
   for (const { key, fields: children } of fields) {
     if (children && values[key]) {

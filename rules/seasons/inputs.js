@@ -11,6 +11,10 @@ const spread = (rate, areaHa) => {
   return area === null ? null : { value: rate.value * area, unit };
 };
 
+/** A figure as a total: one that is given per area is multiplied out. Null if that cannot be done. */
+export const amountOver = (figure, areaHa) =>
+  figure?.unit?.includes('/') ? spread(figure, areaHa) : figure;
+
 const waterVolume = (water, areaHa) => {
   const depthM = valueIn(water, 'm');
   if (depthM === null) return water;
@@ -33,7 +37,7 @@ export const inputsOf = (answers, { areaHa, endDay, crop, planting }) => {
       name: scope.product ?? null,
       lot: scope.productLot,
       rate: scope.rate,
-      amount: scope.productAmount ?? spread(scope.rate, areaOf(scope)),
+      amount: amountOver(scope.productAmount, areaOf(scope)) ?? spread(scope.rate, areaOf(scope)),
       harvestFrom: wait ? addDays(endDay, wholeDays(wait)) : undefined,
     };
   };
@@ -53,7 +57,7 @@ export const inputsOf = (answers, { areaHa, endDay, crop, planting }) => {
     ...NUTRIENTS.flatMap((kind) =>
       answers.having(kind).map((scope) => ({
         kind,
-        amount: scope[kind].unit?.includes('/') ? spread(scope[kind], areaOf(scope)) : scope[kind],
+        amount: amountOver(scope[kind], areaOf(scope)),
       })),
     ),
     ...answers

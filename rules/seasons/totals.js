@@ -1,7 +1,7 @@
 import { convert } from '../units.js';
 import { coveredHa } from './areas.js';
 import { cropKey, grainOf } from './grains.js';
-import { NUTRIENTS } from './inputs.js';
+import { amountOver, NUTRIENTS } from './inputs.js';
 import { nameKey } from './names.js';
 
 const KINDS = ['seed', 'product', ...NUTRIENTS, 'water'];
@@ -44,12 +44,16 @@ export const plantedHa = (works, fieldId) => coveredHa(ofKind(works, 'planting')
 /**
  * What a season yielded, or null before any harvest with an amount. Each load is brought to one
  * reference moisture, the latest that a harvest gave or else the grain's own, before they are added.
- * Gives `{ amounts, areaHa, reference, kgPerBushel, uncorrected }`; weights are in kilograms.
+ * Gives `{ amounts, areaHa, reference, kgPerBushel, uncorrected, repeated }`; weights are in kilograms.
  */
 export const totalYield = (works, { assetId, crop }) => {
   const harvests = ofKind(works, 'harvest').filter(({ detail }) => detail.loads.length);
-  const loads = harvests.flatMap(({ detail, share }) =>
-    detail.loads.map((load) => ({ ...load, share })),
+  const loads = harvests.flatMap(({ event, detail, share }) =>
+    detail.loads.map((load) => ({
+      ...load,
+      share,
+      amount: amountOver(load.amount, event.areaHa ?? event.assetAreaHa) ?? load.amount,
+    })),
   );
   if (!loads.length) return null;
 
@@ -75,6 +79,7 @@ export const totalYield = (works, { assetId, crop }) => {
     reference,
     kgPerBushel,
     uncorrected: reference === null ? 0 : loads.filter(({ moisture }) => moisture === null).length,
+    repeated: works.reduce((count, { repeated = 0 }) => count + repeated, 0),
   };
 };
 

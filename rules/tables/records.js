@@ -24,8 +24,16 @@ export const records = defineTable({
     templateVersionId: uuid,
     category: z.enum(CATEGORIES),
     assetId: optional(uuid),
-    // Set only when someone moves the record out of the season that its date puts it in.
-    seasonChoice: optional(z.object({ recordId: uuid, crop: z.string().max(200), day })),
+    // Set only when someone moves the record out of the season that its date puts it in, or says
+    // that it is a `separate` harvest from one that it resembles.
+    seasonChoice: optional(
+      z.object({
+        recordId: uuid,
+        crop: z.string().max(200),
+        day,
+        separate: z.boolean().optional(),
+      }),
+    ),
     sessionId: optional(uuid),
     pointId: optional(uuid),
     authorId: uuid,

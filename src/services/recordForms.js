@@ -3,6 +3,7 @@ import { startingAnswers } from '../../rules/forms/defaults.js';
 import { newId } from '../../rules/ids.js';
 import Problem from '../../rules/problem.js';
 import { needsAsset } from '../../rules/records/areas.js';
+import { baseOf, rebaseInput } from '../../rules/records/rebase.js';
 import { repeatedAnswers } from '../../rules/records/repeat.js';
 import { CURRENT } from '../models/assets.js';
 import { readLocalValue, writeLocalValue } from '../models/localValues.js';
@@ -11,6 +12,12 @@ import { lastAnswers } from '../models/records.js';
 import { findRow } from '../models/rows.js';
 import { latestVersion } from '../models/templates.js';
 import { checkOwner, editKey } from './records.js';
+
+// An edit that release 1.0.0 left unfinished has no base, so all that differs counts as its own.
+const resume = (unsaved, { record, version, photos }) => ({
+  ...rebaseInput(version.fields, { base: record, ...unsaved }, record),
+  photos: [...(unsaved.photos ?? []), ...photos],
+});
 
 const reopen = async ({ db, memberId }, recordId) => {
   const found = await readRecord(db, recordId);
@@ -24,7 +31,7 @@ const reopen = async ({ db, memberId }, recordId) => {
     stored: record,
     editing: submitted,
     restored: Boolean(unsaved),
-    input: unsaved || { ...record, photos },
+    input: unsaved ? resume(unsaved, found) : { ...record, photos, base: baseOf(record) },
   };
 };
 
@@ -34,7 +41,7 @@ const begin = async ({ db, memberId, now }, { templateId, repeatRecordId, assetI
   if (!version) throw new Problem('record_no_form');
   const context = { now: now(), utcOffsetMin: moment(now()).utcOffset(), memberId };
   const values = earlier
-    ? repeatedAnswers(version.fields, earlier.values, context)
+    ? repeatedAnswers(version, earlier.values, context)
     : startingAnswers(version.fields, {
         ...context,
         last: await lastAnswers(db, memberId, templateId),

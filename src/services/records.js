@@ -3,13 +3,15 @@ import { settleAnswers } from '../../rules/forms/record.js';
 import { contains } from '../../rules/geometry/hit.js';
 import { idFrom, newId } from '../../rules/ids.js';
 import Problem from '../../rules/problem.js';
-import { withoutTypedArea } from '../../rules/records/areas.js';
 import { changesBetween } from '../../rules/records/changes.js';
 import { placePhotos } from '../../rules/records/photos.js';
+import { rebaseInput } from '../../rules/records/rebase.js';
+import { shareAnswers } from '../../rules/records/shares.js';
 import { editedWeather, mergeWeather } from '../../rules/records/weather.js';
 import { ownerWrites } from '../../rules/tables/records.js';
-import { writeLocalValue } from '../models/localValues.js';
+import { readLocalValue, writeLocalValue } from '../models/localValues.js';
 import { listPhotos } from '../models/recordDetail.js';
+import { assetAreas } from '../models/records.js';
 import { findRow } from '../models/rows.js';
 import { weatherFor } from '../models/sensors.js';
 import planPhotos from './recordPhotos.js';
@@ -21,6 +23,9 @@ const NO_POSITION = { lat: null, lon: null, accuracyM: null };
 
 /** The key of the local value that holds an unfinished edit of a submitted record. */
 export const editKey = (recordId) => `recordEdit:${recordId}`;
+
+/** The key of the local value that says, by field, which of a form's numbers to share out by area. */
+export const sharingKey = (templateId) => `sharedAnswers:${templateId}`;
 
 /** Refuses a record that this member may not change. */
 export const checkOwner = async (reader, memberId, record) => {
@@ -37,12 +42,21 @@ const findTarget = async (reader, id) => {
   return findTarget(reader, idFrom(id, 'continued'));
 };
 
+const withPhotos = async (reader, fields, record) => ({
+  ...record,
+  ...placePhotos(fields, record.values, await listPhotos(reader, record.id)),
+});
+
 /** The record that the input describes, laid over the stored one, with its answers still as typed. */
-const compose = async (reader, { memberId, now }, input) => {
-  const { id, stored } = await findTarget(reader, input.id ?? newId());
+const compose = async (reader, { memberId, now }, form) => {
+  const { id, stored } = await findTarget(reader, form.id ?? newId());
   if (stored) await checkOwner(reader, memberId, stored);
-  const versionId = stored?.templateVersionId ?? input.templateVersionId;
+  const versionId = stored?.templateVersionId ?? form.templateVersionId;
   const version = await findRow(reader, 'templateVersions', versionId);
+  const input =
+    form.base && stored?.status === 'submitted'
+      ? rebaseInput(version.fields, form, await withPhotos(reader, version.fields, stored))
+      : form;
   const given = GIVEN.filter((key) => input[key] !== undefined).map((key) => [key, input[key]]);
   const record = {
     ...NO_POSITION,
@@ -96,13 +110,25 @@ const settle = async (reader, workspace, input) => {
 
 const settleAll = async (reader, workspace, { batch, ...input }) => {
   if (!batch) return [await settle(reader, workspace, input)];
-  const { fields } = await findRow(reader, 'templateVersions', input.templateVersionId);
-  const shared = { ...input, values: withoutTypedArea(fields, input.values), oneOfSeveral: true };
+  const version = await findRow(reader, 'templateVersions', input.templateVersionId);
+  const assets = await assetAreas(
+    reader,
+    batch.map(({ assetId }) => assetId),
+  );
+  const byId = new Map(assets.map((asset) => [asset.id, asset]));
+  const places = batch.map(({ assetId, areaHa }) => ({
+    assetId,
+    name: byId.get(assetId)?.name,
+    areaHa: areaHa ?? byId.get(assetId)?.areaHa,
+  }));
+  const choices = await readLocalValue(reader, sharingKey(version.templateId));
+  const answers = shareAnswers(version, input.values, places, choices);
   const all = [];
-  for (const place of batch) {
+  for (const [i, place] of batch.entries()) {
     // Ids follow from the form's, so that a second Submit of the same form adds nothing.
-    const id = all.length && input.id ? idFrom(input.id, place.assetId) : input.id;
-    all.push(await settle(reader, workspace, { ...shared, ...place, id }));
+    const id = i && input.id ? idFrom(input.id, place.assetId) : input.id;
+    const own = { ...place, id, values: answers[i], base: null, oneOfSeveral: true };
+    all.push(await settle(reader, workspace, { ...input, ...own }));
   }
   return all;
 };
@@ -114,9 +140,9 @@ const store = async (tx, { memberId, now }, { input, record, stored, fields }) =
   const next = { ...record, values: plan.values };
   let changes = null;
   if (stored?.status === 'submitted') {
-    const before = placePhotos(fields, stored.values, await listPhotos(tx, stored.id));
+    const before = await withPhotos(tx, fields, stored);
     const after = { ...next, photoIds: input.photoIds ? plan.photoIds : before.photoIds };
-    changes = changesBetween(fields, { ...stored, ...before }, after);
+    changes = changesBetween(fields, before, after);
     await writeLocalValue(tx, editKey(stored.id), null);
     if (!changes.length) return stored;
   }
@@ -150,7 +176,8 @@ export const previewRecords = async (workspace, input) =>
  * Submits a form: `{ id?, templateVersionId, assetId, values }`, and optionally `lat`, `lon`,
  * `accuracyM`, `capturedAt`, `notes`, typed `weather`, `photos`, `photoIds`, `sessionId`, `pointId`.
  * With a `batch` of `{ assetId, areaHa? }`, each asset gets a record of its own, or none does.
- * The id of a submitted record makes this an edit, which is kept in its history.
+ * The id of a submitted record makes this an edit, which is kept in its history. Given the `base`
+ * that `openForm` gave, an edit applies only what differs from that.
  */
 export const submitRecords = (workspace, input) =>
   workspace.write(async (tx) => {

@@ -174,7 +174,8 @@ test('blank is never zero', () => {
     { plants: q(0) },
     { plants: q(null) },
   ];
-  assert.deepEqual(figures(spots), [30, 15, 2, 0, 30, 3]);
+  assert.deepEqual(figures(spots), [undefined, 15, 2, 0, 30, 3]);
+  assert.equal(figures(spots.filter(({ note }) => !note))[0], 30);
   assert.deepEqual(figures([]), [undefined, undefined, 0, undefined, undefined, 0]);
   assert.equal(work(f.plus(a('x'), a('y')), null, { x: q(1), y: q(null) }), undefined);
   assert.equal(work(f.over(a('x'), a('y')), null, { x: q(1), y: q(0) }), undefined);

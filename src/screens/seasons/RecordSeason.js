@@ -10,6 +10,7 @@ import { useAction } from '../../hooks/useWorkspace.js';
 import { t } from '../../i18n/i18n.js';
 import { seasonDates, seasonTitle } from '../../i18n/seasons.js';
 import { moveToSeason } from '../../services/seasons.js';
+import RepeatedLoads from './RepeatedLoads.js';
 import SeasonRow from './SeasonRow.js';
 
 /** The season that a record counts in, and a way to move it to another of its field's. */
@@ -59,6 +60,7 @@ const RecordSeason = ({ record }) => {
           />
         ))}
       </View>
+      {kind === 'harvest' && <RepeatedLoads record={record} seasonId={own[0].id} />}
       {moving && (
         <ActionSheet
           title={t('season_move_to')}

@@ -29,8 +29,13 @@ const workLines = (work, season, unitSystem) => {
       dotted(harvest && describeYield(harvest, unitSystem).total, lotsText(detail.lots)),
       shareText(work),
     ],
-    warnings:
-      event.kind === 'harvest' ? intervalsOpenOn(applied, event.day).map(describeInterval) : [],
+    warnings: [
+      work.repeated > 0 && t('season_load_repeated', { count: work.repeated }),
+      work.alike > 0 && t('season_load_alike'),
+      ...(event.kind === 'harvest'
+        ? intervalsOpenOn(applied, event.day).map(describeInterval)
+        : []),
+    ],
   };
 };
 

@@ -9,8 +9,11 @@ export default {
   fill_assets: 'Fields',
   fill_batch_hint: 'Each gets its own record, with amounts from its own area.',
   fill_batch_total: '%{count} fields',
-  fill_batch_harvest:
-    'Weights that you type are copied to every field, not shared out. Record each field’s harvest by itself unless they are the same.',
+  fill_batch_choose: 'Totals to share out by area',
+  fill_batch_choose_hint:
+    'The others go on each field as typed. This device remembers your choice.',
+  fill_batch_shared: 'Enter the total for all the fields, to be shared out by area: %{labels}.',
+  fill_change_sharing: 'Change areas or sharing',
   fill_change_areas: 'Change areas',
   fill_circumstances: 'Time, place and weather',
   fill_discard_draft: 'Discard draft',
@@ -133,6 +136,9 @@ export default {
   records_today: 'Today',
   records_yesterday: 'Yesterday',
 
+  problem_batch_needs_area: '%{name} has no area to share %{label} by. Enter its area above.',
+  problem_batch_not_shared:
+    '%{label} cannot be shared out by area on this form. Record each field by itself.',
   problem_camera_denied:
     'The camera is not allowed for this app. Choose a photo from the gallery, or allow the camera in the device’s settings.',
   problem_camera_unavailable: 'This device has no camera. Choose a photo from the gallery.',

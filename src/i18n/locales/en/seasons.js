@@ -31,6 +31,12 @@ export default {
   season_area: 'Area planted',
   season_by_date: 'Let its date decide',
   season_duplicate: 'The same planting again, so it is counted once.',
+  season_load_alike: 'Same weight and moisture as an earlier record that day. Both count.',
+  season_load_count: 'It is a separate load',
+  season_load_repeated: {
+    one: '1 load was entered twice, and counts once.',
+    other: '%{count} loads were entered twice, and count once.',
+  },
   season_earlier: 'Earlier seasons',
   season_gone: 'This season has changed or its records were deleted. Open it again from its field.',
   season_harvested: 'Harvested',

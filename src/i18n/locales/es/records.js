@@ -8,8 +8,12 @@ export default {
   fill_asset_from_gps: 'Está en este campo.',
   fill_asset_needed: 'Elija dónde se hizo el trabajo.',
   fill_assets: 'Campos',
-  fill_batch_harvest:
-    'Los pesos que escriba se copian a cada campo, no se reparten. Registre la cosecha de cada campo por separado salvo que sean iguales.',
+  fill_batch_choose: 'Totales que se reparten por superficie',
+  fill_batch_choose_hint:
+    'Los demás van a cada campo tal como se escriben. Este dispositivo recuerda su elección.',
+  fill_batch_shared:
+    'Escriba el total de todos los campos, que se repartirá por superficie: %{labels}.',
+  fill_change_sharing: 'Cambiar superficies o reparto',
   fill_batch_hint: 'Cada uno tendrá su registro, con cantidades según su superficie.',
   fill_batch_total: '%{count} campos',
   fill_build_form: 'Crear un formulario',
@@ -133,6 +137,9 @@ export default {
   records_today: 'Hoy',
   records_yesterday: 'Ayer',
 
+  problem_batch_needs_area: '%{name} no tiene superficie para repartir %{label}. Escríbala arriba.',
+  problem_batch_not_shared:
+    'En este formulario, %{label} no se puede repartir por superficie. Registre cada campo por separado.',
   problem_camera_denied:
     'La aplicación no tiene permiso de cámara. Elija una foto de la galería o permita la cámara en los ajustes del dispositivo.',
   problem_camera_unavailable: 'Este dispositivo no tiene cámara. Elija una foto de la galería.',

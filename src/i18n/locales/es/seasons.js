@@ -30,6 +30,12 @@ export default {
   season_area: 'Superficie sembrada',
   season_by_date: 'Que decida su fecha',
   season_duplicate: 'Es la misma siembra, y se cuenta una vez.',
+  season_load_alike: 'Mismo peso y humedad que un registro anterior de ese día. Cuentan los dos.',
+  season_load_count: 'Es otra carga',
+  season_load_repeated: {
+    one: '1 carga se anotó dos veces y cuenta una sola.',
+    other: '%{count} cargas se anotaron dos veces y cuentan una sola.',
+  },
   season_earlier: 'Campañas anteriores',
   season_gone: 'Esta campaña cambió o se borraron sus registros. Ábrela de nuevo desde su campo.',
   season_harvested: 'Cosechado',

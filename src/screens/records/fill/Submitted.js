@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { settleAnswers } from '../../../../rules/forms/record.js';
 import { isTreatedArea } from '../../../../rules/records/areas.js';
 import { placesOf } from '../../../../rules/records/paths.js';
+import { meantTotals } from '../../../../rules/records/totals.js';
 import Banner from '../../../components/Banner.js';
 import Button from '../../../components/Button.js';
 import Card from '../../../components/Card.js';
@@ -27,7 +28,11 @@ const Figures = ({ record, fields }) => (
     <Detail inline label={t('record_time')} value={formatDateTime(record.capturedAt)} />
     {placesOf(fields, record.values)
       .filter(
-        ({ field, answer }) => answer && (field.type === 'calculated' || isTreatedArea(field)),
+        ({ field, answer }) =>
+          answer &&
+          (field.type === 'calculated' ||
+            isTreatedArea(field) ||
+            meantTotals(fields).includes(field)),
       )
       .map((place) => (
         <Detail

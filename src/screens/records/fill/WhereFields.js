@@ -6,7 +6,6 @@ import { isTreatedArea } from '../../../../rules/records/areas.js';
 import { placesOf } from '../../../../rules/records/paths.js';
 import { convert, SYSTEM_UNITS } from '../../../../rules/units.js';
 import AssetPicker from '../../../components/AssetPicker.js';
-import Banner from '../../../components/Banner.js';
 import Button from '../../../components/Button.js';
 import { t } from '../../../i18n/i18n.js';
 import theme from '../../../themes/theme.js';
@@ -26,7 +25,7 @@ const moveTypedArea = ({ answers, details, unitSystem }, assetId) =>
     });
 
 /** The asset of a record, or the several fields of one job. */
-const WhereFields = ({ form, opened: { version, stored, editing, assetRequired } }) => {
+const WhereFields = ({ form, opened: { stored, editing, assetRequired } }) => {
   const { details } = form;
   const { field, fieldState } = useController({ control: details.control, name: 'assetIds' });
   const ids = field.value;
@@ -69,9 +68,6 @@ const WhereFields = ({ form, opened: { version, stored, editing, assetRequired }
         />
       )}
       {ids.length > 1 && <BatchAreas form={form} />}
-      {ids.length > 1 && version.category === 'harvest' && (
-        <Banner tone='warning' message={t('fill_batch_harvest')} />
-      )}
     </View>
   );
 };

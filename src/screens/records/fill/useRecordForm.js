@@ -68,6 +68,7 @@ const useRecordForm = (opened, scrollRef) => {
   const read = () => ({
     id: first.id,
     templateVersionId: version.id,
+    base: first.base,
     ...answers.read(),
     ...inputOf(getValues(), first, unitSystem),
   });
@@ -84,7 +85,18 @@ const useRecordForm = (opened, scrollRef) => {
     }),
   );
 
-  return { answers, details, assets, areaHa, unitSystem, read, autosave, begun, saveError };
+  return {
+    version,
+    answers,
+    details,
+    assets,
+    areaHa,
+    unitSystem,
+    read,
+    autosave,
+    begun,
+    saveError,
+  };
 };
 
 export default useRecordForm;
