@@ -40,14 +40,17 @@ const addRuns = (runs, ring, ringIndex) => {
   }
 };
 
+// The edges of a run that are not wholly to one side of a box.
 const edgesReaching = (ring, run, box) => {
+  const { 0: west, 1: south, 2: east, 3: north } = box;
   const edges = [];
-  for (let i = run[5]; i < run[6]; i += 1) {
-    const a = ring[i];
-    const b = ring[i + 1];
-    if ((a[0] < box[0] && b[0] < box[0]) || (a[0] > box[2] && b[0] > box[2])) continue;
-    if ((a[1] < box[1] && b[1] < box[1]) || (a[1] > box[3] && b[1] > box[3])) continue;
-    edges.push(i);
+  let { 0: lastX, 1: lastY } = ring[run[5]];
+  for (let i = run[5], end = run[6]; i < end; i += 1) {
+    const { 0: x, 1: y } = ring[i + 1];
+    const isBeside = x < west ? lastX < west : x > east && lastX > east;
+    if (!isBeside && !(y < south ? lastY < south : y > north && lastY > north)) edges.push(i);
+    lastX = x;
+    lastY = y;
   }
   return edges;
 };

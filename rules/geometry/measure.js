@@ -47,9 +47,12 @@ const geodesicRingArea = (ring) => {
   return Math.abs(polygon.Compute(false, true).area);
 };
 
+// Positions to hand to Turf, used again for every ring: making them costs more than its sum.
+const scratch = [];
+
 // Turf measures on a sphere, with edges that are straight only near its equator. So the rings are
 // first carried there by a map that keeps their WGS84 area and keeps geodesics straight.
-const localArea = (rings, box) => {
+const localRingArea = (box) => {
   const lon = (box[0] + box[2]) / 2;
   const lat = (box[1] + box[3]) / 2;
   const scale = metresPerDegree(lat);
@@ -57,22 +60,31 @@ const localArea = (rings, box) => {
   const perLat = scale[1] / TURF_METRES_PER_DEGREE;
   const narrowing = perLat * Math.sin(lat * RADIANS) * RADIANS;
   const bend = (perLon * Math.sin(lat * RADIANS) * RADIANS) / 2;
-  const coordinates = rings.map((ring) => {
-    const moved = new Array(ring.length);
+  return (ring) => {
+    while (scratch.length < ring.length) scratch.push([NaN, NaN]);
     for (let i = 0; i < ring.length; i += 1) {
-      const dx = ring[i][0] - lon;
-      const dy = ring[i][1] - lat;
-      moved[i] = [dx * (perLon - narrowing * dy), dy * perLat + bend * dx * dx];
+      const position = ring[i];
+      const dx = position[0] - lon;
+      const dy = position[1] - lat;
+      const moved = scratch[i];
+      moved[0] = dx * (perLon - narrowing * dy);
+      moved[1] = dy * perLat + bend * dx * dx;
     }
-    return moved;
-  });
-  return sphericalArea({ type: 'Polygon', coordinates });
+    return sphericalArea({ type: 'Polygon', coordinates: [scratch.slice(0, ring.length)] });
+  };
 };
 
-const partArea = (rings, box) =>
-  box[2] - box[0] < LOCAL_SHAPE && box[3] - box[1] < LOCAL_SHAPE
-    ? localArea(rings, box)
-    : rings.map(geodesicRingArea).reduce((left, hole) => left - hole);
+const areaM2 = (parts, box) => {
+  const isLocal = box[2] - box[0] < LOCAL_SHAPE && box[3] - box[1] < LOCAL_SHAPE;
+  const ringArea = isLocal ? localRingArea(box) : geodesicRingArea;
+  let total = 0;
+  parts.forEach((rings) =>
+    rings.forEach((ring, i) => {
+      total += i ? -ringArea(ring) : ringArea(ring);
+    }),
+  );
+  return Math.max(0, total);
+};
 
 const NOTHING = { areaHa: null, lengthM: null, west: null, south: null, east: null, north: null };
 
@@ -81,10 +93,8 @@ export const measure = (geometry) => {
   const kind = kindOf(geometry);
   const box = kind && boxOfPaths(pathsOf(geometry));
   if (!box || !Number.isFinite(box[0])) return { ...NOTHING };
-  let squareM = 0;
-  if (kind === 'polygon') for (const rings of partsOf(geometry)) squareM += partArea(rings, box);
   return {
-    areaHa: kind === 'polygon' ? Math.max(0, squareM) / 10000 : null,
+    areaHa: kind === 'polygon' ? areaM2(partsOf(geometry), box) / 10000 : null,
     lengthM: kind === 'line' ? perimeterM(geometry) : null,
     west: box[0],
     south: box[1],

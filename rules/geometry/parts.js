@@ -35,3 +35,26 @@ export const pathsOf = (geometry) => {
 
 /** Whether two positions are the same place, whatever their heights. */
 export const samePosition = (a, b) => a[0] === b[0] && a[1] === b[1];
+
+/** Maps a list and drops the falsy results. Gives back the same list if nothing changed. */
+export const mapChanged = (list, change) => {
+  let changed = null;
+  for (let i = 0; i < list.length; i += 1) {
+    const item = change(list[i], i);
+    if (!item || item !== list[i]) changed ??= list.slice(0, i);
+    if (item) changed?.push(item);
+  }
+  return changed ?? list;
+};
+
+/** A path without the positions that repeat the one before; the same list if none does. */
+export const withoutRepeats = (path) => {
+  let lastX = NaN;
+  for (let i = 0; i < path.length; i += 1) {
+    const x = path[i][0];
+    if (x === lastX && path[i][1] === path[i - 1][1])
+      return path.filter((position, at) => !at || !samePosition(position, path[at - 1]));
+    lastX = x;
+  }
+  return path;
+};

@@ -1,8 +1,8 @@
-import { fromParts, kindOf, partsOf, samePosition } from './parts.js';
+import { fromParts, kindOf, mapChanged, partsOf, samePosition, withoutRepeats } from './parts.js';
 import { fault } from './ringFaults.js';
 import { signedArea } from './tidyRings.js';
 import { resolveTouches } from './tidyTouches.js';
-import { findFault } from './validity.js';
+import { findFault, findUnrepeatingFault } from './validity.js';
 
 // No reading of these has one meaning.
 const HOPELESS = ['empty', 'bad_position', 'date_line'];
@@ -10,26 +10,10 @@ const HOPELESS = ['empty', 'bad_position', 'date_line'];
 /** The faults of edges that really cross, which only a repair or the editor can mend. */
 export const REPAIRABLE = ['crosses_itself', 'edges_cross'];
 
-const repeatsVertex = (path) => {
-  for (let i = 1; i < path.length; i += 1) {
-    if (path[i][0] === path[i - 1][0] && path[i][1] === path[i - 1][1]) return true;
-  }
-  return false;
-};
-
 // Each of these gives back the list that it was given if there is nothing to tidy.
-const withoutRepeats = (path) =>
-  repeatsVertex(path) ? path.filter((p, i) => !i || !samePosition(p, path[i - 1])) : path;
-
 const closed = (ring) => (samePosition(ring[0], ring.at(-1)) ? ring : [...ring, ring[0]]);
 
 const wound = (ring, isHole) => (signedArea(ring) < 0 === isHole ? ring : [...ring].reverse());
-
-const mapChanged = (list, change) => {
-  const changed = list.map(change).filter(Boolean);
-  const same = changed.length === list.length && changed.every((item, i) => item === list[i]);
-  return same ? list : changed;
-};
 
 const tidyPart = (rings) =>
   rings[0]?.length
@@ -66,7 +50,7 @@ export const tidy = (given) => {
   const parts = mapChanged(written, TIDY_PART[kind]);
   if (!parts.length) return { geometry: given, fault: findFault(given) };
   const geometry = fromParts(kind, parts);
-  const found = findFault(geometry);
+  const found = findUnrepeatingFault(geometry);
   if (!found) return { geometry, tidied: parts !== written };
   return kind === 'polygon' && !HOPELESS.includes(found.kind)
     ? rebuild(geometry, found)

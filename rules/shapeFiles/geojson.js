@@ -1,19 +1,9 @@
 import Problem from '../problem.js';
+import { parseAroundLists, parseJson } from './geojsonText.js';
 import { checkFeatureCount } from './limits.js';
 import { plainProperties } from './properties.js';
 
 const isGeometry = (item) => Boolean(item?.type && (item.coordinates ?? item.geometries));
-
-const parse = (text) => {
-  try {
-    return JSON.parse(text);
-  } catch (error) {
-    const count = (mark) => text.split(mark).length;
-    if (count('{') > count('}')) throw new Problem('import_cut_short');
-    if (/}\s*\n\s*{/.test(text)) throw new Problem('import_wrong_kind', { kind: 'JSON Lines' });
-    throw new Problem('import_bad_json', { reason: error.message.slice(0, 120) });
-  }
-};
 
 const itemsOf = (json) => {
   if (json.type === 'Topology') throw new Problem('import_wrong_kind', { kind: 'TopoJSON' });
@@ -40,10 +30,29 @@ const featureOf = (item) => {
   return { geometry: item?.geometry, properties };
 };
 
-/** Reads a collection, a feature, a bare geometry or a list of them into one layer. */
+const readList = (list, text) => {
+  try {
+    return JSON.parse(list);
+  } catch {
+    // The whole text has the same fault, and names its place in the file.
+    return parseJson(text);
+  }
+};
+
+/**
+ * Reads a collection, a feature, a bare geometry or a list of them into one layer. A feature whose
+ * coordinates are still as `written` has their `text`, and `read()` to parse it.
+ */
 export const readGeoJson = (text) => {
-  const json = parse(text);
+  const { json, lists } = parseAroundLists(text) ?? { json: parseJson(text), lists: [] };
   const items = itemsOf(json);
   checkFeatureCount(items.length);
-  return { features: items.map(featureOf), system: systemOf(json.crs ?? items[0]?.geometry?.crs) };
+  const features = items.map((item) => {
+    const feature = featureOf(item);
+    const index = feature.geometry?.coordinates;
+    const list = typeof index === 'number' && lists[index];
+    if (list) feature.written = { text: list, read: () => readList(list, text) };
+    return feature;
+  });
+  return { features, system: systemOf(json.crs ?? items[0]?.geometry?.crs) };
 };

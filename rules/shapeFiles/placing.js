@@ -1,10 +1,18 @@
 import Problem from '../problem.js';
 
-const firstPosition = (geometry) => {
+const firstPosition = ({ geometry, written }) => {
+  if (written) {
+    const end = written.text.indexOf(']');
+    const [x, y] = written.text.slice(written.text.lastIndexOf('[', end) + 1, end).split(',');
+    return [Number(x), Number(y)];
+  }
   let list = (geometry?.geometries?.[0] ?? geometry)?.coordinates;
   while (Array.isArray(list?.[0])) [list] = list;
   return Array.isArray(list) ? [Number(list[0]), Number(list[1])] : [NaN, NaN];
 };
+
+// Enough features, spread through the file, to tell what most of its coordinates are like.
+const SAMPLED = 200;
 
 const isLarge = ([x, y]) => Math.abs(x) > 360 || Math.abs(y) > 360;
 const isSwapped = ([x, y]) => Math.abs(x) <= 90 && Math.abs(y) > 90 && Math.abs(y) <= 180;
@@ -16,8 +24,11 @@ const isSwapped = ([x, y]) => Math.abs(x) <= 90 && Math.abs(y) > 90 && Math.abs(
 export const placeLayer = async ({ features, system }, chosen) => {
   const stated = chosen ?? system;
   const projection = stated && (await import('./projection.js')).projectionOf(stated.trim());
-  const positions = features
-    .map(({ geometry }) => firstPosition(geometry))
+  const placeable = features.filter(({ geometry }) => geometry);
+  const stride = Math.ceil(placeable.length / SAMPLED);
+  const positions = placeable
+    .filter((_, i) => i % stride === 0)
+    .map(firstPosition)
     .filter(([x, y]) => Number.isFinite(x + y));
   const most = (test) => positions.filter(test).length > positions.length / 2;
   const details = {

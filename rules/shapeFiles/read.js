@@ -3,13 +3,16 @@ import { columnsOf } from './columns.js';
 import { readLayers, stepWithin } from './layers.js';
 import { checkFeatureCount, checkFileSize } from './limits.js';
 import { placeLayer } from './placing.js';
+import { createThinner } from './preview.js';
 import { shapesOf } from './shapes.js';
 import { encodingNamed } from './text.js';
 
 const UNREADABLE_LETTER = '\ufffd';
 
-const isGarbled = ({ properties, folders = [] }) =>
-  `${Object.values(properties)}${folders}`.includes(UNREADABLE_LETTER);
+const isUnreadable = (value) => typeof value === 'string' && value.includes(UNREADABLE_LETTER);
+
+const isGarbled = ({ properties, folders }) =>
+  Object.values(properties).some(isUnreadable) || folders?.some(isUnreadable);
 
 // In an archive of several layers, their paths stand for folders: machinery software writes
 // grower/farm/field.shp.
@@ -45,26 +48,27 @@ export const readShapeFile = async (bytes, { system, encoding, step = () => {} }
 
   const total = layers.reduce((sum, layer) => sum + layer.features.length, 0);
   const [features, shapes, skipped, systems] = [[], [], [], new Map()];
+  const thin = createThinner(total);
   let counted = total;
+  const add = (feature, folders, project) => {
+    const { properties } = feature;
+    const index = features.push({ properties, folders }) - 1;
+    const found = shapesOf(feature, project, thin);
+    const points = found.filter(({ kind }) => kind === 'point');
+    // Each point becomes an asset of its own, so each counts against the limit.
+    counted += Math.max(points.length - 1, 0);
+    checkFeatureCount(counted);
+    if (points.length > 1) points.forEach((shape, i) => Object.assign(shape, { point: i + 1 }));
+    found.forEach((shape, i) => {
+      Object.assign(shape, { id: `${index}.${i}`, index, properties, folders });
+      (shape.fault ? skipped : shapes).push(shape);
+    });
+  };
   for (const layer of layers) {
     const projection = await placeLayer(layer, system);
     if (projection?.project) systems.set(projection.name, projection.approximate);
     for (const feature of layer.features) {
-      const about = {
-        index: features.length,
-        properties: feature.properties,
-        folders: foldersOf(feature, layer, layers),
-      };
-      const found = shapesOf(feature, projection?.project);
-      const points = found.filter(({ kind }) => kind === 'point');
-      // Each point becomes an asset of its own, so each counts against the limit.
-      counted += Math.max(points.length - 1, 0);
-      checkFeatureCount(counted);
-      if (points.length > 1) points.forEach((shape, i) => Object.assign(shape, { point: i + 1 }));
-      found.forEach((shape, i) =>
-        (shape.fault ? skipped : shapes).push({ id: `${about.index}.${i}`, ...about, ...shape }),
-      );
-      features.push(about);
+      add(feature, foldersOf(feature, layer, layers), projection?.project);
       await step(0.5 + features.length / total / 2);
     }
   }

@@ -1,7 +1,8 @@
 import { measure } from '../geometry/measure.js';
-import { fromParts, kindOf, partsOf } from '../geometry/parts.js';
+import { fromParts, kindOf, mapChanged, partsOf } from '../geometry/parts.js';
 import { fault } from '../geometry/ringFaults.js';
 import { tidy } from '../geometry/tidy.js';
+import { JsonText } from '../jsonText.js';
 import { checkDepth } from './limits.js';
 
 const LISTS_IN_PART = { polygon: 2, line: 1, point: 0 };
@@ -29,7 +30,7 @@ const isPlainPath = (path) => {
 const placed = (coordinates, lists, project) => {
   if (!Array.isArray(coordinates)) return lists ? [placed(null, lists - 1)] : UNREADABLE;
   if (lists === 1 && !project && isPlainPath(coordinates)) return coordinates;
-  if (lists) return coordinates.map((inner) => placed(inner, lists - 1, project));
+  if (lists) return mapChanged(coordinates, (inner) => placed(inner, lists - 1, project));
   const x = numberOf(coordinates[0]);
   const y = numberOf(coordinates[1]);
   return project ? project(x, y) : [x, y];
@@ -48,22 +49,42 @@ const gather = (geometry, found, project, depth) => {
   return found;
 };
 
-const shapeOf = (kind, parts) => {
-  const shape = tidy(fromParts(kind, parts));
-  return shape.fault ? { kind, ...shape } : { kind, ...shape, size: measure(shape.geometry) };
+// Writing numbers out costs as much as reading them, so the file's own text is kept where it can be.
+const textOf = (geometry, source, written) => {
+  const sourceParts = written && partsOf(source);
+  if (!written || !partsOf(geometry).every((part, i) => part === sourceParts[i]))
+    return new JsonText(JSON.stringify(geometry));
+  const list = geometry.type === source.type ? written.text : written.text.slice(1, -1);
+  return new JsonText(`{"type":"${geometry.type}","coordinates":`, list, '}');
 };
 
 /**
  * What a feature holds, tidied and measured: its polygons as one shape, its lines as another, and
- * each point by itself. A shape has `{ kind, geometry, size, tidied }`, or a `fault`.
+ * each point by itself. A shape has its `kind`, `size`, whether it was `tidied`, its `geometry` as a
+ * JsonText and the `outline` that `thin` makes of it; or else a `fault` and a plain `geometry`.
  */
-export const shapesOf = (feature, project) => {
-  if (feature.fault) return [{ fault: fault(feature.fault) }];
-  const found = gather(feature.geometry, { polygon: [], line: [], point: [] }, project, 1);
-  const shapes = ['polygon', 'line']
-    .filter((kind) => found[kind].length)
-    .map((kind) => shapeOf(kind, found[kind]))
-    .concat(found.point.map((position) => shapeOf('point', [position])));
+export const shapesOf = ({ geometry: given, written, fault: unreadable }, project, thin) => {
+  if (unreadable) return [{ fault: fault(unreadable) }];
+  const source = written ? { type: given.type, coordinates: written.read() } : given;
+  const found = gather(source, { polygon: [], line: [], point: [] }, project, 1);
+  const shapes = [];
+  const add = (kind, parts) => {
+    const { geometry, tidied, fault: flaw } = tidy(fromParts(kind, parts));
+    shapes.push(
+      flaw
+        ? { kind, geometry, fault: flaw }
+        : {
+            kind,
+            tidied,
+            size: measure(geometry),
+            geometry: textOf(geometry, source, !tidied && written),
+            outline: thin(geometry),
+          },
+    );
+  };
+  if (found.polygon.length) add('polygon', found.polygon);
+  if (found.line.length) add('line', found.line);
+  for (const position of found.point) add('point', [position]);
   if (found.unsupported) shapes.push({ fault: fault('unsupported') });
   return shapes.length ? shapes : [{ fault: fault('empty') }];
 };

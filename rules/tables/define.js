@@ -31,6 +31,28 @@ const STORAGE = { boolean: 'flag', string: 'plain', number: 'plain', enum: 'plai
 const storageOf = ({ def }) =>
   def.innerType ? storageOf(def.innerType) : (STORAGE[def.type] ?? 'json');
 
+// Rows that are saved together share most of their values, and each value is checked once.
+const parseRows = ({ schema, columns, lists }, count, valueAt) => {
+  const parseRow = (i) =>
+    schema.parse(Object.fromEntries(columns.map((column) => [column, valueAt(i, column)])));
+  const first = parseRow(0);
+  const rows = Array.from({ length: count }, () => ({ ...first }));
+  for (const column of columns) {
+    const values = rows.map((_, i) => valueAt(i, column));
+    const distinct = [...new Set(values)];
+    if (distinct.length === 1) continue;
+    lists[column] ??= z.array(schema.shape[column]);
+    const { data, error } = lists[column].safeParse(distinct);
+    // A row's own error names the field.
+    if (error) return rows.map((_, i) => parseRow(i));
+    const outcomes =
+      distinct.length < count && new Map(distinct.map((value, i) => [value, data[i]]));
+    for (let i = 0; i < count; i += 1)
+      rows[i][column] = outcomes ? outcomes.get(values[i]) : data[i];
+  }
+  return rows;
+};
+
 /**
  * Declares a synced table for both app and server.
  *
@@ -59,9 +81,13 @@ export const defineTable = ({
   const shape = { ...SHARED_FIELDS, ...fields };
   const columns = Object.keys(shape);
   const stored = (kind) => columns.filter((column) => storageOf(shape[column]) === kind);
+  const schema = z.object(shape);
+  const lists = {};
   return {
     name,
-    schema: z.object(shape),
+    schema,
+    /** What `schema.parse` gives or throws for each of `count` rows of `valueAt(row, column)`. */
+    parseRows: (count, valueAt) => parseRows({ schema, columns, lists }, count, valueAt),
     columns,
     jsonColumns: stored('json'),
     flagColumns: stored('flag'),

@@ -3,7 +3,7 @@ import { linksUnder } from '../../rules/sync.js';
 import { TABLES } from '../../rules/tables/index.js';
 import { readLocalValue, writeLocalValue } from './localValues.js';
 import { markPending } from './outbox.js';
-import { findRows, LIST, storeRows } from './rows.js';
+import { findRows, LIST, writeRows } from './rows.js';
 
 const after = (stamp) => (stamp ? Date.parse(stamp) + 1 : 0);
 
@@ -25,21 +25,21 @@ const idsWhere = async (tx, table, condition, params) =>
 export const withChanges = (tx, { orgId, deviceId, now }) => {
   const put = async (table, patches, tombstoneChange) => {
     if (!patches.length) return [];
-    const stored = await findRows(tx, table, patches.map(({ id }) => id).filter(Boolean));
+    const named = patches.map(({ id }) => id).filter(Boolean);
+    const stored = named.length ? await findRows(tx, table, named) : [];
     const storedById = new Map(stored.map((row) => [row.id, row]));
     const updatedAt = await nextStamp(tx, now(), stored);
     // `deviceId` names the device of the row's content, which a delete or restore leaves alone.
     const stamp = tombstoneChange ? { updatedAt } : { orgId, deviceId, updatedAt };
-    const rows = patches.map((patch) =>
-      TABLES[table].schema.parse({
-        ...storedById.get(patch.id),
-        ...patch,
-        id: patch.id ?? newId(),
-        ...stamp,
-      }),
-    );
-    await storeRows(tx, table, JSON.stringify(rows));
-    const bases = rows.map(({ id }) => [id, storedById.get(id)?.updatedAt ?? null]);
+    const ids = patches.map(({ id }) => id ?? newId());
+    const before = ids.map((id) => storedById.get(id));
+    const rows = TABLES[table].parseRows(patches.length, (i, column) => {
+      if (column === 'id') return ids[i];
+      if (column in stamp) return stamp[column];
+      return column in patches[i] ? patches[i][column] : before[i]?.[column];
+    });
+    await writeRows(tx, table, rows);
+    const bases = ids.map((id, i) => [id, before[i]?.updatedAt ?? null]);
     await markPending(tx, table, bases, tombstoneChange);
     return rows;
   };

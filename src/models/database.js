@@ -1,8 +1,15 @@
 import { buildDeferredIndexes } from './deferredIndexes.js';
 import migrations from './migrations/index.js';
 
-// Bulk writes spend most of their time on statement journals and checkpoints without these.
-const PRAGMAS = ['temp_store = MEMORY', 'wal_autocheckpoint = 8000', 'cache_size = -8000'];
+const PRAGMAS = [
+  // A field's row is about 2 KB, so smaller pages are half empty. Only a new file takes this up.
+  'page_size = 16384',
+  'journal_mode = WAL',
+  // Bulk writes spend most of their time on statement journals and checkpoints without these.
+  'temp_store = MEMORY',
+  'wal_autocheckpoint = 2000',
+  'cache_size = -8000',
+];
 
 const readerOn = (run) => ({
   all: run,

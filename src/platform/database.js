@@ -1,7 +1,7 @@
 import { openAsync } from '@op-engineering/op-sqlite';
 
 // In a browser, WAL needs the exclusive lock. FULL keeps a saved record through a dead battery.
-const PRAGMAS = ['locking_mode = EXCLUSIVE', 'journal_mode = WAL', 'synchronous = FULL'];
+const PRAGMAS = ['locking_mode = EXCLUSIVE', 'synchronous = FULL'];
 
 /** A driver for the SQLite file of this name: in the app's folder, or in a browser's private files. */
 const openDriver = async (name) => {

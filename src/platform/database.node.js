@@ -3,7 +3,6 @@ import Sqlite from 'better-sqlite3';
 /** The local database's driver on real SQLite in Node. */
 const sqliteDriver = (file = ':memory:') => {
   const sqlite = new Sqlite(file);
-  sqlite.pragma('journal_mode = WAL');
   return {
     run: async (sql, params) => {
       const statement = sqlite.prepare(sql);

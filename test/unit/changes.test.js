@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { TABLES } from '../../rules/tables/index.js';
-import { findRow } from '../../src/models/rows.js';
+import { findRow, selectRows } from '../../src/models/rows.js';
 import localWorkspace from '../support/localWorkspace.js';
 
 const pendingCount = async ({ db }) => (await db.get('SELECT count(*) AS n FROM outbox')).n;
@@ -55,4 +55,25 @@ test('a restore undoes its own deletion and no earlier one', async () => {
   });
   const live = await workspace.db.all('SELECT name FROM assets WHERE deleted = 0 ORDER BY name');
   assert.deepEqual(live, [{ name: 'Home' }, { name: 'Kept' }]);
+});
+
+test('rows saved together are each checked, and stored as they are returned', async () => {
+  const workspace = await localWorkspace();
+  const save = (rows) => workspace.write((tx) => tx.save('assets', rows));
+  const patches = Array.from({ length: 1700 }, (_, i) => ({
+    level: 'farm',
+    name: ` ${i % 7} `,
+    west: i / 3,
+    properties: i % 2 ? { i } : undefined,
+  }));
+  const rows = await save(patches);
+  assert.deepEqual([rows[8].name, rows[8].properties], ['1', null]);
+  assert.deepEqual(
+    await selectRows(workspace.db, 'assets', 'SELECT * FROM assets ORDER BY west'),
+    rows,
+  );
+  await assert.rejects(
+    save([...patches, { level: 'farm', name: ' ' }]),
+    ({ issues }) => issues[0].path[0] === 'name',
+  );
 });

@@ -178,3 +178,21 @@ test('validity agrees with jsts on long rings with one vertex moved', () => {
   }
   assert.equal(answers.size, 2);
 });
+
+test('validity agrees with jsts on rings that go round a middle, once or more and not always forwards', () => {
+  const random = seededRandom(5);
+  const answers = new Set();
+  for (let run = 0; run < 3000; run += 1) {
+    const [corners, laps] = [5 + Math.floor(random() * 12), [1, -1, 1, 2][run % 4]];
+    const geometry = polygonOf(
+      Array.from({ length: corners }, (_, i) => {
+        const angle = ((i + random() * (run % 3)) / corners) * 2 * Math.PI * laps;
+        const reach = 2 + random() * 6;
+        return [Math.round(reach * Math.cos(angle)), Math.round(reach * Math.sin(angle))];
+      }),
+    );
+    answers.add(validInJsts(geometry));
+    assert.equal(!findFault(geometry), validInJsts(geometry), JSON.stringify(geometry));
+  }
+  assert.equal(answers.size, 2);
+});

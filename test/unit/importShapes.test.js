@@ -95,12 +95,12 @@ test('an update changes the matching field in place, and undo puts it back', asy
 
 test('a cancelled or refused import leaves nothing behind', async () => {
   const workspace = await localWorkspace();
-  const many = Array.from({ length: 250 }, (_, i) => owned(`${i}`, 'East', i * 5));
+  const many = Array.from({ length: 600 }, (_, i) => owned(`${i}`, 'East', i * 5));
   let steps = 0;
   const signal = {
     get aborted() {
       steps += 1;
-      return steps > 2;
+      return steps > 1;
     },
   };
   await assert.rejects(bringIn(workspace, geojson(many), {}, { signal }), { code: 'cancelled' });
@@ -112,4 +112,28 @@ test('a cancelled or refused import leaves nothing behind', async () => {
     [await treeOf(workspace), await workspace.db.all('SELECT * FROM outbox')],
     [[], []],
   );
+});
+
+test('the stored geometry is the same compact JSON however the file lays it out', async () => {
+  const ring = square(0, 0);
+  const plain = geojson([feature({ name: 'A', Farm: 'East' }, [ring])]);
+  const other = (coordinates, type, more) =>
+    geojson([feature({ name: 'A', Farm: 'East', ...more }, coordinates, type)]);
+  for (const text of [
+    plain,
+    JSON.stringify(JSON.parse(plain), null, '\t').replaceAll('\n', '\r\n'),
+    plain.replaceAll(',', ', '),
+    other([[ring]], 'MultiPolygon'),
+    other([[ring], []], 'MultiPolygon'),
+    other([[...ring].reverse()]),
+    other([ring.map((position) => [...position, 300])]),
+    other([ring.map((position) => position.map(String))]),
+    other([ring], 'Polygon', { coordinates: [[1, 2]], 'a "coordinates': [[3, 4]] }),
+  ]) {
+    const workspace = await localWorkspace();
+    await bringIn(workspace, text);
+    assert.deepEqual(await workspace.db.all("SELECT geometry FROM assets WHERE level = 'field'"), [
+      { geometry: JSON.stringify({ type: 'Polygon', coordinates: [ring] }) },
+    ]);
+  }
 });

@@ -114,6 +114,7 @@ test('a bad file names its cause', async () => {
     ['empty_file', ''],
     ['cut_short', THREE_AND_A_BROKEN.slice(0, -30)],
     ['cut_short', kml(placemark('A', FIELD)).slice(0, -20)],
+    ['bad_json', THREE_AND_A_BROKEN.replace('42.004]', '42.0.4]')],
     ['wrong_kind', '<gpx></gpx>'],
     ['not_geojson', '{"a":1}'],
     ['no_features', geojson([])],

@@ -1,6 +1,5 @@
 import { memo, useMemo } from 'react';
 import { growBox } from '../../../rules/geometry/plane.js';
-import { previewGeometries } from '../../../rules/shapeFiles/preview.js';
 import { totalsOf } from '../../../rules/shapeFiles/read.js';
 import MapView from '../../components/map/MapView.js';
 
@@ -9,7 +8,10 @@ const MARGIN_M = 10;
 
 /** The `drafts` that are ticked among a file's `shapes`, over what is already on the map. */
 const PreviewMap = ({ shapes, drafts }) => {
-  const geometries = useMemo(() => previewGeometries(shapes), [shapes]);
+  const geometries = useMemo(
+    () => new Map(shapes.map(({ id, outline }) => [id, outline])),
+    [shapes],
+  );
   const bbox = useMemo(() => totalsOf(shapes).bbox, [shapes]);
   const shown = useMemo(
     () =>

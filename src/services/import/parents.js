@@ -1,9 +1,11 @@
-import { boxOfPaths, indexBoxes } from '../../../rules/geometry/boxes.js';
+import { indexBoxes } from '../../../rules/geometry/boxes.js';
 import { contains } from '../../../rules/geometry/hit.js';
 import { pathsOf } from '../../../rules/geometry/parts.js';
 import { boundsOf, canSitUnder, checkPlacement } from '../../../rules/hierarchy.js';
 import { newId } from '../../../rules/ids.js';
+import { parsed } from '../../../rules/jsonText.js';
 import Problem from '../../../rules/problem.js';
+import { totalsOf } from '../../../rules/shapeFiles/read.js';
 import { foldText } from '../../../rules/text.js';
 import { assetsInBox, listAssets, parentChain } from '../../models/assets.js';
 import { findRow } from '../../models/rows.js';
@@ -62,7 +64,8 @@ export const openParents = async (tx, parentId) => {
 };
 
 // A zone often shares its edges with its field, so its middle says more than a corner.
-const spotOn = ({ geometry, size }) => {
+const spotOn = (draft) => {
+  const [geometry, size] = [parsed(draft.geometry), draft.size];
   const middle = [(size.west + size.east) / 2, (size.south + size.north) / 2];
   const [path] = pathsOf(geometry);
   return contains(geometry, middle) ? middle : path[Math.floor(path.length / 2)];
@@ -70,7 +73,7 @@ const spotOn = ({ geometry, size }) => {
 
 /** Gives `fieldOf(draft)` for these drafts: the smallest field that it lies in, if any. */
 export const openFields = async (tx, drafts) => {
-  const around = drafts.length ? await assetsInBox(tx, boxOfPaths([drafts.map(spotOn)])) : [];
+  const around = drafts.length ? await assetsInBox(tx, totalsOf(drafts).bbox) : [];
   const fields = around.filter(({ level }) => level === 'field');
   if (!fields.length) return () => undefined;
   const index = indexBoxes(fields.map(boundsOf));

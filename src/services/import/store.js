@@ -4,7 +4,7 @@ import { findRows } from '../../models/rows.js';
 import { keepEarlier } from '../shapes.js';
 import { openFields, openParents } from './parents.js';
 
-const BATCH = 100;
+const BATCH = 500;
 
 const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
