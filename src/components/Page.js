@@ -3,13 +3,16 @@ import theme from '../themes/theme.js';
 import Header from './Header.js';
 import Screen from './Screen.js';
 
-/** A scrolling column of spaced content. `flush` drops the padding, for rows. Other props are Header's. */
-const Page = ({ footer, flush, scrollRef, children, ...header }) => (
+/**
+ * A scrolling column of spaced content. `flush` drops the padding, for rows, and `wide` lets it
+ * fill a desktop. Other props are Header's.
+ */
+const Page = ({ footer, flush, wide, scrollRef, children, ...header }) => (
   <Screen header={<Header {...header} />} footer={footer}>
     <ScrollView
       ref={scrollRef}
       keyboardShouldPersistTaps='handled'
-      contentContainerStyle={[styles.column, !flush && styles.padded]}
+      contentContainerStyle={[styles.column, wide && styles.wide, !flush && styles.padded]}
     >
       {children}
     </ScrollView>
@@ -18,6 +21,7 @@ const Page = ({ footer, flush, scrollRef, children, ...header }) => (
 
 const styles = StyleSheet.create({
   column: { alignSelf: 'center', width: '100%', maxWidth: theme.contentWidth, flexGrow: 1 },
+  wide: { maxWidth: 1400 },
   padded: { gap: theme.space.lg, padding: theme.space.lg, paddingBottom: theme.space.xl },
 });
 
