@@ -8,6 +8,7 @@ export const SYNC_LIMITS = {
   pushBytes: 16 * MB,
   rowBytes: 12 * MB,
   rowDepth: 64,
+  listItems: 20_000,
   pageRows: 5000,
   pageBytes: 2 * MB,
   photoBytes: 20 * MB,

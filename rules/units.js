@@ -37,7 +37,7 @@ const SIZES = {
   temperatureChange: { 'Δ°C': 1, 'Δ°F': 1 / 1.8 },
   pressure: { kPa: 1000, bar: 100000, psi: (POUND * 9.80665) / (FOOT / 12) ** 2 },
   ratio: { '%': 0.01, ppm: 1e-6, 'mg/kg': 1e-6 },
-  count: { seeds: 1, plants: 1 },
+  count: { seeds: 1, plants: 1, count: 1 },
   // A bushel of grain is a weight that depends on the crop, so it converts to nothing by itself.
   bushel: { bu: 1 },
 };

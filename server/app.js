@@ -28,6 +28,12 @@ const POLICY = {
   formAction: ["'none'"],
 };
 
+const refuse = (error, request, reply) => {
+  const problem = describeError(error);
+  if (problem.status >= 500) request.log.error(error);
+  return reply.code(problem.status).send(problem);
+};
+
 /** Builds the server on its database, ready to listen. Closing it closes the database. */
 const createServer = async ({
   trustProxy,
@@ -38,17 +44,19 @@ const createServer = async ({
   ...storage
 }) => {
   const db = await openStore(storage);
-  const app = Fastify({ logger, trustProxy, bodyLimit: 64 * 1024, forceCloseConnections: true });
+  const app = Fastify({
+    logger,
+    trustProxy,
+    bodyLimit: 64 * 1024,
+    forceCloseConnections: true,
+    frameworkErrors: refuse,
+  });
   app.decorate('db', db);
   app.decorateRequest('caller', null);
   app.decorateRequest('member', null);
   app.addHook('onClose', () => db.destroy());
 
-  app.setErrorHandler((error, request, reply) => {
-    const problem = describeError(error);
-    if (problem.status >= 500) request.log.error(error);
-    return reply.code(problem.status).send(problem);
-  });
+  app.setErrorHandler(refuse);
   app.setNotFoundHandler(() => {
     throw new Problem('not_found');
   });

@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { copyStore, tablesOf } from './store/copy.js';
+import { keepAccess } from './store/keepAccess.js';
 import { databaseFile, withStore } from './store/open.js';
 import { startNewEpoch } from './sync/cursor.js';
 
@@ -41,8 +42,8 @@ export const backUp = async (settings, folder) => {
 };
 
 /**
- * Replaces the database with a backup's, and starts a new epoch so that devices resync.
- * Returns the folder in which the replaced database is kept.
+ * Replaces the database with a backup's, but for who has access, and starts a new epoch so that
+ * devices resync. Returns the folder in which the replaced database is kept.
  */
 export const restore = async (settings, folder) => {
   if (!existsSync(databaseFile(folder))) throw new Error(`${folder} is not a Farm Data backup.`);
@@ -56,10 +57,11 @@ export const restore = async (settings, folder) => {
       withStore(settings, async (target) => {
         const tables = await tablesOf(source);
         const kept = await fs.mkdtemp(path.join(settings.dataDir, 'before-restore-'));
-        await withStore({ dataDir: kept }, (aside) =>
-          copyStore({ source: target, target: aside, tables }),
-        );
         await copyFiles(folder, settings.dataDir);
+        await withStore({ dataDir: kept }, async (aside) => {
+          await copyStore({ source: target, target: aside, tables });
+          await keepAccess(aside, source);
+        });
         await startNewEpoch(source);
         await copyStore({ source, target, tables });
         return kept;

@@ -26,6 +26,9 @@ const CATALOGUE = {
 // SQLite, the file system and PostgreSQL each have their own word for it.
 const DISK_FULL = ['SQLITE_FULL', 'ENOSPC', 'EDQUOT', 'EFBIG', '53100'];
 
+// Enough to act on, without a reply that grows with the request.
+export const MOST_FIELDS = 20;
+
 const codeOf = (error) => {
   if (error instanceof Problem) return error.code;
   if (DISK_FULL.includes(error.code)) return 'disk_full';
@@ -41,12 +44,12 @@ export const describeError = (error) => {
   return { ...(error instanceof Problem && error.details), status, code, message };
 };
 
-/** Parses input with a zod schema, or throws a 422 that holds a message per field. */
+/** Parses input with a zod schema, or throws a 422 that holds a message per field, and their `count`. */
 export const parseInput = (schema, input) => {
   const { success, data, error } = schema.safeParse(input ?? {});
   if (success) return data;
   const fields = Object.fromEntries(
-    error.issues.map(({ path, message }) => [path.join('.'), message]),
+    error.issues.slice(0, MOST_FIELDS).map(({ path, message }) => [path.join('.'), message]),
   );
-  throw new Problem('invalid', { fields });
+  throw new Problem('invalid', { fields, count: error.issues.length });
 };

@@ -41,6 +41,28 @@ const FITS = {
   signature: ({ path }) => isText(path, LIMITS.signature),
 };
 
+/** Whether a value is a plain object, as a row of a group is. */
+export const isObject = (value) =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);
+
+const isString = (value) => typeof value === 'string';
+const isStrings = (value) => Array.isArray(value) && value.every(isString);
+const isFigure = (answer) =>
+  isObject(answer) && [answer.unit, answer.text].every((part) => isString(part ?? ''));
+
+const SHAPES = {
+  number: isFigure,
+  sensor: isFigure,
+  multiChoice: isStrings,
+  photo: isStrings,
+  yesNo: FITS.yesNo,
+  location: ({ lat, lon }) => Number.isFinite(lat) && Number.isFinite(lon),
+  signature: ({ path }) => isString(path),
+};
+
+/** Whether an answer, finished or not, is the kind of value that a type of field holds. */
+export const hasShape = (type, answer) => (SHAPES[type] ?? isString)(answer);
+
 /** Whether nothing was answered. Zero and "no" are answers; so is a number that cannot be read. */
 export const isBlank = (answer) => {
   if (answer === undefined || answer === null) return true;

@@ -1,5 +1,5 @@
 import { convert } from '../units.js';
-import { flawOf, isGiven, tidyAnswer } from './answers.js';
+import { flawOf, isGiven, isObject, tidyAnswer } from './answers.js';
 import { evaluate, holds } from './evaluate.js';
 import { answerType, isInput, termsOf } from './fields.js';
 import { answerFrom, CLASH, withoutNoise } from './quantities.js';
@@ -15,11 +15,9 @@ const calculated = (field, formula, scope) => {
   return value === CLASH ? flawed('units_clash') : { value, flaw: null };
 };
 
-const isRow = (row) => typeof row === 'object' && row !== null && !Array.isArray(row);
-
 // A group's own value only says which rows hold an answer, so that typing in a row leaves it be.
 const filledRows = ({ fields }, rows, scope) => {
-  if (!Array.isArray(rows) || !rows.every(isRow)) return flawed('invalid');
+  if (!Array.isArray(rows) || !rows.every(isObject)) return flawed('invalid');
   if (rows.length > LIMITS.rows) return flawed('too_many_rows');
   const inputs = fields.filter(isInput);
   const value = rows.map((row, index) =>

@@ -1,7 +1,8 @@
 import { withoutNoise } from '../forms/quantities.js';
 import { settleAnswers } from '../forms/record.js';
 import Problem from '../problem.js';
-import { withoutTypedArea } from './areas.js';
+import { convert } from '../units.js';
+import { isTreatedArea, withoutTypedArea } from './areas.js';
 import { mapAnswers, placesOf } from './paths.js';
 import { addsUp, meantTotals, totalsOf } from './totals.js';
 
@@ -41,6 +42,20 @@ const checkSums = (fields, whole, parts) => {
       throw new Problem('batch_not_shared', { label: field.label });
     }
   }
+};
+
+/**
+ * A record's `{ values, areaHa }` for work on part of an asset. Where the form asks for the area
+ * worked, that is the answer, and the record keeps the asset's own: seasons need both to add up passes.
+ */
+export const onPart = (fields, values, areaHa) => {
+  const field = areaHa && fields.find((one) => isTreatedArea(one) && one.meaning === 'area');
+  if (!field || !settleAnswers(fields, values, { areaHa }).values[field.key])
+    return { values, areaHa };
+  const { key, unit } = field;
+  return {
+    values: { ...values, [key]: { value: withoutNoise(convert(areaHa, 'ha', unit)), unit } },
+  };
 };
 
 /**

@@ -25,7 +25,7 @@ const read = (pairs, answers) => {
 
 /**
  * Prepares a form's fields for reading by meaning, or gives null if they have none. The function
- * that it returns turns a record's values into `{ top, rows, all(meaning), having(...meanings) }`.
+ * that it returns turns a record's values into `{ top, rows, all, having, lacking }`.
  */
 export const meaningReader = (fields) => {
   const topPairs = keysByMeaning(fields);
@@ -37,9 +37,10 @@ export const meaningReader = (fields) => {
 
   return (values) => {
     const top = read(topPairs, values);
-    const rows = groups.flatMap(([key, pairs]) =>
+    const byGroup = groups.map(([key, pairs]) =>
       Array.isArray(values[key]) ? values[key].map((row) => read(pairs, row)) : [],
     );
+    const rows = byGroup.flat();
     const scopes = [top, ...rows];
     return {
       top,
@@ -51,6 +52,14 @@ export const meaningReader = (fields) => {
         const answers = (scope) => meanings.some((meaning) => meaning in scope);
         const own = rows.filter(answers).map((row) => ({ ...top, ...row }));
         return own.length || !answers(top) ? own : [top];
+      },
+      /** How many rows, or else the top level, have a field with this meaning and leave it blank. */
+      lacking: (meaning) => {
+        const asks = (pairs) => pairs.some(([other]) => other === meaning);
+        const asked = byGroup.filter((_, i) => asks(groups[i][1])).flat();
+        const blank = asked.filter((row) => !(meaning in row)).length;
+        if (blank < asked.length) return blank;
+        return meaning in top ? 0 : blank || Number(asks(topPairs));
       },
     };
   };

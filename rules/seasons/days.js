@@ -1,8 +1,11 @@
 const MINUTE = 60_000;
 export const DAY_MS = 1440 * MINUTE;
 
-/** An instant moved by some milliseconds. */
-export const shifted = (instant, ms) => new Date(Date.parse(instant) + ms).toISOString();
+const [FIRST, LAST] = ['0001-01-01', '9998-12-31'].map(Date.parse);
+
+/** An instant moved by some milliseconds. It stays on the calendar, however long a mistyped interval. */
+export const shifted = (instant, ms) =>
+  new Date(Math.min(LAST, Math.max(FIRST, Date.parse(instant) + ms))).toISOString();
 
 /** The calendar date of an instant where the clocks were `utcOffsetMin` ahead of UTC. */
 export const localDay = (instant, utcOffsetMin) =>

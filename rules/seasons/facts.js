@@ -5,7 +5,7 @@ import { nameKey } from './names.js';
 
 /** The meanings whose answers can be searched for or suggested. */
 const NAMED = ['crop', 'variety', 'product', 'productLot', 'seedLot', 'harvestLot'];
-const NO_ANSWERS = { top: {}, rows: [], all: () => [], having: () => [] };
+const NO_ANSWERS = { top: {}, rows: [], all: () => [], having: () => [], lacking: () => 0 };
 
 const kindOf = (category, answers) => {
   const has = (meaning) => answers.all(meaning).length > 0;
@@ -25,6 +25,7 @@ const loadsOf = (answers) =>
     }));
 
 const workedArea = (answers) => {
+  if (!answers.top.area && answers.lacking('area')) return null;
   const areas = (answers.top.area ? [answers.top.area] : answers.all('area'))
     .map((area) => valueIn(area, 'ha'))
     .filter((area) => area !== null);
@@ -62,7 +63,12 @@ const factsOf = (category, answers, record) => {
       applies: inputs.length > 0,
       choice: record.seasonChoice ?? null,
     },
-    detail: { inputs, loads: loadsOf(answers), lots: [...new Set(answers.all('harvestLot'))] },
+    detail: {
+      inputs,
+      loads: loadsOf(answers),
+      ...(kind === 'harvest' && { unweighed: answers.lacking('harvestedAmount') }),
+      lots: [...new Set(answers.all('harvestLot'))],
+    },
     clearsAt: wait ? shifted(end.at, Math.round(wait * 1000)) : null,
     names: NAMED.flatMap((meaning) =>
       answers.all(meaning).map((name) => ({ kind: meaning, key: nameKey(name), name })),

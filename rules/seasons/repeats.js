@@ -45,6 +45,7 @@ const describe = (entry, record) => {
   return {
     ...entry,
     authorId: record.authorId,
+    capturedAt: record.capturedAt,
     final: answers.some(({ meaning }) => meaning === 'finalHarvest'),
     references: new Map(references.map(({ key, text }) => [key, text])),
     tickets: references.filter(({ meaning, text }) => !meaning && /\d/.test(text)),
@@ -65,21 +66,23 @@ const isRepeat = (a, b, group) => {
 /**
  * A season's works, oldest first, without the loads that repeat another record's. A work says how
  * many it lost, as `repeated`, and how many weighed loads only look like repeats, as `alike`.
- * `records` maps the id of each record in `alikeLoads` to its `{ authorId, fields, values }`.
+ * `records` maps the id of each record in `alikeLoads` to that record, with its form's `fields`.
  */
 export const withoutRepeats = (works, records) => {
   const [repeated, alike] = [new Set(), new Set()];
   for (const entries of alikeLoads(works)) {
-    const group = entries.map((entry) => describe(entry, records.get(entry.work.event.id)));
+    const group = entries
+      .filter(({ work }) => !work.event.choice?.separate)
+      .map((entry) => describe(entry, records.get(entry.work.event.id)))
+      .sort((a, b) => Date.parse(a.capturedAt) - Date.parse(b.capturedAt));
     // A load stands for one load of each other record: two alike, entered twice, are still two.
     const matched = new Set();
     group.forEach((later, i) => {
-      const { id, choice } = later.work.event;
       const twins = group
         .slice(0, i)
         .filter((one) => one.work !== later.work && !repeated.has(one.load) && !differ(one, later));
-      if (choice?.separate || !twins.length) return;
-      const pairOf = (one) => `${id} ${group.indexOf(one)}`;
+      if (!twins.length) return;
+      const pairOf = (one) => `${later.work.event.id} ${group.indexOf(one)}`;
       const twin = twins.find((one) => !matched.has(pairOf(one)) && isRepeat(one, later, group));
       if (twin) {
         matched.add(pairOf(twin));

@@ -44,7 +44,8 @@ export const plantedHa = (works, fieldId) => coveredHa(ofKind(works, 'planting')
 /**
  * What a season yielded, or null before any harvest with an amount. Each load is brought to one
  * reference moisture, the latest that a harvest gave or else the grain's own, before they are added.
- * Gives `{ amounts, areaHa, reference, kgPerBushel, uncorrected, repeated }`; weights are in kilograms.
+ * Gives `{ amounts, areaHa, reference, kgPerBushel, uncorrected, unweighed, repeated }`; weights are
+ * in kilograms.
  */
 export const totalYield = (works, { assetId, crop }) => {
   const harvests = ofKind(works, 'harvest').filter(({ detail }) => detail.loads.length);
@@ -79,6 +80,10 @@ export const totalYield = (works, { assetId, crop }) => {
     reference,
     kgPerBushel,
     uncorrected: reference === null ? 0 : loads.filter(({ moisture }) => moisture === null).length,
+    unweighed: ofKind(works, 'harvest').reduce(
+      (count, { detail }) => count + (detail.unweighed ?? 0),
+      0,
+    ),
     repeated: works.reduce((count, { repeated = 0 }) => count + repeated, 0),
   };
 };

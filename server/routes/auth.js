@@ -42,7 +42,7 @@ const attemptLimit = (app, max, keyGenerator) => {
 
 const authRoutes = async (app, { db, now, guards, openSignUp, attemptsPerMinute }) => {
   const accountOf = ({ body, caller }) =>
-    caller?.userId ?? String(body?.email).trim().toLowerCase().slice(0, 254);
+    caller?.userId ?? signInInput.shape.email.safeParse(body?.email).data;
   // A crew shares one address, so an address gets ten times the attempts of one account.
   const limited = {
     preHandler: [

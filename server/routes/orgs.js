@@ -1,8 +1,15 @@
 import { inviteInput, memberInput, organisationInput } from '../../rules/accounts.js';
+import Problem from '../../rules/problem.js';
+import { uuid } from '../../rules/tables/define.js';
 import { parseInput } from '../problems.js';
 import { createInvite, listInvites, revokeInvite } from '../store/invites.js';
 import { changeMember, createOrg, listOrgs } from '../store/members.js';
 import { findUser } from '../store/users.js';
+
+const idIn = (text) => {
+  if (!uuid.safeParse(text).success) throw new Problem('not_found');
+  return text;
+};
 
 const orgRoutes = async (app, { db, now, guards }) => {
   const forUsers = { onRequest: guards.user };
@@ -15,9 +22,10 @@ const orgRoutes = async (app, { db, now, guards }) => {
     return createOrg(db, await findUser(db, 'id', caller.userId), input, now());
   });
 
-  app.patch('/orgs/:orgId/members/:memberId', forAdmins, ({ body, params }) =>
-    changeMember(db, { ...parseInput(memberInput, body), ...params }, now()),
-  );
+  app.patch('/orgs/:orgId/members/:memberId', forAdmins, ({ body, member, params }) => {
+    const change = { ...parseInput(memberInput, body), orgId: member.orgId };
+    return changeMember(db, { ...change, memberId: idIn(params.memberId) }, now());
+  });
 
   app.get('/orgs/:orgId/invites', forAdmins, ({ member }) => listInvites(db, member.orgId, now()));
 
@@ -26,7 +34,7 @@ const orgRoutes = async (app, { db, now, guards }) => {
   );
 
   app.delete('/orgs/:orgId/invites/:id', forAdmins, async ({ member, params }) => {
-    await revokeInvite(db, member.orgId, params.id);
+    await revokeInvite(db, member.orgId, idIn(params.id));
     return {};
   });
 };

@@ -4,6 +4,7 @@ import Problem from '../../rules/problem.js';
 import { SYNC_LIMITS } from '../../rules/sync.js';
 import { uuid } from '../../rules/tables/define.js';
 import { parseInput } from '../problems.js';
+import { editorOf } from '../sync/editors.js';
 import { pullPage } from '../sync/pull.js';
 import { readChanges } from '../sync/push.js';
 import { createPushQueue } from '../sync/pushQueue.js';
@@ -14,10 +15,9 @@ const syncQuery = z.object({
   maxBytes: z.coerce.number().min(1).max(SYNC_LIMITS.pageBytes).default(SYNC_LIMITS.pageBytes),
 });
 
-// The member is part of the name, so that claiming another's device id gains nothing.
 const readQuery = ({ query, member }) => {
   const { deviceId = '', ...rest } = parseInput(syncQuery, query);
-  return { ...rest, editor: `${member.id} ${deviceId}` };
+  return { ...rest, editor: editorOf(member.id, deviceId) };
 };
 
 const syncRoutes = async (app, { db, now, guards }) => {

@@ -1,4 +1,4 @@
-import { newId } from '../../rules/ids.js';
+import { idFrom, newId } from '../../rules/ids.js';
 import Problem from '../../rules/problem.js';
 import { lockOrg, readRow, writeOwnRow } from './rows.js';
 
@@ -6,12 +6,15 @@ import { lockOrg, readRow, writeOwnRow } from './rows.js';
 const publish = (trx, member, displayName, now) =>
   writeOwnRow(trx, 'members', { ...member, displayName, active: Boolean(member.active) }, now);
 
-/** Adds a user to an organisation. A deactivated member returns as the same member, with their work. */
+/**
+ * Adds a user to an organisation. A deactivated member returns as the same member, with their work.
+ * So does one whom a backup lacks: the id, which names a device's database, follows from the email.
+ */
 export const addMember = async (trx, { orgId, user, role }, now) => {
   await lockOrg(trx, orgId);
   const member = await trx
     .insertInto('members')
-    .values({ id: newId(), orgId, userId: user.id, role, active: 1 })
+    .values({ id: idFrom('member', orgId, user.email), orgId, userId: user.id, role, active: 1 })
     .onConflict((conflict) =>
       conflict
         .columns(['userId', 'orgId'])
@@ -53,6 +56,10 @@ export const changeMember = (db, { orgId, memberId, role, active }, now) =>
       .where((eb) => eb.and({ orgId, role: 'admin', active: 1 }))
       .executeTakeFirst();
     if (!admin) throw new Problem('last_admin');
+    // Any unused code may be one that this admin made, and could come back with.
+    if (row.role === 'admin' && row.active && !member.active) {
+      await trx.deleteFrom('invites').where('orgId', '=', orgId).execute();
+    }
     await publish(trx, member, row.displayName, now);
     return { id: member.id, role: member.role, active: Boolean(member.active) };
   });

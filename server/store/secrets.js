@@ -26,5 +26,9 @@ export const checkPassword = async (password, stored) => {
 /** A random bearer token. */
 export const newToken = () => crypto.randomBytes(32).toString('base64url');
 
+/** The token that always follows from a secret and another token. */
+export const tokenFrom = (secret, token) =>
+  crypto.createHmac('sha256', secret).update(token).digest('base64url');
+
 /** Tokens and invite codes are stored only as this hash. */
 export const hashToken = (token) => crypto.createHash('sha256').update(token).digest('hex');

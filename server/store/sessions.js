@@ -1,6 +1,6 @@
 import { newId } from '../../rules/ids.js';
 import Problem from '../../rules/problem.js';
-import { hashToken, newToken } from './secrets.js';
+import { hashToken, newToken, tokenFrom } from './secrets.js';
 
 const ACCESS_MS = 15 * 60 * 1000;
 // Long enough for a phone that spends a winter in a drawer.
@@ -8,8 +8,8 @@ export const SESSION_MS = 180 * 24 * 60 * 60 * 1000;
 
 const iso = (time) => new Date(time).toISOString();
 
-const issue = (now) => {
-  const tokens = { accessToken: newToken(), refreshToken: newToken() };
+const issue = (now, makeToken) => {
+  const tokens = { accessToken: makeToken('access'), refreshToken: makeToken('refresh') };
   const columns = {
     accessHash: hashToken(tokens.accessToken),
     accessExpiresAt: iso(now + ACCESS_MS),
@@ -24,7 +24,7 @@ const heldBy = (refreshToken) => (eb) =>
 
 /** Signs a user in on one device and returns its tokens. */
 export const startSession = async (db, userId, now) => {
-  const { tokens, columns } = issue(now);
+  const { tokens, columns } = issue(now, newToken);
   await db
     .deleteFrom('sessions')
     .where('userId', '=', userId)
@@ -37,9 +37,19 @@ export const startSession = async (db, userId, now) => {
   return tokens;
 };
 
-/** Rotates both tokens. The one presented lasts until its successor is used: the reply may be lost. */
+/**
+ * Rotates both tokens. A reply may be lost, or a request overtaken by its own retry, so the token
+ * presented lasts until its successor is used, and gives the same successor each time.
+ */
 export const refreshSession = async (db, refreshToken, now) => {
-  const { tokens, columns } = issue(now);
+  const held = await db
+    .selectFrom('sessions')
+    .select('id')
+    .where(heldBy(refreshToken))
+    .executeTakeFirst();
+  if (!held) throw new Problem('signed_out');
+  // A session's id never leaves the server.
+  const { tokens, columns } = issue(now, (use) => tokenFrom(held.id, `${use} ${refreshToken}`));
   const session = await db
     .updateTable('sessions')
     .set({ ...columns, previousHash: hashToken(refreshToken) })

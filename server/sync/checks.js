@@ -1,12 +1,8 @@
 import Problem from '../../rules/problem.js';
-import { isManager } from '../../rules/roles.js';
 import { sameValue } from '../../rules/sync.js';
 import { TABLES } from '../../rules/tables/index.js';
+import { isGivenBack } from './givenBack.js';
 import RULES from './rules/index.js';
-
-// After a restore, a manager's device gives back others' rows too, even of members since lost.
-const isGivenBack = ({ store, member, stored, row }) =>
-  !stored && isManager(member) && row.updatedAt < (store.org.restoredAt ?? '');
 
 const checkAuthor = ({ author }, change) => {
   const { row, stored, member } = change;

@@ -1,7 +1,7 @@
 import { newId } from '../../rules/ids.js';
 import { linksUnder, stampAfter } from '../../rules/sync.js';
 import { TABLES } from '../../rules/tables/index.js';
-import { readNotices, writeNotices } from '../store/notices.js';
+import { openNotices, readNotices, writeNotices } from '../store/notices.js';
 import { lockOrg, readEntries, writeEntries } from '../store/rows.js';
 import { audienceOf, joinAudiences } from './audience.js';
 
@@ -90,16 +90,16 @@ export const openLedger = async (trx, orgId) => {
       await put(table, { ...row, ...fields, updatedAt: stampAfter(row.updatedAt) });
     },
     /** Keeps an entry's version of its row for the device that wrote it, which pulls it. */
-    notify: ({ table, row, editor }, kind, byMemberId) => {
+    notify: ({ table, row, editor, audience }, kind, byMemberId) => {
       if (!editor) return;
-      const body = JSON.stringify({ id: newId(), table, kind, byMemberId, row });
+      const body = JSON.stringify({ id: newId(), table, kind, byMemberId, row, audience });
       notices.push({ orgId, editor, seq: nextSeq(), body });
       undoSteps.push(() => notices.pop());
     },
     /** A device's notices since a place in the order, those of this transaction included. */
-    noticesFor: async (editor, afterSeq) => [
-      ...(await readNotices(trx, orgId, editor, afterSeq, firstSeq)),
-      ...notices.filter((each) => each.editor === editor).map(({ body }) => JSON.parse(body)),
+    noticesFor: async (sender, afterSeq) => [
+      ...(await readNotices(trx, sender, afterSeq, firstSeq)),
+      ...openNotices(notices, sender),
     ],
     /** Runs `work`, and takes back what it wrote if it throws. */
     attempt: async (work) => {

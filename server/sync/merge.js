@@ -1,5 +1,6 @@
 import { changedFields, stampAfter } from '../../rules/sync.js';
 import { TABLES } from '../../rules/tables/index.js';
+import { namesOf } from './editors.js';
 
 const beats = (table, row, entry) => {
   const { milestone } = TABLES[table];
@@ -20,7 +21,7 @@ const beats = (table, row, entry) => {
 export const merge = ({ table, row, base, edited, restores }, entry, editor) => {
   if (!entry) return { row, taken: true, lost: false, concurrent: false };
   const stored = entry.row;
-  const concurrent = entry.editor !== editor && entry.editedAt > (base ?? '');
+  const concurrent = !namesOf(editor).includes(entry.editor) && entry.editedAt > (base ?? '');
   const differs = edited && changedFields(table, row, stored).length > 0;
   const taken = differs && (!concurrent || beats(table, row, entry));
   const { deleted, deletionId } =

@@ -60,6 +60,6 @@ export const pullPage = async (db, { member, editor, since, maxBytes }) => {
         await listsByTable(db, 'body', includes('audience'), [...page, me]),
         await listsByTable(db, `'"' || id || '"'`, lost, [...page, me, me]),
       ];
-  const notices = await readNotices(db, orgId, editor, from, to);
+  const notices = await readNotices(db, { member, editor }, from, to);
   return pageText(head, { notices, dropped, tables });
 };

@@ -10,12 +10,18 @@ import { readChange } from './readChange.js';
 
 const UUID_LIKE = /^[0-9a-f-]{36}$/;
 
+// Past this, a request is refused whole: finding each fault would hold up everyone else's.
+const MOST_FAULTS = 20_000;
+
 /** Reads a request's changes. One that cannot be read keeps its place, with its `error`. */
-export const readChanges = (inputs, orgId) =>
-  inputs.map((input) => {
+export const readChanges = (inputs, orgId) => {
+  let faults = 0;
+  return inputs.map((input) => {
     try {
       return readChange(input, orgId);
     } catch (error) {
+      faults += error.details?.count ?? 0;
+      if (faults > MOST_FAULTS) throw new Problem('bad_request');
       const id = input?.row?.id;
       const isNamed =
         typeof input?.table === 'string' &&
@@ -25,6 +31,7 @@ export const readChanges = (inputs, orgId) =>
       return { error, ...(isNamed && { table: input.table, row: { id } }) };
     }
   });
+};
 
 const preload = async (ledger, pushes) => {
   const ids = Object.fromEntries(Object.keys(TABLES).map((table) => [table, new Set()]));
@@ -90,7 +97,7 @@ const applyPush = async (ledger, { memberId, editor, since, changes, now, onFaul
   }
   // A device must hear that its edit lost no later than it is given the row that replaces it.
   if (results.some(({ row, hidden }) => row || hidden)) {
-    return { results, notices: await ledger.noticesFor(editor, cursor.seq) };
+    return { results, notices: await ledger.noticesFor(sender, cursor.seq) };
   }
   // A device that was up to date, and whose rows are all that is new, need not pull them back.
   const isCurrent = allAsSent && cursor.seq === seqBefore && org.seq === seqBefore + changes.length;

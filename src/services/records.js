@@ -6,7 +6,7 @@ import Problem from '../../rules/problem.js';
 import { changesBetween } from '../../rules/records/changes.js';
 import { placePhotos } from '../../rules/records/photos.js';
 import { rebaseInput } from '../../rules/records/rebase.js';
-import { shareAnswers } from '../../rules/records/shares.js';
+import { onPart, shareAnswers } from '../../rules/records/shares.js';
 import { editedWeather, mergeWeather } from '../../rules/records/weather.js';
 import { ownerWrites } from '../../rules/tables/records.js';
 import { readLocalValue, writeLocalValue } from '../models/localValues.js';
@@ -124,10 +124,16 @@ const settleAll = async (reader, workspace, { batch, ...input }) => {
   const choices = await readLocalValue(reader, sharingKey(version.templateId));
   const answers = shareAnswers(version, input.values, places, choices);
   const all = [];
-  for (const [i, place] of batch.entries()) {
+  for (const [i, { assetId, areaHa }] of batch.entries()) {
     // Ids follow from the form's, so that a second Submit of the same form adds nothing.
-    const id = i && input.id ? idFrom(input.id, place.assetId) : input.id;
-    const own = { ...place, id, values: answers[i], base: null, oneOfSeveral: true };
+    const id = i && input.id ? idFrom(input.id, assetId) : input.id;
+    const own = {
+      ...onPart(version.fields, answers[i], areaHa),
+      id,
+      assetId,
+      base: null,
+      oneOfSeveral: true,
+    };
     all.push(await settle(reader, workspace, { ...input, ...own }));
   }
   return all;

@@ -39,6 +39,8 @@ test('bad input is a 422 with a message per field, and an oversized body a 413',
   });
   assert.equal(reply.statusCode, 422);
   assert.deepEqual(Object.keys(reply.json().fields), ['email', 'password', 'displayName']);
+  assert.equal((await post('/auth/login', { email: { toString: 1 } })).statusCode, 422);
+  assert.equal((await post('/auth/%zz', {})).json().code, 'bad_request');
   assert.equal((await post('/auth/login', { email: 'x'.repeat(70_000) })).statusCode, 413);
   assert.equal(
     (await post('/auth/login', '{', { headers: { 'content-type': 'application/json' } }))
@@ -62,6 +64,15 @@ test('a refresh token survives a lost reply, and dies once its successor is used
   const { refreshToken: second } = (await refresh(first)).json();
   assert.equal((await refresh(second)).statusCode, 200);
   assert.equal((await refresh(first)).statusCode, 401);
+});
+
+test('a refresh that arrives after its own retry signs nobody out', async () => {
+  const { refreshToken: first } = (await post('/auth/register', newAccount('Test user'))).json();
+  const { accessToken, refreshToken } = (await refresh(first)).json();
+  await refresh(first);
+  const headers = { authorization: `Bearer ${accessToken}` };
+  assert.equal((await server.app.inject({ url: '/orgs', headers })).statusCode, 200);
+  assert.equal((await refresh(refreshToken)).statusCode, 200);
 });
 
 test('the web keeps its refresh token in an HttpOnly cookie that needs the header', async () => {

@@ -37,6 +37,15 @@ test('an invite code works once, however it is typed, even in a race', async () 
   assert.deepEqual(await listInvites(admin), []);
 });
 
+test('an admin who is deactivated cannot come back with a code of their own', async () => {
+  const admin = await createAdmin(server.url);
+  const leaver = await createMember(admin, 'admin');
+  const { code } = await createInvite(leaver, 'admin');
+  await changeMember(admin, leaver.memberId, { active: false });
+  await assert.rejects(joinOrganisation(leaver.api, { code }), { code: 'bad_invite' });
+  await assert.rejects(changeMember(admin, '%00', { active: false }), { code: 'not_found' });
+});
+
 test('a revoked or expired code makes no account', async () => {
   const admin = await createAdmin(server.url);
   const [revoked, expired] = [

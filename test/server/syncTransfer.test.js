@@ -220,6 +220,16 @@ test('input that is malformed or past a limit is refused clearly', async () => {
   assert.deepEqual(statuses, [422, 422, 422, 422, 413, 413, 422, 200]);
   assert.deepEqual(Object.keys(results[3].fields), ['name']);
 
+  const order = (count) => ({ table: 'workOrders', row: { equipmentIds: Array(count).fill(0) } });
+  const [long, endless] = (await push(manager, [order(100), order(1e6)])).results;
+  assert.deepEqual([Object.keys(long.fields).length, endless.code], [20, 'too_large']);
+  await assert.rejects(
+    push(
+      manager,
+      times(100, () => order(1000)),
+    ),
+    { code: 'bad_request' },
+  );
   await assert.rejects(push(manager, 'rows'), { code: 'bad_request' });
   await assert.rejects(push(manager, times(SYNC_LIMITS.pushRows + 1, asset)), {
     code: 'too_large',

@@ -74,17 +74,15 @@ const resolve = async ({ dice, history }, { device }) => {
   if (replaced) history.givenUp.add(markOf(replaced));
 };
 
-const badNetwork =
-  (run, phone) =>
-  async (deliver, { url }) => {
-    const { dice, late } = run;
-    if (dice.chance(0.08)) throw dice.pick([noAnswer, timedOut])();
-    if (dice.chance(0.1) && !url.startsWith('/auth')) late.push(deliver);
-    const reply = await deliver();
-    if (dice.chance(0.15)) await Promise.allSettled([edit(run, phone)]);
-    if (dice.chance(0.12)) throw noAnswer();
-    return reply;
-  };
+const badNetwork = (run, phone) => async (deliver) => {
+  const { dice, late } = run;
+  if (dice.chance(0.08)) throw dice.pick([noAnswer, timedOut])();
+  if (dice.chance(0.1)) late.push(deliver);
+  const reply = await deliver();
+  if (dice.chance(0.15)) await Promise.allSettled([edit(run, phone)]);
+  if (dice.chance(0.12)) throw noAnswer();
+  return reply;
+};
 
 const changeRole = ({ server, crew, dice, clock }) => {
   const { orgId, memberId } = dice.pick(crew.slice(1));
@@ -99,7 +97,6 @@ const backUpOrRestore = async (run) => {
   if (run.restore) {
     await run.restore();
     await startNewEpoch(db, run.clock.time);
-    run.history.restored = true;
   }
   run.restore = run.restore ? null : await snapshotOrg(db, run.orgId);
 };

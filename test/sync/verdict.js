@@ -61,15 +61,11 @@ const keptOn = async ({ db }) => {
   return items.flat().map(({ row }) => row);
 };
 
-const checkNothingLost = async (tables, phones, { writes, givenUp, restored }) => {
+const checkNothingLost = async (tables, phones, { writes, givenUp }) => {
   const kept = new Map();
   for (const phone of phones) kept.set(phone, await keptOn(phone.device));
   for (const { table, row, phone } of writes) {
-    // After a restore, an edit that loses is kept by the device that gave it back.
-    const keepers = restored ? phones : [phone];
-    const copies = keepers
-      .flatMap((each) => kept.get(each))
-      .concat(tables[table].get(row.id) ?? []);
+    const copies = kept.get(phone).concat(tables[table].get(row.id) ?? []);
     const isHeld = copies.some((copy) => markOf(copy) === markOf(row));
     assert.ok(isHeld || givenUp.has(markOf(row)), `edit "${markOf(row)}" of ${row.id} is lost`);
   }

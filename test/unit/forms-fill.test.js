@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import * as f from '../../rules/forms/build.js';
 import { keptAnswers, startingAnswers } from '../../rules/forms/defaults.js';
 import { startFill } from '../../rules/forms/fill.js';
-import { settleAnswers, validateRecord } from '../../rules/forms/record.js';
+import { settleAnswers, reviewRecord } from '../../rules/forms/record.js';
 import { ROW_TYPES } from '../../rules/forms/schema.js';
 import { describeViolation } from '../../src/i18n/violations.js';
 import { calculated, field, group, number, q } from '../support/formFields.js';
@@ -21,7 +21,8 @@ test('a range blocks a submitted record but not a draft, and a usual range only 
   assert.deepEqual(told(fields, { ph: q(20) }), ['ph blocks: Must be from 0 to 14.']);
   assert.deepEqual(told(fields, { ph: q(0) }), ['ph warns: Usually from 3 to 10. Check this.']);
   assert.deepEqual(told(fields, { ph: q(null) }), ['ph blocks: Fill this in.']);
-  const refusals = (status, value) => validateRecord(fields, { status, values: { ph: q(value) } });
+  const refusals = (status, value) =>
+    reviewRecord(fields, { status, values: { ph: q(value) } }).errors;
   assert.deepEqual([refusals('draft', 20), refusals('submitted', 14)], [[], []]);
   assert.equal(refusals('submitted', 20)[0].code, 'range');
 });
@@ -206,7 +207,10 @@ test('answers of any shape give violations, never a crash', () => {
   const rows = fc.oneof(fc.jsonValue(), fc.array(answers(fields.at(-1).fields), { maxLength: 2 }));
   const property = fc.property(answers(inputs, { rows }), (values) => {
     const stored = settleAnswers(fields, values).values;
-    assert.deepEqual(validateRecord(fields, { status: 'submitted', values: stored }), []);
+    assert.deepEqual(reviewRecord(fields, { status: 'submitted', values: stored }), {
+      values: stored,
+      errors: [],
+    });
   });
   fc.assert(property, { seed: 5, numRuns: 150 });
   const wrong = {

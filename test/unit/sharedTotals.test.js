@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { amount, answerOf, minus, times, totalOf } from '../../rules/forms/build.js';
+import { headlinesOf } from '../../rules/records/summary.js';
 import { totalsOf } from '../../rules/records/totals.js';
 import { writeLocalValue } from '../../src/models/localValues.js';
 import { listSeasons } from '../../src/models/seasons.js';
@@ -11,7 +12,7 @@ import { summariseSeasons } from '../../src/services/seasons.js';
 import { publishTemplate } from '../../src/services/templates.js';
 import { calculated, field, group, number, q } from '../support/formFields.js';
 import localWorkspace from '../support/localWorkspace.js';
-import { seasonFarm } from '../support/seasonFarm.js';
+import { jobsOn, seasonFarm } from '../support/seasonFarm.js';
 import { assertNear } from '../support/shapes.js';
 
 const HARVESTED = { meaning: 'harvestedAmount' };
@@ -98,6 +99,40 @@ test('a yield typed per hectare stays as typed, and totals over the area', async
   assert.deepEqual(column(await submit(form, { yield: q(9, 't/ha') }), 'yield'), [9, 9]);
   const { amounts, areaHa } = await yieldOn(places[0]);
   assert.deepEqual([amounts, areaHa], [[q(90_000, 'kg')], 10]);
+});
+
+test('two part passes over a field, each with other fields, cover both parts', async () => {
+  const { forms, places, submit, yieldOn } = await setUp();
+  const loads = [{ gross: q(100, 't'), tare: q(20, 't'), moisture: q(15.5, '%') }];
+  for (const day of [date, '2026-10-02']) {
+    await submit(forms.grain, { crop, date: day, final: false, loads });
+  }
+  assertNear((await yieldOn(places[0])).areaHa, 20, 0.01);
+});
+
+test('a list shows a harvest’s loads as their sum', () => {
+  const fields = [group('rows', [number('net', 't', HARVESTED)])];
+  const rows = [{ net: q(9, 't') }, { net: q(500, 'kg') }];
+  assert.deepEqual(
+    headlinesOf(fields, { rows }).map(({ answer }) => answer),
+    [q(9.5, 't')],
+  );
+});
+
+test('a yield says how many loads have no amount', async () => {
+  const { places, submit, publish, yieldOn } = await setUp();
+  const form = await publish([
+    group('rows', [field('truck', 'text'), number('net', 't', HARVESTED)]),
+  ]);
+  await submit(form, { rows: [{ net: q(9, 't') }, { truck: 'Red' }] });
+  assert.equal((await yieldOn(places[0])).unweighed, 1);
+});
+
+test('an interval mistyped as billions of days leaves seasons readable', async () => {
+  const { workspace, forms, places } = await setUp();
+  const product = { rei: q(1e12, 'h'), phi: q(1e12, 'd') };
+  await jobsOn(workspace, forms).spray({ id: places[0].assetId }, date, product);
+  assert.equal((await listSeasons(workspace.db, places[0])).length, 1);
 });
 
 test('what cannot be shared rightly is refused', async () => {

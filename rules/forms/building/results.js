@@ -5,7 +5,7 @@ import { isDate, PLAIN, scaleOf } from '../kinds.js';
 import { LIMITS } from '../schema.js';
 import { withSettings } from './edits.js';
 
-const EVERYDAY = ['d', 'kg', 'L', 'mm', 'kg/ha', 'plants/ha', 'Δ°C'];
+const EVERYDAY = ['d', 'kg', 'L', 'mm', 'kg/ha', 'count/ha', 'Δ°C'];
 
 /** The units in which a formula's result of one kind can be given, likeliest first. Null is no unit. */
 export const resultUnits = (formula, kind, fieldOf, unitSystem) => {

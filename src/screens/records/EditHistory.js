@@ -45,7 +45,7 @@ const EditHistory = ({ edits, version, names }) => {
       {edits.map(({ id, authorId, editedAt, changes }) => (
         <View key={id} style={styles.edit}>
           <Text variant='smallStrong'>{dotted(names.get(authorId), formatDateTime(editedAt))}</Text>
-          {changes.map(describe)}
+          {changes.length ? changes.map(describe) : <Text>{t('record_given_back')}</Text>}
         </View>
       ))}
     </Section>

@@ -12,7 +12,7 @@ import theme from '../../themes/theme.js';
 const Yield = ({ harvest }) => {
   const unitSystem = useUnitSystem();
   const { total, rate } = describeYield(harvest, unitSystem);
-  const { areaHa, reference, uncorrected, repeated } = harvest;
+  const { areaHa, reference, uncorrected, unweighed, repeated } = harvest;
   const basis = [
     rate && t('season_yield_from', { total, area: formatArea(areaHa, unitSystem) }),
     reference !== null && t('season_yield_moisture', { percent: formatNumber(reference) }),
@@ -23,6 +23,11 @@ const Yield = ({ harvest }) => {
       <Text variant='small' color='muted'>
         {basis.filter(Boolean).join(' ')}
       </Text>
+      {unweighed > 0 && (
+        <Text variant='small' color='warning'>
+          {t('season_load_unweighed', { count: unweighed })}
+        </Text>
+      )}
       {repeated > 0 && (
         <Text variant='small' color='warning'>
           {t('season_load_repeated', { count: repeated })}

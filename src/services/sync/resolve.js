@@ -1,3 +1,4 @@
+import { changesBetween } from '../../../rules/records/changes.js';
 import { isManager } from '../../../rules/roles.js';
 import { changedFields, linksUnder } from '../../../rules/sync.js';
 import { TABLES } from '../../../rules/tables/index.js';
@@ -29,6 +30,15 @@ export const mayPutBack = async (reader, member, { kind, table, row, current }) 
   return mayGiveBack(member, table, row, current);
 };
 
+const noteRestore = async (tx, member, before, after) => {
+  if (before.status !== 'submitted' || before.deleted) return;
+  const { fields } = await findRow(tx, 'templateVersions', before.templateVersionId);
+  const changes = changesBetween(fields, { ...before, photoIds: [] }, { ...after, photoIds: [] });
+  if (!changes.length) return;
+  const edit = { recordId: after.id, authorId: member.id, editedAt: after.updatedAt, changes };
+  await tx.save('recordEdits', edit);
+};
+
 const putBackCopy = async (tx, member, { kind, table, row }) => {
   const current = await findRow(tx, table, row.id);
   if (kind === 'unrestored' && !current) {
@@ -46,7 +56,11 @@ const putBackCopy = async (tx, member, { kind, table, row }) => {
     (field) => field !== milestone?.field || !milestone.reached(current),
   );
   if (fields.length) {
-    await tx.save(table, { id: row.id, ...Object.fromEntries(fields.map((f) => [f, row[f]])) });
+    const saved = await tx.save(table, {
+      id: row.id,
+      ...Object.fromEntries(fields.map((f) => [f, row[f]])),
+    });
+    if (table === 'records') await noteRestore(tx, member, current, saved);
   }
   const wantsAlive = kind === 'trashed' || !row.deleted;
   if (current.deleted && wantsAlive && (await mayUndelete(tx, member, table, current))) {

@@ -33,6 +33,10 @@ export default {
   season_duplicate: 'The same planting again, so it is counted once.',
   season_load_alike: 'Same weight and moisture as an earlier record that day. Both count.',
   season_load_count: 'It is a separate load',
+  season_load_unweighed: {
+    one: '1 load has no amount, and is not in this figure.',
+    other: '%{count} loads have no amount, and are not in this figure.',
+  },
   season_load_repeated: {
     one: '1 load was entered twice, and counts once.',
     other: '%{count} loads were entered twice, and count once.',

@@ -32,6 +32,10 @@ export default {
   season_duplicate: 'Es la misma siembra, y se cuenta una vez.',
   season_load_alike: 'Mismo peso y humedad que un registro anterior de ese día. Cuentan los dos.',
   season_load_count: 'Es otra carga',
+  season_load_unweighed: {
+    one: '1 carga no tiene cantidad y no está en esta cifra.',
+    other: '%{count} cargas no tienen cantidad y no están en esta cifra.',
+  },
   season_load_repeated: {
     one: '1 carga se anotó dos veces y cuenta una sola.',
     other: '%{count} cargas se anotaron dos veces y cuentan una sola.',
