@@ -3,12 +3,9 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import Problem from '../../rules/problem.js';
 import { guessColumns, nameOf } from '../../rules/shapeFiles/columns.js';
-import { KINDS } from '../../rules/shapeFiles/drafts.js';
 import { checkFileSize } from '../../rules/shapeFiles/limits.js';
+import notesOn from '../../rules/shapeFiles/notes.js';
 import { readShapeFile, totalsOf } from '../../rules/shapeFiles/read.js';
-import { formatArea, formatLength } from '../../src/i18n/format.js';
-import { describeProblem } from '../../src/i18n/i18n.js';
-import { columnLabel, describeReading, describeSkip } from '../../src/i18n/importReport.js';
 
 const USAGE = `Usage: farm-data inspect FILE [--json] [--name PROPERTY] [--crs EPSG:CODE] [--encoding NAME]
        farm-data inspect FILE [--json] --time COLUMN ...   for weather and sensor files`;
@@ -19,7 +16,8 @@ const OPTIONS = {
   crs: { type: 'string' },
   encoding: { type: 'string' },
 };
-const NAMES_SHOWN = 5;
+
+const loadWords = () => import('./inspectWords.js');
 
 const isTable = (arg) => /^--time(=|$)|\.(csv|txt|tsv)$/i.test(arg);
 
@@ -31,35 +29,16 @@ const read = async (file, { crs, encoding }) => {
     return await readShapeFile(fs.readFileSync(file), { system: crs, encoding });
   } catch (error) {
     if (!(error instanceof Problem)) throw error;
-    const answer = error.code.startsWith('import_system') ? ' Use --crs EPSG:CODE.' : '';
-    throw new Error(describeProblem(error) + answer, { cause: error });
+    throw new Error((await loadWords()).refusalOf(error), { cause: error });
   }
 };
 
-const nameKeyOf = (columns, wanted) => {
+const nameKeyOf = async (columns, wanted) => {
   if (wanted === undefined) return guessColumns(columns).name;
-  const column =
-    columns.find(({ key }) => key === wanted) ??
-    columns.find((each) => columnLabel(each).toLowerCase() === wanted.trim().toLowerCase());
-  if (column) return column.key;
-  const known = columns.map((each) => `"${columnLabel(each)}"`).join(', ') || 'none';
-  throw new Error(`No feature has a value for "${wanted}". The properties are: ${known}`);
+  return columns.some(({ key }) => key === wanted)
+    ? wanted
+    : (await loadWords()).keyLabelled(columns, wanted);
 };
-
-const summaryOf = (result, totals, nameColumn) => [
-  `Features: ${result.features}`,
-  `Shapes: ${result.shapes.length} (${KINDS.map((kind) => `${kind}s ${totals[kind]}`).join(', ')})`,
-  `Area: ${formatArea(totals.areaHa, 'metric')}`,
-  `Length of lines: ${formatLength(totals.lengthM, 'metric')}`,
-  `Bounds: ${totals.bbox?.map((edge) => edge.toFixed(5)).join(', ') ?? 'none'}`,
-  `Names, from ${nameColumn ? `"${columnLabel(nameColumn)}"` : 'the file name'}: ${result.shapes
-    .slice(0, NAMES_SHOWN)
-    .map(({ name }) => name)
-    .join(', ')}`,
-  `Tidied: ${totals.tidied}`,
-  `Skipped: ${result.skipped.length}`,
-  ...result.skipped.map(({ name, reason }) => `  ${name}: ${reason}`),
-];
 
 /** Shows what importing a file of shapes would give. */
 export default async (args) => {
@@ -71,7 +50,9 @@ export default async (args) => {
   });
   if (positionals.length !== 1) throw new Error(USAGE);
   const file = await read(positionals[0], options);
-  const key = nameKeyOf(file.columns, options.name);
+  const key = await nameKeyOf(file.columns, options.name);
+  const notes = notesOn(file).filter(({ tone }) => tone === 'warning' || !options.json);
+  const words = (!options.json || notes.length || file.skipped.length) && (await loadWords());
   const named = (shape) => ({
     index: shape.index,
     name: nameOf(shape, key, path.basename(positionals[0])),
@@ -86,14 +67,14 @@ export default async (args) => {
       areaHa: shape.size.areaHa,
       lengthM: shape.size.lengthM,
     })),
-    skipped: file.skipped.map((shape) => ({ ...named(shape), reason: describeSkip(shape.fault) })),
+    skipped: file.skipped.map((shape) => ({
+      ...named(shape),
+      reason: words.describeSkip(shape.fault),
+    })),
   };
-  for (const { key: about, tone, message } of describeReading(file)) {
-    if (tone === 'warning' || !options.json)
-      console.error(about === 'garbled' ? `${message} Use --encoding NAME.` : message);
-  }
+  for (const note of notes) console.error(words.noteOf(note));
   const nameColumn = file.columns.find((column) => column.key === key);
   return console.log(
-    options.json ? JSON.stringify(result) : summaryOf(result, totals, nameColumn).join('\n'),
+    options.json ? JSON.stringify(result) : words.summaryOf(result, totals, nameColumn),
   );
 };

@@ -3,6 +3,7 @@ import geographiclib from 'geographiclib-geodesic';
 import { boxOfPaths } from './boxes.js';
 import { kindOf, partsOf, pathsOf } from './parts.js';
 import { metresPerDegree, RADIANS } from './plane.js';
+import { signedArea } from './tidyRings.js';
 
 export { kindOf };
 
@@ -12,12 +13,13 @@ const TURF_METRES_PER_DEGREE = 6371008.8 * RADIANS;
 const LOCAL_SHAPE = 0.2;
 const LOCAL_EDGE = 0.05;
 
+const isNear = (a, b) => Math.abs(b[0] - a[0]) <= LOCAL_EDGE && Math.abs(b[1] - a[1]) <= LOCAL_EDGE;
+
 /** The WGS84 distance between two positions. */
 export const distanceM = (a, b) => {
+  if (!isNear(a, b)) return WGS84.Inverse(a[1], a[0], b[1], b[0]).s12;
   const dx = b[0] - a[0];
   const dy = b[1] - a[1];
-  if (Math.abs(dx) > LOCAL_EDGE || Math.abs(dy) > LOCAL_EDGE)
-    return WGS84.Inverse(a[1], a[0], b[1], b[0]).s12;
   const scale = metresPerDegree(a[1] + dy / 2);
   return Math.hypot(dx * scale[0], dy * scale[1]);
 };
@@ -41,48 +43,60 @@ const pathLengthM = (path) => {
 export const perimeterM = (geometry) =>
   kindOf(geometry) ? pathsOf(geometry).reduce((sum, path) => sum + pathLengthM(path), 0) : 0;
 
-const geodesicRingArea = (ring) => {
-  const polygon = WGS84.Polygon(false);
-  ring.forEach(([lon, lat]) => polygon.AddPoint(lat, lon));
-  return Math.abs(polygon.Compute(false, true).area);
-};
-
 // Positions to hand to Turf, used again for every ring: making them costs more than its sum.
 const scratch = [];
 
-// Turf measures on a sphere, with edges that are straight only near its equator. So the rings are
-// first carried there by a map that keeps their WGS84 area and keeps geodesics straight.
-const localRingArea = (box) => {
-  const lon = (box[0] + box[2]) / 2;
-  const lat = (box[1] + box[3]) / 2;
+// Turf measures on a sphere, with edges that are straight only near its equator. So a small ring is
+// first carried there by a map that keeps its WGS84 area and keeps geodesics straight.
+const toEquator = (ring, lon, lat) => {
   const scale = metresPerDegree(lat);
   const perLon = scale[0] / TURF_METRES_PER_DEGREE;
   const perLat = scale[1] / TURF_METRES_PER_DEGREE;
   const narrowing = perLat * Math.sin(lat * RADIANS) * RADIANS;
   const bend = (perLon * Math.sin(lat * RADIANS) * RADIANS) / 2;
-  return (ring) => {
-    while (scratch.length < ring.length) scratch.push([NaN, NaN]);
-    for (let i = 0; i < ring.length; i += 1) {
-      const position = ring[i];
-      const dx = position[0] - lon;
-      const dy = position[1] - lat;
-      const moved = scratch[i];
-      moved[0] = dx * (perLon - narrowing * dy);
-      moved[1] = dy * perLat + bend * dx * dx;
+  while (scratch.length < ring.length) scratch.push([NaN, NaN]);
+  for (let i = 0; i < ring.length; i += 1) {
+    const position = ring[i];
+    const dx = position[0] - lon;
+    const dy = position[1] - lat;
+    const moved = scratch[i];
+    moved[0] = dx * (perLon - narrowing * dy);
+    moved[1] = dy * perLat + bend * dx * dx;
+  }
+  return scratch.slice(0, ring.length);
+};
+
+const turfArea = (ring) => sphericalArea({ type: 'Polygon', coordinates: [ring] });
+
+// GeographicLib is slow over many vertices. It gets a corner every few kilometres, and what the
+// ring adds or takes away between those is measured as small rings.
+const largeRingArea = (ring) => {
+  const polygon = WGS84.Polygon(false);
+  let between = 0;
+  let from = 0;
+  ring.forEach((position, i) => {
+    if (i && i < ring.length - 1 && isNear(ring[from], ring[i + 1])) return;
+    polygon.AddPoint(position[1], position[0]);
+    if (i - from > 1) {
+      const moved = toEquator([...ring.slice(from, i + 1), ring[from]], ...ring[from]);
+      between += Math.sign(signedArea(moved)) * turfArea(moved);
     }
-    return sphericalArea({ type: 'Polygon', coordinates: [scratch.slice(0, ring.length)] });
-  };
+    from = i;
+  });
+  return Math.abs(polygon.Compute(false, true).area + between);
 };
 
 const areaM2 = (parts, box) => {
   const isLocal = box[2] - box[0] < LOCAL_SHAPE && box[3] - box[1] < LOCAL_SHAPE;
-  const ringArea = isLocal ? localRingArea(box) : geodesicRingArea;
   let total = 0;
-  parts.forEach((rings) =>
-    rings.forEach((ring, i) => {
-      total += i ? -ringArea(ring) : ringArea(ring);
-    }),
-  );
+  for (const rings of parts) {
+    for (let i = 0; i < rings.length; i += 1) {
+      const area = isLocal
+        ? turfArea(toEquator(rings[i], (box[0] + box[2]) / 2, (box[1] + box[3]) / 2))
+        : largeRingArea(rings[i]);
+      total += i ? -area : area;
+    }
+  }
   return Math.max(0, total);
 };
 

@@ -1,4 +1,4 @@
-import { indexBoxes } from './boxes.js';
+import { boxOfPaths, indexBoxes } from './boxes.js';
 import { nestRings, ringsAround, signedArea } from './tidyRings.js';
 
 // About a millimetre. Decimal coordinates that were meant to lie on an edge miss it by less.
@@ -111,9 +111,16 @@ const walkRound = (ways, start) => {
 
 // The same ring written twice in the same role says nothing new.
 const withoutCopies = (parts) => {
+  const all = parts.flatMap((part) =>
+    part.map((ring, i) => ({ ring, place: `${i > 0} ${boxOfPaths([ring])}` })),
+  );
+  const counts = new Map();
+  for (const { place } of all) counts.set(place, (counts.get(place) ?? 0) + 1);
   const rings = new Map();
-  for (const part of parts) {
-    part.forEach((ring, i) => rings.set(`${i > 0} ${[...new Set(ring.map(String))].sort()}`, ring));
+  for (const { ring, place } of all) {
+    // Only rings with the same bounds are worth spelling out.
+    const vertices = counts.get(place) > 1 ? [...new Set(ring.map(String))].sort() : [];
+    rings.set(`${place} ${vertices}`, ring);
   }
   return [...rings.values()];
 };

@@ -1,8 +1,7 @@
 import { levelOf } from '../hierarchy.js';
 import { foldText } from '../text.js';
 import { guessColumns, nameOf, valueOf } from './columns.js';
-
-export const KINDS = ['polygon', 'line', 'point'];
+import { KINDS } from './shapes.js';
 
 const TYPE_HINTS = {
   polygon: [

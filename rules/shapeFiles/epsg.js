@@ -1,5 +1,3 @@
-import definitions from 'proj4js-definitions';
-
 const ON_GRS80 = '+ellps=GRS80 +units=m';
 const NAD27 = '+ellps=clrk66 +towgs84=-8,160,176';
 
@@ -33,11 +31,17 @@ const ALIASES = {
   7405: 27700,
 };
 
-const BY_CODE = new Map([...definitions, ...NEWER.map(([code, text]) => [`EPSG:${code}`, text])]);
-
-/** The PROJ definition of an EPSG code, if it is known. NAD27 gets the mean shift in place of its grids. */
-export const definitionOf = (code) =>
-  BY_CODE.get(`EPSG:${ALIASES[code] ?? code}`)?.replace('+datum=NAD27', NAD27);
+/**
+ * The PROJ definition of an EPSG code, if it is known. NAD27 gets the mean shift in place of its
+ * grids. The list is large, and most `.prj` files never need it.
+ */
+export const definitionOf = async (code) => {
+  const { default: listed } = await import('proj4js-definitions');
+  const wanted = ALIASES[code] ?? Number(code);
+  const found =
+    NEWER.find(([newer]) => newer === wanted) ?? listed.find(([name]) => name === `EPSG:${wanted}`);
+  return found?.[1].replace('+datum=NAD27', NAD27);
+};
 
 // A .prj names its datum but seldom gives the shift to WGS84, which for these is up to 300 m.
 const OLD_DATUMS = [
@@ -78,7 +82,7 @@ const OLD_DATUMS = [
 ];
 
 /** The seven numbers that carry a datum of this name to WGS84, if it is one of the old national ones. */
-export const shiftOfDatum = (name) => {
+export const shiftOfDatum = async (name) => {
   const code = OLD_DATUMS.find(([pattern]) => pattern.test(name.toLowerCase()))?.[1];
-  return /\+towgs84=(\S+)/.exec(definitionOf(code))?.[1];
+  return code && /\+towgs84=(\S+)/.exec(await definitionOf(code))?.[1];
 };

@@ -9,6 +9,10 @@ const ROOTS = ['kml', 'Document', 'Folder', 'Placemark'];
 const DETAILS = ['name', 'description', 'ExtendedData'];
 const GEOMETRIES = 'Point LineString LinearRing Polygon MultiGeometry Track MultiTrack'.split(' ');
 
+const LIST_TAG = '<coordinates>';
+
+const textBeforeTag = (text, at) => text.slice(at, Math.max(at, text.indexOf('<', at)));
+
 const localName = (tag) => tag.slice(tag.indexOf(':') + 1);
 
 // Follows the parser through the file, and keeps only the placemark that it is in.
@@ -57,6 +61,7 @@ const createWalker = ({ features, links }) => {
 
   return {
     isInside: () => open.length > 0,
+    isAtList: () => element?.tagName === 'coordinates' && !element.textContent,
     onopentag: (name, attributes) => {
       const tag = localName(name);
       element = enter(tag, attributes);
@@ -82,8 +87,19 @@ export const readKml = async (text, step) => {
   const layer = { features: [], links: [], system: null };
   const walker = createWalker(layer);
   const parser = new Parser(walker, { xmlMode: true });
-  for (let at = 0; at < text.length; at += CHUNK) {
-    parser.write(text.slice(at, at + CHUNK));
+  let at = 0;
+  while (at < text.length) {
+    const piece = text.slice(at, at + CHUNK);
+    const tag = piece.indexOf(LIST_TAG);
+    const length = tag < 0 ? piece.length : tag + LIST_TAG.length;
+    parser.write(piece.slice(0, length));
+    at += length;
+    // The parser goes a letter at a time, so a list of plain text, most of any file, is taken past it.
+    const list = tag >= 0 && walker.isAtList() ? textBeforeTag(text, at) : '';
+    if (list && !list.includes('&')) {
+      walker.ontext(list);
+      at += list.length;
+    }
     await step(at / text.length);
   }
   if (walker.isInside()) throw new Problem('import_cut_short');

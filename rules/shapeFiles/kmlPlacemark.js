@@ -1,35 +1,37 @@
 import { kmlGen } from '@tmcw/togeojson';
+import readCoordinates from './kmlCoordinates.js';
 import { describedProperties } from './kmlDescription.js';
 import { plainProperties } from './properties.js';
 
-const NUMBER = String.raw`[-+]?(?:\d+(?:\.\d*)?|\.\d+)(?:[eE][-+]?\d+)?`;
-const BAD_TUPLE = new RegExp(String.raw`\s(?!${NUMBER},${NUMBER}(?:,[^\s,]*)?(?:\s|$))\S`);
 const SHORTEST_RING = 4;
 
-// togeojson drops a vertex that it cannot read, and a ring that is too short, without a word.
-// So each list is put in the form that it expects, and false means that a vertex is unreadable.
-const prepareCoordinates = (element) => {
-  let text = element.textContent.trim();
-  if (BAD_TUPLE.test(` ${text}`)) {
-    text = text.replace(/\s+/g, ' ').replace(/ ?, ?/g, ',');
-    if (BAD_TUPLE.test(` ${text}`)) return false;
-  }
-  const tuples = text.split(/\s+/, SHORTEST_RING);
-  if (element.parent.tagName === 'Point') {
-    if (tuples.length > 1) return false;
-  } else if (tuples.length < SHORTEST_RING) text += ` ${tuples.at(-1)}`.repeat(SHORTEST_RING);
-  element.textContent = text;
-  return true;
+// togeojson is slow over vertices, and drops an unreadable one or a short ring without a word. So it
+// gets a stand-in for each list, which no real position equals, and the lists are put back after.
+const standInFor = (index, { parent }) =>
+  `${index},Infinity `.repeat(parent.tagName === 'Point' ? 1 : SHORTEST_RING);
+
+const withLists = (geometry, lists) => {
+  if (!geometry) return null;
+  const { type, coordinates, geometries } = geometry;
+  if (geometries) return { type, geometries: geometries.map((each) => withLists(each, lists)) };
+  const listOf = (path) => (path[0][1] === Infinity && lists[path[0][0]]) || path;
+  if (type === 'Point') return { type, coordinates: listOf([coordinates])[0] };
+  return { type, coordinates: type === 'Polygon' ? coordinates.map(listOf) : listOf(coordinates) };
 };
 
 const geometryOf = (placemark) => {
-  if (!placemark.getElementsByTagName('coordinates').every(prepareCoordinates))
-    return { fault: 'bad_position' };
+  const lists = [];
+  for (const element of placemark.getElementsByTagName('coordinates')) {
+    const list = readCoordinates(element.textContent);
+    if (!list || (element.parent.tagName === 'Point' && list.length > 1))
+      return { fault: 'bad_position' };
+    element.textContent = list.length ? standInFor(lists.push(list) - 1, element) : '';
+  }
   for (const fix of placemark.getElementsByTagName('coord')) {
     fix.textContent = fix.textContent.trim().replace(/[\s,]+/g, ' ');
   }
   const [{ geometry }] = kmlGen(placemark.parent);
-  return { geometry };
+  return { geometry: withLists(geometry, lists) };
 };
 
 const textOf = (element) => (element.getElementsByTagName('value')[0] ?? element).textContent;

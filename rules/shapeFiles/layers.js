@@ -1,7 +1,7 @@
 import Problem from '../problem.js';
-import { unpack } from './archive.js';
 import { readGeoJson } from './geojson.js';
 import { checkFeatureCount } from './limits.js';
+import stepWithin from './stepWithin.js';
 import { decodeText, encodingNamed } from './text.js';
 
 const READ_FROM_ARCHIVES = /\.(shp|dbf|prj|cpg|kml|geojson|json)$/i;
@@ -17,9 +17,6 @@ const OTHER_KINDS = [
 ];
 
 const startOf = (bytes) => String.fromCharCode(...bytes.subarray(0, 200));
-
-/** Reports a part of a job, from `from` to `to`, to the `step` of the whole. */
-export const stepWithin = (step, from, to) => (done) => step(from + (to - from) * done);
 
 // A file is known by what is in it: phones and mail programs rename them.
 const readDocument = async (bytes, { encoding, step }) => {
@@ -43,11 +40,12 @@ const readEntry = async (path, files, options) => {
     files.get(`${path.slice(0, -3).toLowerCase()}${extension}`),
   );
   const { readShapefile } = await import('./shapefile.js');
-  return readShapefile({ name: path, shp, dbf, prj, cpg }, options.encoding);
+  return readShapefile({ name: path, shp, dbf, prj, cpg }, options);
 };
 
 // Every KML file in a KMZ is read once, so links between them need no following and cannot loop.
 const readArchive = async (bytes, { encoding, step }) => {
+  const { unpack } = await import('./archive.js');
   const archive = await unpack(bytes, READ_FROM_ARCHIVES, stepWithin(step, 0, 0.4));
   const files = new Map([...archive.files].map(([name, content]) => [name.toLowerCase(), content]));
   const named = (pattern) => [...archive.files.keys()].filter((name) => pattern.test(name));

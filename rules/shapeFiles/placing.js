@@ -23,7 +23,8 @@ const isSwapped = ([x, y]) => Math.abs(x) <= 90 && Math.abs(y) > 90 && Math.abs(
  */
 export const placeLayer = async ({ features, system }, chosen) => {
   const stated = chosen ?? system;
-  const projection = stated && (await import('./projection.js')).projectionOf(stated.trim());
+  const projection =
+    stated && (await (await import('./projection.js')).projectionOf(stated.trim()));
   const placeable = features.filter(({ geometry }) => geometry);
   const stride = Math.ceil(placeable.length / SAMPLED);
   const positions = placeable

@@ -10,9 +10,9 @@ const isWkt = (system) => /^[A-Z_]+\s*\[/i.test(system);
 
 const codeOf = (system) => /(?:^|(?:EPSG|ESRI)\b.*?)(\d{4,6})(?:\/\w*\/?)?$/i.exec(system)?.[1];
 
-const withShift = (wkt) => {
+const withShift = async (wkt) => {
   const shift =
-    !/TOWGS84/i.test(wkt) && shiftOfDatum(/DATUM\s*\[\s*"([^"]*)/i.exec(wkt)?.[1] ?? '');
+    !/TOWGS84/i.test(wkt) && (await shiftOfDatum(/DATUM\s*\[\s*"([^"]*)/i.exec(wkt)?.[1] ?? ''));
   return shift
     ? wkt.replace(/SPHEROID\s*\[[^[\]]*(\[[^\]]*\]\s*)?\]/i, `$&,TOWGS84[${shift}]`)
     : wkt;
@@ -23,8 +23,8 @@ const nameOf = (system) => {
   return codeOf(system) ? `EPSG:${codeOf(system)}` : system;
 };
 
-const parse = (system) => {
-  const definition = isWkt(system) ? withShift(system) : definitionOf(codeOf(system));
+const parse = async (system) => {
+  const definition = await (isWkt(system) ? withShift(system) : definitionOf(codeOf(system)));
   try {
     return definition ? new proj4.Proj(definition) : null;
   } catch {
@@ -37,9 +37,9 @@ const parse = (system) => {
  * `{ name, inDegrees, approximate, project(x, y) }`. It is `approximate` if its datum is an old one,
  * whose shift is good to a few metres. A datum whose shift is unknown is refused.
  */
-export const projectionOf = (system) => {
+export const projectionOf = async (system) => {
   const name = nameOf(system).slice(0, 80);
-  const source = parse(system);
+  const source = await parse(system);
   const shift = source?.datum.datum_params?.slice(0, 3);
   const isModern =
     source &&

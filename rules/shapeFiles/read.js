@@ -1,10 +1,11 @@
 import Problem from '../problem.js';
 import { columnsOf } from './columns.js';
-import { readLayers, stepWithin } from './layers.js';
+import { readLayers } from './layers.js';
 import { checkFeatureCount, checkFileSize } from './limits.js';
 import { placeLayer } from './placing.js';
 import { createThinner } from './preview.js';
 import { shapesOf } from './shapes.js';
+import stepWithin from './stepWithin.js';
 import { encodingNamed } from './text.js';
 
 const UNREADABLE_LETTER = '\ufffd';

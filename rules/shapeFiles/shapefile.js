@@ -5,9 +5,12 @@ import { nestRings } from '../geometry/tidyRings.js';
 import Problem from '../problem.js';
 import { checkFeatureCount } from './limits.js';
 import { plainProperties } from './properties.js';
+import stepWithin from './stepWithin.js';
 import { decodeText, encodingNamed } from './text.js';
 
 const HEADER = 100;
+const PIECE = 128 * 1024;
+const ROWS_AT_ONCE = 50;
 const SHAPE_TYPE_AT = 32;
 const POLYGON_TYPES = [5, 15, 25];
 const POLYLINE = 3;
@@ -53,39 +56,61 @@ const encodingOf = (dbf, cpg) => {
 
 const viewOf = (bytes) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
-// shpjs stops without a word at a record that is cut short, so the records are counted first.
-const checkRecords = (shp) => {
+const joined = (head, body) => {
+  const bytes = new Uint8Array(head.length + body.length);
+  bytes.set(head);
+  bytes.set(body, head.length);
+  return bytes;
+};
+
+// The records in pieces of about PIECE bytes. shpjs stops without a word at one that is cut short.
+const piecesOf = (shp) => {
   const view = viewOf(shp);
-  let [at, count] = [HEADER, 0];
-  const end = view.getUint32(24) * 2;
   if (view.getUint32(0) !== 9994) throw new RangeError('not a shapefile');
+  const end = view.getUint32(24) * 2;
+  const pieces = [];
+  let [from, at, count] = [HEADER, HEADER, 0];
   while (at < end) {
     at += 8 + view.getUint32(at + 4) * 2;
     count += 1;
     checkFeatureCount(count);
+    if (at > shp.length) throw new RangeError('cut short');
+    if (at - from < PIECE && at < end) continue;
+    pieces.push(shp.subarray(from, at));
+    from = at;
   }
-  if (at > shp.length) throw new RangeError('cut short');
-  return end;
+  return pieces;
 };
 
 // shpjs sorts a polygon's rings by their boxes and drops those that it cannot place, so it is asked
 // for the same record as a polyline. A shapefile winds its rings the other way from GeoJSON.
-const readGeometries = (bytes) => {
-  const shp = bytes.slice(0, checkRecords(bytes));
-  if (shp[SHAPE_TYPE_AT] === MULTIPATCH)
+const readGeometries = async (shp, step) => {
+  const pieces = piecesOf(shp);
+  const header = Uint8Array.from(shp.subarray(0, HEADER));
+  if (header[SHAPE_TYPE_AT] === MULTIPATCH)
     throw new Problem('import_wrong_kind', { kind: 'MultiPatch' });
-  if (!POLYGON_TYPES.includes(shp[SHAPE_TYPE_AT])) return parseShp(shp);
-  shp[SHAPE_TYPE_AT] = POLYLINE;
-  return parseShp(shp).map(
-    (rings) =>
-      rings && fromParts('polygon', nestRings(partsOf(rings).map((ring) => ring.reverse()))),
-  );
+  const isPolygon = POLYGON_TYPES.includes(header[SHAPE_TYPE_AT]);
+  if (isPolygon) header[SHAPE_TYPE_AT] = POLYLINE;
+  const nested = (rings) =>
+    fromParts('polygon', nestRings(partsOf(rings).map((ring) => ring.reverse())));
+  const geometries = [];
+  for (const [i, piece] of pieces.entries()) {
+    await step(i / pieces.length);
+    for (const geometry of parseShp(joined(header, piece)))
+      geometries.push(geometry && isPolygon ? nested(geometry) : geometry);
+  }
+  return geometries;
 };
 
 const dayOf = (date) => (Number.isNaN(date.getTime()) ? null : moment(date).format('YYYY-MM-DD'));
 
+const propertiesOf = (row) =>
+  plainProperties(
+    Object.entries(row).map(([key, value]) => [key, value instanceof Date ? dayOf(value) : value]),
+  );
+
 // Null for a row that was deleted but left in the file.
-const readRows = (dbf, encoding) => {
+const readRows = async (dbf, encoding, step) => {
   const view = viewOf(dbf);
   const [count, start, length] = [
     view.getUint32(4, true),
@@ -97,24 +122,27 @@ const readRows = (dbf, encoding) => {
   // shpjs expects the rows straight after the column list, where some writers leave a gap.
   let columnsEnd = 32;
   while (columnsEnd < start && dbf[columnsEnd] !== 0x0d) columnsEnd += 32;
-  const packed = dbf.slice().copyWithin(columnsEnd + 1, start);
-  return parseDbf(packed, encoding).map((row, i) =>
-    dbf[start + i * length] === DELETED_MARK
-      ? null
-      : plainProperties(
-          Object.entries(row).map(([key, value]) => [
-            key,
-            value instanceof Date ? dayOf(value) : value,
-          ]),
-        ),
-  );
+  const header = Uint8Array.from(dbf.subarray(0, columnsEnd + 1));
+  const rows = [];
+  while (rows.length < count) {
+    await step(rows.length / count);
+    const some = Math.min(ROWS_AT_ONCE, count - rows.length);
+    const body = dbf.subarray(start + rows.length * length).subarray(0, some * length);
+    viewOf(header).setUint32(4, some, true);
+    parseDbf(joined(header, body), encoding).forEach((row, i) =>
+      rows.push(body[i * length] === DELETED_MARK ? null : propertiesOf(row)),
+    );
+  }
+  return rows;
 };
 
-/** Reads the bytes of a shapefile's parts into one layer. Only `shp` is needed. */
-export const readShapefile = ({ name, shp, dbf, prj, cpg }, encoding) => {
+/** Reads the bytes of a shapefile's parts into one layer, a piece at a time. Only `shp` is needed. */
+export const readShapefile = async ({ name, shp, dbf, prj, cpg }, { encoding, step }) => {
   try {
-    const geometries = readGeometries(shp);
-    const rows = dbf ? readRows(dbf, encoding ?? encodingOf(dbf, cpg)) : geometries.map(() => ({}));
+    const geometries = await readGeometries(shp, stepWithin(step, 0, 0.5));
+    const rows = dbf
+      ? await readRows(dbf, encoding ?? encodingOf(dbf, cpg), stepWithin(step, 0.5, 1))
+      : geometries.map(() => ({}));
     if (rows.length !== geometries.length) throw new RangeError('the parts disagree');
     const features = geometries.map((geometry, i) => ({ geometry, properties: rows[i] }));
     return {

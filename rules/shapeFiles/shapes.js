@@ -5,6 +5,8 @@ import { tidy } from '../geometry/tidy.js';
 import { JsonText } from '../jsonText.js';
 import { checkDepth } from './limits.js';
 
+export const KINDS = ['polygon', 'line', 'point'];
+
 const LISTS_IN_PART = { polygon: 2, line: 1, point: 0 };
 const UNREADABLE = [NaN, NaN];
 

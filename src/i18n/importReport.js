@@ -4,21 +4,8 @@ import { t } from './i18n.js';
 export const describeSkip = ({ kind }) =>
   t(`import_skip_${kind}`, { defaultValue: t(`shape_fault_${kind}`) });
 
-/** What the user should know about how a file was read: `{ key, tone, message }`. */
-export const describeReading = ({ systems, outsideLinks, garbled }) =>
-  [
-    ...systems.map(({ name, approximate }) => ({
-      key: name,
-      tone: approximate ? 'warning' : 'info',
-      message: t(approximate ? 'import_converted_roughly' : 'import_converted', { name }),
-    })),
-    outsideLinks > 0 && {
-      key: 'links',
-      tone: 'warning',
-      message: t('import_links', { count: outsideLinks }),
-    },
-    garbled && { key: 'garbled', tone: 'warning', message: t('import_garbled') },
-  ].filter(Boolean);
+/** A note from `notesOn` in words. */
+export const describeNote = ({ kind, details }) => t(`import_${kind}`, details);
 
 /** A property's name, or a level of folders. */
 export const columnLabel = ({ key, folder }) =>

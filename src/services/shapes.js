@@ -7,6 +7,7 @@ import { CURRENT } from '../models/assets.js';
 import { LIST, selectRows } from '../models/rows.js';
 import { writeShapeDraft } from '../models/shapeDrafts.js';
 import { placeAsset } from './assets.js';
+import { saveMended } from './import/report.js';
 
 const currentWhere = (tx, column, ids) =>
   selectRows(tx, 'assets', `SELECT * FROM assets WHERE ${CURRENT} AND ${column} IN ${LIST}`, [
@@ -47,11 +48,12 @@ export const keepEarlier = (tx, { now, memberId }, assets) =>
 
 /**
  * Makes an asset from a shape, or changes the one with this `id` and keeps the shape that it had.
- * The unfinished shape `draftId` goes in the same transaction.
+ * The unfinished shape `draftId` goes in the same transaction. `imported` names the skipped shape
+ * of an import that it was made from.
  */
 export const saveShape = (
   workspace,
-  { id, name, featureType, parentId = null, geometry, draftId },
+  { id, name, featureType, parentId = null, geometry, draftId, imported },
 ) =>
   workspace.write(async (tx) => {
     const [stored] = id ? await readCurrent(tx, [id]) : [];
@@ -61,7 +63,10 @@ export const saveShape = (
     if (stored?.geometry && JSON.stringify(stored.geometry) !== JSON.stringify(geometry))
       await keepEarlier(tx, workspace, [stored]);
     if (draftId) await writeShapeDraft(tx, draftId, null);
-    return placeAsset(tx, { id, name, parentId, ...columns });
+    const [asset] = await saveMended(tx, { imported }, async (fromFile) => [
+      await placeAsset(tx, { id, name, parentId, ...columns, ...fromFile }),
+    ]);
+    return asset;
   });
 
 // Records and work orders stay where they are, and count for every successor.
@@ -93,19 +98,26 @@ const handOver = async (tx, ids, heirs) => {
  */
 export const saveShapes = (
   workspace,
-  { shapes, featureType, parentId = null, replaces = [], draftId },
+  { shapes, featureType, parentId = null, replaces = [], draftId, imported },
 ) =>
   workspace.write(async (tx) => {
     const [old] = await readCurrent(tx, replaces);
     if (replaces.includes(parentId)) throw new Problem('parent_too_low');
-    const shared = { parentId, stationId: old?.stationId, properties: old?.properties };
-    const [first, ...others] = shapes.map(({ name, geometry }) => ({
-      ...shared,
-      name,
-      ...shapeColumns(geometry, featureType, old),
-    }));
-    // They share a level and a parent, so one check of their place does for all.
-    const heirs = [await placeAsset(tx, first), ...(await tx.save('assets', others))];
+    const heirs = await saveMended(tx, { imported, replace: Boolean(old) }, async (fromFile) => {
+      const shared = {
+        parentId,
+        stationId: old?.stationId,
+        properties: old?.properties,
+        ...fromFile,
+      };
+      const [first, ...others] = shapes.map(({ name, geometry }) => ({
+        ...shared,
+        name,
+        ...shapeColumns(geometry, featureType, old),
+      }));
+      // They share a level and a parent, so one check of their place does for all.
+      return [await placeAsset(tx, first), ...(await tx.save('assets', others))];
+    });
     if (old) await handOver(tx, replaces, heirs);
     if (draftId) await writeShapeDraft(tx, draftId, null);
     return heirs;

@@ -196,3 +196,13 @@ test('validity agrees with jsts on rings that go round a middle, once or more an
   }
   assert.equal(answers.size, 2);
 });
+
+test('a county-sized outline of many vertices agrees with GeographicLib, whichever way it runs', () => {
+  for (const lat of [0, 42, -65]) {
+    const ring = Array.from({ length: 3000 }, (_, i) =>
+      destination([10, lat], i * 0.12, 30_000 + 2000 * Math.sin(i / 9)),
+    );
+    for (const path of [ring, [...ring].reverse()])
+      assertNear(measure(polygonOf(path)).areaHa, exact(path).areaHa, 1e-6);
+  }
+});

@@ -2,17 +2,21 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startingChoices } from '../../rules/shapeFiles/drafts.js';
 import { listAssets } from '../../src/models/assets.js';
+import { LAST_IMPORT } from '../../src/models/imports.js';
+import { readLocalValue } from '../../src/models/localValues.js';
 import { findRow } from '../../src/models/rows.js';
 import { createAsset } from '../../src/services/assets.js';
 import {
   importRepairs,
   importShapes,
+  openSkipped,
   proposeRepairs,
   readPickedFile,
 } from '../../src/services/import/importShapes.js';
 import undoImport from '../../src/services/import/undo.js';
+import { saveShape } from '../../src/services/shapes.js';
 import localWorkspace from '../support/localWorkspace.js';
-import { feature, geojson, square, THREE_AND_A_BROKEN } from '../support/shapeFiles.js';
+import { bowTie, feature, geojson, square, THREE_AND_A_BROKEN } from '../support/shapeFiles.js';
 
 const bringIn = async (workspace, text, chosen, job) => {
   const file = await readPickedFile({
@@ -136,4 +140,28 @@ test('the stored geometry is the same compact JSON however the file lays it out'
       { geometry: JSON.stringify({ type: 'Polygon', coordinates: [ring] }) },
     ]);
   }
+});
+
+test('a skipped shape saved from the editor keeps its properties and farm, and joins the undo', async () => {
+  const workspace = await localWorkspace();
+  const tangled = feature({ Field: '2', Farm: 'West', Grower: 'G', crop: 'Rye' }, [bowTie(5, 0)]);
+  const { importId, skipped } = await bringIn(workspace, geojson([owned('1', 'East', 0), tangled]));
+  const given = await openSkipped(workspace, { importId, shape: skipped[0] });
+  const geometry = { type: 'Polygon', coordinates: [square(5, 0)] };
+  assert.deepEqual((await saveShape(workspace, { ...given, geometry })).properties, {
+    crop: 'Rye',
+  });
+  assert.deepEqual(await treeOf(workspace), ['G', 'G/East', 'G/East/1', 'G/West', 'G/West/2']);
+  const report = await readLocalValue(workspace.db, LAST_IMPORT);
+  assert.deepEqual([report.created, report.farms, report.skipped], [2, 2, []]);
+  await undoImport(workspace, importId);
+  assert.deepEqual(await treeOf(workspace), []);
+
+  const late = await saveShape(workspace, {
+    ...given,
+    geometry,
+    featureType: 'zone',
+    parentId: null,
+  });
+  assert.deepEqual([late.properties, late.importId], [{ crop: 'Rye' }, null]);
 });

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useRoute } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { holdsFields, likelyParentId, likelyType } from '../../../rules/edits/details.js';
 import { geometryOf } from '../../../rules/edits/outline.js';
 import { resultOf, stepOf, trimShape } from '../../../rules/edits/steps.js';
@@ -41,7 +42,12 @@ const store = async (workspace, { tool, id, pieces, names, ...shared }) => {
 /** The way from Save to stored assets: check the shape, show any overlap, ask for details, store. */
 const useSaving = (editor, onSaved) => {
   const [kept, setReview] = useState(null);
-  const { step, asset, shapeChanged } = editor;
+  const { step, asset, shapeChanged, setDetails } = editor;
+  // Among the details, an import's skipped shape is still known when unfinished work is resumed.
+  const imported = useRoute().params?.imported;
+  useEffect(() => {
+    if (imported) setDetails((details) => ({ ...details, imported }));
+  }, [imported, setDetails]);
   const { tool } = step;
   const review = kept?.step === step ? kept : null;
   const replaced =
@@ -92,6 +98,7 @@ const useSaving = (editor, onSaved) => {
         id: asset?.id,
         replaces: replaced.map(({ id }) => id),
         draftId: !staysOpen && editor.id,
+        imported: tool === 'plots' ? undefined : editor.details.imported,
       };
       storing.mutate({ ...details, ...target, tool, pieces: review.pieces });
     }

@@ -1,6 +1,6 @@
 import { KINDS_OF_TYPE } from '../../../rules/geometry/validity.js';
 import { parentLevels } from '../../../rules/hierarchy.js';
-import { KINDS } from '../../../rules/shapeFiles/drafts.js';
+import { KINDS } from '../../../rules/shapeFiles/shapes.js';
 import { FEATURE_TYPES, LEVELS } from '../../../rules/tables/assets.js';
 import AssetPicker from '../../components/AssetPicker.js';
 import Chips from '../../components/Chips.js';

@@ -14,7 +14,7 @@ import useLocalValue from '../../hooks/useLocalValue.js';
 import { useAction, useWorkspace } from '../../hooks/useWorkspace.js';
 import { t } from '../../i18n/i18n.js';
 import { countImportRecords, LAST_IMPORT } from '../../models/imports.js';
-import { proposeRepairs } from '../../services/import/importShapes.js';
+import { openSkipped, proposeRepairs } from '../../services/import/importShapes.js';
 import undoImport from '../../services/import/undo.js';
 import theme from '../../themes/theme.js';
 import JobProgress from './JobProgress.js';
@@ -36,6 +36,9 @@ const ImportReportScreen = ({ navigation }) => {
       showNotice(t('import_undone', { count: kept }));
       navigation.goBack();
     },
+  });
+  const edit = useAction(openSkipped, {
+    onSuccess: (params) => navigation.navigate('ShapeEditor', params),
   });
   const askToUndo = async () => {
     const count = await countImportRecords(db, report.importId);
@@ -93,7 +96,13 @@ const ImportReportScreen = ({ navigation }) => {
           data={skipped}
           extraData={mended}
           ListHeaderComponent={top}
-          renderItem={({ item }) => <SkippedRow shape={item} mended={mended.has(item.id)} />}
+          renderItem={({ item }) => (
+            <SkippedRow
+              shape={item}
+              mended={mended.has(item.id)}
+              onEdit={() => edit.mutate({ importId: report.importId, shape: item })}
+            />
+          )}
         />
       </View>
       {repairs && (

@@ -1,7 +1,8 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { draftsOf, KINDS } from '../../../rules/shapeFiles/drafts.js';
+import { draftsOf } from '../../../rules/shapeFiles/drafts.js';
 import { totalsOf } from '../../../rules/shapeFiles/read.js';
+import { KINDS } from '../../../rules/shapeFiles/shapes.js';
 import { dotted, sizeLabel } from '../../components/assetLook.js';
 import Card from '../../components/Card.js';
 import Icon from '../../components/Icon.js';

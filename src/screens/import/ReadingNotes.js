@@ -1,7 +1,8 @@
+import notesOn from '../../../rules/shapeFiles/notes.js';
 import Banner from '../../components/Banner.js';
 import SelectField from '../../components/SelectField.js';
 import { t } from '../../i18n/i18n.js';
-import { describeReading } from '../../i18n/importReport.js';
+import { describeNote } from '../../i18n/importReport.js';
 
 const ENCODINGS = {
   western: 'windows-1252',
@@ -24,10 +25,10 @@ const ReadingNotes = ({ file, source, onEncoding, onChangeSystem }) => (
         action={{ label: t('import_system_change'), onPress: onChangeSystem }}
       />
     )}
-    {describeReading(file)
+    {notesOn(file)
       .filter(({ tone }) => tone === 'warning' || !source.system)
-      .map(({ key, ...note }) => (
-        <Banner key={key} {...note} />
+      .map((note) => (
+        <Banner key={describeNote(note)} tone={note.tone} message={describeNote(note)} />
       ))}
     {(file.garbled || source.encoding) && (
       <SelectField

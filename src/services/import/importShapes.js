@@ -1,13 +1,14 @@
 import { measure } from '../../../rules/geometry/measure.js';
 import { REPAIRABLE } from '../../../rules/geometry/tidy.js';
 import { newId } from '../../../rules/ids.js';
-import Problem from '../../../rules/problem.js';
 import { draftsOf } from '../../../rules/shapeFiles/drafts.js';
 import { checkFileSize } from '../../../rules/shapeFiles/limits.js';
 import { readShapeFile, totalsOf } from '../../../rules/shapeFiles/read.js';
 import { LAST_IMPORT, REPLACED_BY_IMPORT } from '../../models/imports.js';
-import { readLocalValue, writeLocalValue } from '../../models/localValues.js';
+import { writeLocalValue } from '../../models/localValues.js';
 import pacedStep from './pace.js';
+import { openParents } from './parents.js';
+import { countParents, extendReport, readReport } from './report.js';
 import storeDrafts from './store.js';
 
 // Every job here takes `onProgress` and `signal`: see pace.js.
@@ -22,12 +23,10 @@ export const readPickedFile = async (picked, { system, encoding, ...job } = {}) 
 };
 
 // Only a shape that can be mended keeps its geometry in the report.
-const forReport = (parents) => (draft) =>
+const forReport = (draft) =>
   REPAIRABLE.includes(draft.fault.kind)
-    ? { ...draft, size: measure(draft.geometry), parentId: parents.existingOf(draft)?.id }
+    ? { ...draft, size: measure(draft.geometry) }
     : { id: draft.id, name: draft.name, fault: draft.fault };
-
-const countMade = ({ made }, level) => made.filter((asset) => asset.level === level).length;
 
 /**
  * Imports a file's ticked shapes with the user's `choices`, all or none. Gives the report, which
@@ -49,12 +48,11 @@ export const importShapes = (workspace, { file, choices, ...job }) =>
       created: created.length,
       updated: replaced.length,
       unchanged: drafts.length - created.length - replaced.length,
-      growers: countMade(parents, 'grower'),
-      farms: countMade(parents, 'farm'),
+      ...countParents(parents.made),
       areaHa,
       lengthM,
       tidied,
-      skipped: draftsOf(file.skipped, file.name, choices).map(forReport(parents)),
+      skipped: draftsOf(file.skipped, file.name, choices).map(forReport),
     };
     await writeLocalValue(tx, LAST_IMPORT, report);
     await writeLocalValue(tx, REPLACED_BY_IMPORT, replaced);
@@ -83,23 +81,31 @@ export const proposeRepairs = async (skipped, job) => {
 /** Adds repaired shapes to the last import, so that its undo takes them too. */
 export const importRepairs = (workspace, { importId, repairs, ...job }) =>
   workspace.write(async (tx) => {
-    const report = await readLocalValue(tx, LAST_IMPORT);
-    if (report?.importId !== importId) throw new Problem('import_gone');
+    const report = await readReport(tx, importId);
     const { created, parents } = await storeDrafts(tx, workspace, {
       drafts: repairs,
       choices: { ...report.choices, onMatch: 'skip' },
       importId,
       step: pacedStep(job),
     });
-    const repaired = new Set(repairs.map(({ id }) => id));
-    await writeLocalValue(tx, LAST_IMPORT, {
-      ...report,
-      bbox: report.bbox ?? totalsOf(repairs).bbox,
-      created: report.created + created.length,
-      unchanged: report.unchanged + repairs.length - created.length,
-      growers: report.growers + countMade(parents, 'grower'),
-      farms: report.farms + countMade(parents, 'farm'),
-      areaHa: report.areaHa + totalsOf(created).areaHa,
-      skipped: report.skipped.filter(({ id }) => !repaired.has(id)),
+    await extendReport(tx, report, {
+      created,
+      made: parents.made,
+      mended: repairs.map(({ id }) => id),
+      unchanged: repairs.length - created.length,
     });
+  });
+
+/**
+ * Gives the editor's parameters for a skipped shape of the last import. A grower or farm that only
+ * this shape names is made now, as part of that import, so that the editor can offer it.
+ */
+export const openSkipped = (workspace, { importId, shape }) =>
+  workspace.write(async (tx) => {
+    const report = await readReport(tx, importId);
+    const parents = await openParents(tx, report.choices.parentId, importId);
+    const parentId = parents.holderOf(shape)?.id;
+    await extendReport(tx, report, { made: await parents.saveNew() });
+    const { id, geometry, name, featureType, properties } = shape;
+    return { geometry, name, featureType, parentId, imported: { importId, id, properties } };
   });

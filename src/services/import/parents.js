@@ -20,10 +20,11 @@ const chainTo = async (tx, id) => {
 };
 
 /**
- * Finds each draft's parent: the farm or grower that it names, or else the chosen one. A name that
- * is new is added to `made`, for the caller to save. `existingOf` makes nothing.
+ * Finds each draft's parent: the farm or grower that it names, or else the chosen one. `parentOf`
+ * also checks that it can hold the draft. A name that is new is added to `made`, and `saveNew()`
+ * stores those that are not yet stored, as part of the import.
  */
-export const openParents = async (tx, parentId) => {
+export const openParents = async (tx, parentId, importId) => {
   const chain = await chainTo(tx, parentId);
   const byName = new Map();
   const made = [];
@@ -35,30 +36,35 @@ export const openParents = async (tx, parentId) => {
   };
   (await listAssets(tx, { levels: ['grower', 'farm'] })).forEach(add);
 
-  const find = (level, name, above) => {
-    const namesakes = byName.get(keyOf(level, name)) ?? [];
-    const under = namesakes.find((asset) => asset.parentId === (above?.id ?? null));
-    return under ?? (!above && namesakes.length === 1 ? namesakes[0] : undefined);
-  };
   const findOrMake = (level, name, above) => {
-    const found = find(level, name, above);
+    const aboveId = above?.id ?? null;
+    const namesakes = byName.get(keyOf(level, name)) ?? [];
+    const found =
+      namesakes.find((asset) => asset.parentId === aboveId) ??
+      (!above && namesakes.length === 1 && namesakes[0]);
     if (found) return found;
-    made.push(add({ id: newId(), level, name, parentId: above?.id ?? null }));
+    made.push(add({ id: newId(), level, name, parentId: aboveId, importId }));
     return made.at(-1);
   };
-  const holderOf = (level) => chain.findLast((asset) => canSitUnder(level, asset.level));
-  const resolve = (draft, lookUp) => {
-    const grower = draft.grower && lookUp('grower', draft.grower, holderOf('grower'));
-    const farm = draft.farm && lookUp('farm', draft.farm, grower || holderOf('farm'));
+  const chosenFor = (level) => chain.findLast((asset) => canSitUnder(level, asset.level));
+  const holderOf = (draft) => {
+    const grower = draft.grower && findOrMake('grower', draft.grower, chosenFor('grower'));
+    const farm = draft.farm && findOrMake('farm', draft.farm, grower || chosenFor('farm'));
     return farm || grower || chain.at(-1) || null;
   };
+  let saved = 0;
   return {
     made,
-    existingOf: (draft) => resolve(draft, find),
+    holderOf,
     parentOf: (draft) => {
-      const parent = resolve(draft, findOrMake);
+      const parent = holderOf(draft);
       checkPlacement(draft, parent);
       return parent;
+    },
+    saveNew: () => {
+      const unsaved = made.slice(saved);
+      saved = made.length;
+      return tx.save('assets', unsaved);
     },
   };
 };

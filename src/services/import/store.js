@@ -31,11 +31,11 @@ const changesTo = (stored, draft, parents) => {
  */
 const storeDrafts = async (tx, workspace, { drafts, choices, importId, step }) => {
   const { parentId, onMatch, intoFields } = choices;
-  const parents = await openParents(tx, parentId);
+  const parents = await openParents(tx, parentId, importId);
   const matches = matchDrafts(drafts, onMatch === 'add' ? [] : await listShapedAssets(tx));
   const created = drafts.filter(({ id }) => !matches.has(id));
   const replaced = [];
-  let [done, parentsSaved] = [0, 0];
+  let done = 0;
 
   const inBatches = async (list, work) => {
     for (let at = 0; at < list.length; at += BATCH) {
@@ -46,9 +46,7 @@ const storeDrafts = async (tx, workspace, { drafts, choices, importId, step }) =
     }
   };
   const save = async (patches) => {
-    const newParents = parents.made.slice(parentsSaved).map((asset) => ({ ...asset, importId }));
-    parentsSaved = parents.made.length;
-    await tx.save('assets', newParents);
+    await parents.saveNew();
     return tx.save('assets', patches);
   };
   const create = (batch, fieldOf) =>

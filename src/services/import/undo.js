@@ -1,4 +1,3 @@
-import Problem from '../../../rules/problem.js';
 import {
   findHolders,
   LAST_IMPORT,
@@ -7,6 +6,7 @@ import {
 } from '../../models/imports.js';
 import { readLocalValue, writeLocalValue } from '../../models/localValues.js';
 import { findRows } from '../../models/rows.js';
+import { readReport } from './report.js';
 
 const PARENT_LEVELS = ['farm', 'grower'];
 
@@ -36,8 +36,7 @@ const putBack = async (tx, replaced) => {
  */
 const undoImport = (workspace, importId) =>
   workspace.write(async (tx) => {
-    if ((await readLocalValue(tx, LAST_IMPORT))?.importId !== importId)
-      throw new Problem('import_gone');
+    await readReport(tx, importId);
     const kept = await putBack(tx, await readLocalValue(tx, REPLACED_BY_IMPORT));
     const made = await listImported(tx, importId);
     const idsWhere = (test) => made.filter(({ level }) => test(level)).map(({ id }) => id);
