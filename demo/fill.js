@@ -15,7 +15,7 @@ const DAY_MS = 86_400_000;
  * Makes an organisation with a made-up farm on the server at `url`. Each person's work is saved on
  * a device of their own and synced. Gives a `{ role, email, password }` for each role.
  */
-export const fillDemo = async (url, { records = 400, fields = 24 } = {}) => {
+export const fillDemo = async (url, { records = 400, fields = 24, onProgress = () => {} } = {}) => {
   const { devices, signIns } = await signUpCrew(url);
   const { admin, manager } = devices;
   const syncAll = async () => {
@@ -25,6 +25,7 @@ export const fillDemo = async (url, { records = 400, fields = 24 } = {}) => {
   const midnight = new Date().setHours(0, 0, 0, 0);
   const demo = {
     devices,
+    onProgress,
     /** A made-up figure in a range. */
     between: (low, high, decimals = 0) => Number((low + random() * (high - low)).toFixed(decimals)),
     /** One of a list. */

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import moment from 'moment';
 import { startingAnswers } from '../rules/forms/defaults.js';
 import { selectRows } from '../src/models/rows.js';
@@ -22,7 +23,7 @@ const VISITS = ['pest', 'pest', 'pest', 'pest', 'irrigation', 'irrigation'];
 
 /** Records exactly `count` jobs: each field's main ones, a soil grid, then visits all round. */
 const recordSeason = async (demo, count) => {
-  const { devices, forms, fields, between, pick, ago } = demo;
+  const { devices, forms, fields, between, pick, ago, onProgress } = demo;
   const answers = answersFor(demo);
   let left = count;
 
@@ -37,7 +38,12 @@ const recordSeason = async (demo, count) => {
     return { templateVersionId: id, values, capturedAt: at };
   };
 
-  const record = (index, form, days) => {
+  const record = async (index, form, days) => {
+    if (left % 100 === 0) {
+      onProgress(1 - left / count);
+      // SQLite never waits here, so without a pause sockets and Ctrl-C would go unheard.
+      await setImmediate();
+    }
     const field = fields[index];
     const device = ['stand', 'pest'].includes(form) ? devices.manager : devices.worker;
     // Every field covers the middle of its box.
