@@ -15,7 +15,7 @@ const Avatar = ({ icon, name = '', color }) => (
     {icon ? (
       <Icon name={icon} color={color} />
     ) : (
-      <Text variant='strong' maxFontSizeMultiplier={1.2}>
+      <Text variant='strong' maxFontSizeMultiplier={theme.growth.tools}>
         {initialsOf(name)}
       </Text>
     )}

@@ -18,9 +18,16 @@ const Detail = ({ label, value, inline, children }) => (
 
 const styles = StyleSheet.create({
   stacked: { gap: 2 },
-  inline: { flexDirection: 'row', alignItems: 'baseline', gap: theme.space.md },
-  label: { flexGrow: 1, flexShrink: 1 },
-  value: { flexShrink: 1, textAlign: 'right' },
+  inline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'flex-end',
+    columnGap: theme.space.md,
+  },
+  // The label wraps first. Once it is down to this width, the value takes a line of its own.
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: theme.withText(80) },
+  value: { flexShrink: 1, maxWidth: '100%', textAlign: 'right' },
 });
 
 export default Detail;

@@ -7,14 +7,14 @@ import theme from '../themes/theme.js';
 import Button from './Button.js';
 import IconButton from './IconButton.js';
 import SyncIndicator from './SyncIndicator.js';
-import Text from './Text.js';
+import Text, { TextGrowth } from './Text.js';
 
 /**
  * The top of every screen. A tab's `home` is the sky band with the sync icon; any other has a back
  * chevron. `action` is one `{ label, onPress }` at the right, `right` any controls, and `children`
- * go below the title.
+ * go below the title. `narrow` lines it up with a page's column on a wide screen.
  */
-const Header = ({ title, home, action, right, onBack, children }) => {
+const Header = ({ title, home, narrow, action, right, onBack, children }) => {
   const navigation = useContext(NavigationContext);
   const { top, left, right: rightInset } = useSafeAreaInsets();
   const goBack = onBack ?? (!home && navigation?.canGoBack() && (() => navigation.goBack()));
@@ -25,18 +25,23 @@ const Header = ({ title, home, action, right, onBack, children }) => {
         { paddingTop: top, paddingLeft: left, paddingRight: rightInset },
       ]}
     >
-      <View style={styles.bar}>
+      <View style={[styles.bar, narrow && styles.column]}>
         {goBack && <IconButton icon='chevron-left' label={t('back')} onPress={goBack} />}
         <Text
           role='heading'
           variant='title'
           numberOfLines={2}
+          maxFontSizeMultiplier={theme.growth.bar}
           style={[styles.title, !goBack && styles.indent]}
         >
           {title}
         </Text>
         {right}
-        {action && <Button kind='text' {...action} />}
+        {action && (
+          <TextGrowth value={theme.growth.bar}>
+            <Button kind='text' {...action} style={styles.action} />
+          </TextGrowth>
+        )}
         {home && <SyncIndicator />}
       </View>
       {children}
@@ -57,7 +62,9 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingHorizontal: theme.space.xs,
   },
-  title: { flex: 1 },
+  column: theme.column,
+  title: { flex: 1, minWidth: 0 },
+  action: { maxWidth: '45%' },
   indent: { marginLeft: theme.space.md },
 });
 

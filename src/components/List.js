@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
-import { useOnShow } from '../hooks/useWorkspace.js';
 import Loading from './Loading.js';
 
 const idOf = (item) => item.id;
@@ -8,10 +7,7 @@ const NOT_ANCHORED = { disabled: true };
 
 /** A list of any length. `data` is undefined while it loads; `empty` shows when it has no rows. */
 const List = ({ data, empty, ...props }) => {
-  const onShow = useOnShow();
   if (!data) return <Loading />;
-  // A hidden FlashList measures every row as zero high in a browser, and so would draw them all.
-  if (!onShow) return null;
   return (
     <FlashList
       data={data}

@@ -15,7 +15,7 @@ const ListPage = ({ search, filter, add, footer, children, ...header }) => (
   <Screen
     footer={footer}
     header={
-      <Header {...header}>
+      <Header narrow {...header}>
         {search && (
           <View style={styles.tools}>
             <SearchBox {...search} style={styles.search} />
@@ -34,18 +34,16 @@ const ListPage = ({ search, filter, add, footer, children, ...header }) => (
   </Screen>
 );
 
-const column = { alignSelf: 'center', width: '100%', maxWidth: theme.contentWidth };
-
 const styles = StyleSheet.create({
   tools: {
-    ...column,
+    ...theme.column,
     flexDirection: 'row',
     gap: theme.space.md,
     paddingHorizontal: theme.space.lg,
     paddingBottom: theme.space.md,
   },
   search: { flex: 1 },
-  column: { ...column, flex: 1 },
+  column: { ...theme.column, flex: 1 },
   add: {
     ...theme.shadow,
     position: 'absolute',

@@ -8,7 +8,7 @@ import Screen from './Screen.js';
  * fill a desktop. Other props are Header's.
  */
 const Page = ({ footer, flush, wide, scrollRef, children, ...header }) => (
-  <Screen header={<Header {...header} />} footer={footer}>
+  <Screen header={<Header narrow {...header} />} footer={footer}>
     <ScrollView
       ref={scrollRef}
       keyboardShouldPersistTaps='handled'

@@ -14,12 +14,17 @@ const Scene = ({ children }) => {
     if (onShow && !settled) returnFocus(scene.current);
   }, [onShow]);
   return (
-    <View ref={scene} inert={!onShow} tabIndex={-1} style={styles.scene}>
+    <View
+      ref={scene}
+      inert={!onShow}
+      tabIndex={-1}
+      style={[styles.scene, !onShow && styles.covered]}
+    >
       {children}
     </View>
   );
 };
 
-const styles = StyleSheet.create({ scene: { flex: 1 } });
+const styles = StyleSheet.create({ scene: { flex: 1 }, covered: { visibility: 'hidden' } });
 
 export default Scene;

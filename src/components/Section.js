@@ -10,7 +10,7 @@ const Section = ({ title, action, children }) => (
       <Text role='heading' aria-level={2} variant='heading' style={styles.title}>
         {title}
       </Text>
-      {action && <Button kind='text' {...action} />}
+      {action && <Button kind='text' {...action} style={styles.action} />}
     </View>
     {children}
   </View>
@@ -19,7 +19,9 @@ const Section = ({ title, action, children }) => (
 const styles = StyleSheet.create({
   section: { gap: theme.space.sm },
   top: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap' },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1, marginRight: theme.space.md },
+  // Its target reaches into the space around, so that every heading stands alike.
+  action: { maxWidth: '100%', marginVertical: -theme.space.sm, paddingHorizontal: 0 },
 });
 
 export default Section;

@@ -22,13 +22,18 @@ const SyncIndicator = () => {
         style={styles.button}
         onPress={() => setOpen(true)}
       >
-        <Text variant='tab' numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.link}>
+        <Text
+          variant='tab'
+          numberOfLines={2}
+          maxFontSizeMultiplier={theme.growth.bar}
+          style={styles.link}
+        >
           {link}
         </Text>
         <Icon name={icon} size={26} />
         {count > 0 && (
           <View style={[styles.count, attention > 0 && styles.urgent]}>
-            <Text variant='tab' color='page' maxFontSizeMultiplier={1.3}>
+            <Text variant='tab' color='page' maxFontSizeMultiplier={theme.growth.bar}>
               {count > 99 ? '99+' : count}
             </Text>
           </View>

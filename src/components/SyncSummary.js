@@ -10,7 +10,7 @@ const SyncSummary = () => {
   return (
     <>
       <SyncCard>
-        <Button kind='text' label={t('sync_details')} onPress={() => setOpen(true)} />
+        <Button kind='outline' label={t('sync_details')} onPress={() => setOpen(true)} />
       </SyncCard>
       {open && <SyncSheet onClose={() => setOpen(false)} />}
     </>

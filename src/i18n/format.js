@@ -46,5 +46,7 @@ export const formatLength = (metres, unitSystem) => {
 
 /** A calendar date (`YYYY-MM-DD`), or the local day of an instant. */
 export const formatDate = dateText(DAY);
+export const formatMonth = dateText({ month: 'short' });
+export const formatMonthYear = dateText({ month: 'long', year: 'numeric' });
 export const formatTime = dateText(TIME);
 export const formatDateTime = dateText({ ...DAY, ...TIME });

@@ -8,6 +8,15 @@ const i18n = new I18n({ en, es }, { enableFallback: true, defaultLocale: 'en' })
 const deviceLocale = Intl.DateTimeFormat().resolvedOptions().locale;
 let formatLocale = deviceLocale;
 
+// A count is written as the locale writes numbers. Other figures come to `t` ready formatted.
+const { interpolate } = i18n;
+i18n.interpolate = (self, message, values) =>
+  interpolate(
+    self,
+    message,
+    values.count >= 1000 ? { ...values, count: values.count.toLocaleString(formatLocale) } : values,
+  );
+
 /** Sets the language of all text: a key of LANGUAGES, or `device`. */
 export const setLanguage = (language) => {
   const [deviceLanguage] = deviceLocale.split('-');

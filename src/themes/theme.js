@@ -12,6 +12,7 @@ const font = (fontFamily, size, lineHeight) => ({
   lineHeight: scalable(lineHeight),
 });
 
+const CONTENT_WIDTH = 760;
 const [REGULAR, BOLD] = ['Inter-Regular', 'Inter-SemiBold'];
 
 /** The app's whole look. LOOK.md gives the reasons. */
@@ -29,11 +30,14 @@ const theme = {
   },
   /** A width or height that grows with the user's text size, for a box that holds text. */
   withText: (points) => (WEB ? scalable(points) : points * Math.min(PixelRatio.getFontScale(), 2)),
+  /** The most that text grows in a bar of tools, in a header or the tabs, and over the map. */
+  growth: { tools: 1.2, bar: 1.3, overMap: 1.5 },
   space: { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 },
   radius: 6,
   touch: 48,
   control: 54,
-  contentWidth: 760,
+  contentWidth: CONTENT_WIDTH,
+  column: { alignSelf: 'center', width: '100%', maxWidth: CONTENT_WIDTH },
   panelWidth: 380,
   wideFrom: 768,
   shadow: { boxShadow: '0 2px 8px rgba(11, 57, 84, 0.3)' },

@@ -11,15 +11,15 @@ export default {
   sync_last: 'Última vez',
   sync_waiting: 'Por enviar',
   sync_state_attention: {
-    one: '1 cambio requiere su atención',
-    other: '%{count} cambios requieren su atención',
+    one: '1 cambio requiere tu atención',
+    other: '%{count} cambios requieren tu atención',
   },
-  sync_state_offline: 'Sin señal. Su trabajo se guarda en este dispositivo',
-  sync_state_failing: 'No se sincroniza. Su trabajo se guarda en este dispositivo',
+  sync_state_offline: 'Sin señal. Tu trabajo se guarda en este dispositivo',
+  sync_state_failing: 'No se sincroniza. Tu trabajo se guarda en este dispositivo',
   sync_state_pending: { one: '1 cambio por enviar', other: '%{count} cambios por enviar' },
   sync_state_working: 'Sincronizando',
   sync_state_done: 'Todo está sincronizado',
-  sync_nothing_waiting: 'Lo que guarde aparece aquí hasta que llega al servidor.',
+  sync_nothing_waiting: 'Lo que guardes aparece aquí hasta que llega al servidor.',
 
   sync_kind_pending: 'Por enviar',
   sync_kind_rejected: 'Rechazado por el servidor',
@@ -29,20 +29,20 @@ export default {
   sync_why_overwritten: 'Otra edición reemplazó la suya.',
   sync_why_overwritten_by: 'Una edición de %{name} reemplazó la suya.',
   sync_why_trashed:
-    'Se eliminó esto, o aquello a lo que pertenece. Su trabajo está en la papelera.',
+    'Se eliminó esto, o aquello a lo que pertenece. Tu trabajo está en la papelera.',
   sync_why_trashed_by:
-    '%{name} eliminó esto, o aquello a lo que pertenece. Su trabajo está en la papelera.',
+    '%{name} eliminó esto, o aquello a lo que pertenece. Tu trabajo está en la papelera.',
   sync_why_unrestored:
     'El servidor volvió a una copia de seguridad sin esto. Regresará cuando su autor o un encargado sincronice.',
   sync_ask_manager: 'Un encargado puede restaurarlo.',
-  sync_yours: 'Su versión: %{value}',
+  sync_yours: 'Tu versión: %{value}',
   sync_theirs: 'Ahora: %{value}',
   sync_shape: 'Forma',
   sync_deletion: 'Eliminación',
   sync_dismiss: 'Ocultar',
   sync_all: '%{action} todo',
   sync_discard_title: { one: '¿Descartar este cambio?', other: '¿Descartar %{count} cambios?' },
-  sync_discard_message: 'Su versión se borra de este dispositivo y no se puede recuperar.',
+  sync_discard_message: 'Tu versión se borra de este dispositivo y no se puede recuperar.',
 
   sync_what_organisations: 'Organización',
   sync_what_assets: 'Activo',
@@ -78,6 +78,6 @@ export default {
   problem_not_the_author: 'Solo su autor puede añadir esto, y el autor no se puede cambiar.',
   problem_photo_damaged: 'El archivo de la foto está dañado.',
   problem_server_restored:
-    'El servidor volvió a una copia de seguridad. Sincronice de nuevo para enviar lo que le falta.',
-  problem_version_is_fixed: 'Un formulario publicado no cambia. Publique una versión nueva.',
+    'El servidor volvió a una copia de seguridad. Sincroniza de nuevo para enviar lo que le falta.',
+  problem_version_is_fixed: 'Un formulario publicado no cambia. Publica una versión nueva.',
 };
