@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import { parseArgs } from 'node:util';
 import Problem from '../../rules/problem.js';
-import { findColumn, guessColumns, unitIn } from '../../rules/tableFiles/columns.js';
+import { findColumn, guessColumns, statedUnit } from '../../rules/tableFiles/columns.js';
 import { offsetMinutes } from '../../rules/tableFiles/dates.js';
 import { DATE_ORDERS, readDays, readReadings } from '../../rules/tableFiles/series.js';
 import { checkTableSize, readTable } from '../../rules/tableFiles/table.js';
@@ -67,14 +67,16 @@ const read = (table, options) => {
     return readReadings(table, { ...choice, value, offset }, Date.now());
   }
   const [max, min] = ['max', 'min'].map((key) => column(key, options[key], guessed[key]));
-  const unit = oneOf(options, 'unit', { c: '°C', f: '°F' }) ?? unitIn(table.columns[max]);
+  const unit = oneOf(options, 'unit', { c: '°C', f: '°F' }) ?? statedUnit(table, max);
   if (!unit) throw new Problem('table_choose_unit');
   return readDays(table, { ...choice, max, min, unit }, Date.now());
 };
 
 const inspect = (file, options) => {
+  const stat = fs.statSync(file, { throwIfNoEntry: false });
+  if (!stat || stat.isDirectory()) throw new Error(`There is no file ${file}.`);
   try {
-    checkTableSize(fs.statSync(file).size);
+    checkTableSize(stat.size);
     return read(readTable(fs.readFileSync(file)), options);
   } catch (error) {
     if (!(error instanceof Problem)) throw error;

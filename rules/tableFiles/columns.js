@@ -48,11 +48,21 @@ export const findColumn = ({ columns }, name) => {
 /** The unit that a heading or a cell's ending states, or undefined. */
 export const unitIn = (text) => Object.keys(UNIT_WORDS).find((unit) => UNIT_WORDS[unit].test(text));
 
+// Brackets let a bare `C` or `F` under a heading be read as a unit.
+const headingsOf = ({ columns, subheadings }, column) => [
+  columns[column] ?? '',
+  ...subheadings.map((cells) => `(${cells[column] ?? ''})`),
+];
+
+/** The unit that a column's heading, or a row of units under it, states; or undefined. */
+export const statedUnit = (table, column) => headingsOf(table, column).map(unitIn).find(Boolean);
+
 /** The minutes east of UTC that the time's headings or the lines above them state, or undefined. */
-export const statedOffset = ({ columns, preamble }, time) => {
+export const statedOffset = (table, time) => {
+  const { preamble } = table;
   const offset = /(?:gmt|utc)\s?[+-]\s?\d{1,2}(?::?\d\d)?/i;
   const headings = time
-    .map((column) => columns[column])
+    .flatMap((column) => headingsOf(table, column))
     .join(' ')
     .replace('−', '-');
   const [text] =

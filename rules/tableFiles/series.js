@@ -2,7 +2,7 @@ import Problem from '../problem.js';
 import { convert } from '../units.js';
 import { dayFault } from '../weather/days.js';
 import { isPossible } from '../weather/metrics.js';
-import { namesDayOfYear, statedOffset, unitIn } from './columns.js';
+import { namesDayOfYear, statedOffset, statedUnit, unitIn } from './columns.js';
 import { joinTime, readTime } from './dates.js';
 import { findDecimalMark, isMissing, readNumber } from './numbers.js';
 
@@ -33,10 +33,10 @@ const valueFault = (cell, { value, unit: suffix }, unit) => {
 
 /** Each row as `{ row, text, midnight, clockMs, offset, values }`, or `{ row, text, reason }` if unusable. */
 const readRows = (table, columns, { time: timeColumns, unit, dateOrder, decimalMark }) => {
-  for (const name of columns.map((column) => table.columns[column])) {
-    const stated = unitIn(name);
+  for (const column of columns) {
+    const stated = statedUnit(table, column);
     if (unit && stated && stated !== unit)
-      throw new Problem('table_other_unit', { name, unit: stated });
+      throw new Problem('table_other_unit', { name: table.columns[column], unit: stated });
   }
   const dayOfYear = timeColumns.length === 2 || namesDayOfYear(table.columns[timeColumns[1]] ?? '');
   const entries = table.rows.map((row) => {

@@ -13,6 +13,8 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_ROWS = 150;
 // No figure or date is longer, and patterns need not be tried on a whole paragraph.
 const MAX_CELL = 200;
+// Loggers write up to two rows under the headings: the unit, and how the value was sampled.
+const MAX_SUBHEADINGS = 2;
 
 /** Refuses a file that is too large, before it is read. */
 export const checkTableSize = (bytes) => {
@@ -63,8 +65,9 @@ const findHeadings = (rows) => {
 };
 
 /**
- * Reads a station's or logger's text file as `{ columns, rows, delimiter, preamble }`. Each row is
- * `{ number, cells }`, numbered as a spreadsheet would. `preamble` is the text above the headings.
+ * Reads a station's or logger's text file as `{ columns, subheadings, rows, delimiter, preamble }`.
+ * Each row is `{ number, cells }`, numbered as a spreadsheet would. `subheadings` are the cells of any
+ * rows of units under the headings, and `preamble` is the text above them.
  */
 export const readTable = (bytes) => {
   checkTableSize(bytes.length);
@@ -82,15 +85,22 @@ export const readTable = (bytes) => {
   if (rows.length > MAX_ROWS || data.length >= 2 * MAX_ROWS + SAMPLE_ROWS) {
     throw new Problem('table_too_long', { limit: MAX_ROWS });
   }
+  if (!rows.length) throw new Problem('table_empty');
   const index = findHeadings(rows);
   if (index < 0) throw new Problem('table_no_headings');
+  const below = rows.slice(index + 1);
+  const firstData = Math.min(
+    below.findIndex(({ cells }) => cells.some(isValue)),
+    MAX_SUBHEADINGS,
+  );
   return {
     delimiter,
+    subheadings: below.slice(0, firstData).map(({ cells }) => cells),
     columns: rows[index].cells.map((name) => name.replace(/^#\s*(?=\S)/, '').replace(/\s+/g, ' ')),
     preamble: rows
       .slice(0, index)
       .map(({ cells }) => cells.join(' '))
       .join('\n'),
-    rows: rows.slice(index + 1),
+    rows: below.slice(firstData),
   };
 };

@@ -1,15 +1,39 @@
 import { gddIn } from '../gdd.js';
 
-const MARGIN = { top: 10, right: 8, bottom: 24, left: 44 };
+const MARGIN = { top: 16, right: 12, bottom: 26, left: 48 };
+
+// The width that a month's name needs, and the most days over which names alone are clear.
+const MONTH_WIDTH = 44;
+const MONTH_DAYS = 550;
 
 const niceStep = (rough) => {
   const power = 10 ** Math.floor(Math.log10(rough));
   return [1, 2, 5, 10].map((multiple) => multiple * power).find((step) => step >= rough);
 };
 
+const everyNth = (items, most) =>
+  items.filter((_, i) => i % Math.ceil(items.length / Math.max(1, most)) === 0);
+
+const dateMarks = (points, x, { left, right }) => {
+  const firsts = points
+    .map(({ date }, index) => ({ date, x: x(index), anchor: 'middle', month: true }))
+    .filter((mark) => mark.date.endsWith('-01') && mark.x < right - MONTH_WIDTH / 4);
+  if (firsts.length > 2 && points.length <= MONTH_DAYS)
+    return everyNth(firsts, Math.floor((right - left) / MONTH_WIDTH));
+  return [
+    { date: points[0].date, x: left, anchor: 'start' },
+    { date: points.at(-1).date, x: right, anchor: 'end' },
+  ];
+};
+
+/** A few evenly spread points of the line, the last among them, for those who cannot see it. */
+export const landmarksOf = ({ points }) =>
+  everyNth(points.filter(({ total }) => total !== null).reverse(), 6).reverse();
+
 /**
  * Lays out the cumulative GDD chart for the screen and for the PDF: the SVG `path` of the line, the
- * `gaps` where days are missing (`{ x, width }`), the `ticks` (`{ y, value }`) and the plot's edges.
+ * `gaps` where days are missing (`{ x, width }`), the `ticks` (`{ y, value }`), the `marks` of the date
+ * axis (`{ x, date, anchor, month }`) and the plot's edges. It needs at least one point.
  * A day is a segment from the total before it to its own, so that even one day between gaps shows.
  */
 export const layOutGddChart = ({ points, total }, { width, height, unitSystem }) => {
@@ -41,5 +65,5 @@ export const layOutGddChart = ({ points, total }, { width, height, unitSystem })
     }
   });
   const ticks = Array.from({ length: steps + 1 }, (_, i) => ({ value: i * step, y: y(i * step) }));
-  return { ...plot, path, gaps, ticks };
+  return { ...plot, path, gaps, ticks, marks: dateMarks(points, x, plot) };
 };

@@ -18,6 +18,26 @@ export const countDays = (from, to) =>
 export const datesBetween = (from, to) =>
   Array.from({ length: countDays(from, to) }, (_, index) => addDays(from, index));
 
+/**
+ * A station's `days`, newest first, with a `{ id, date, since, missing }` in place of each run of
+ * dates that it lacks: between its days, and out to `from` and `to`. `date` is the run's last.
+ */
+export const withGaps = (days, { from, to }) => {
+  const rows = [];
+  let next = to;
+  const gapBackTo = (since) => {
+    const missing = countDays(since, next);
+    if (missing) rows.push({ id: `gap ${next}`, date: next, since, missing });
+  };
+  for (const day of days) {
+    gapBackTo(addDays(day.date, 1));
+    rows.push(day);
+    if (day.date <= next) next = addDays(day.date, -1);
+  }
+  gapBackTo(from);
+  return rows;
+};
+
 /** A station's day has the same id on every device, so it is stored once however often it is entered. */
 export const dayId = (orgId, stationId, date) => idFrom('dailyWeather', orgId, stationId, date);
 

@@ -13,6 +13,10 @@ export const WEATHER_METRICS = {
 /** Whether a sensor's metric is one of WEATHER_METRICS. */
 export const isWeatherMetric = (metric) => Object.hasOwn(WEATHER_METRICS, metric);
 
+/** The units that can be converted to this one, itself included; none if it is not a weather unit. */
+export const unitsLike = (unit) =>
+  Object.values(WEATHER_METRICS).find(({ units }) => units.includes(unit))?.units ?? [];
+
 /** Whether the weather can take this value. Nothing is known of other metrics, so all of theirs pass. */
 export const isPossible = (metric, value, unit) => {
   if (!isWeatherMetric(metric)) return true;

@@ -3,7 +3,7 @@ import { formatDate, formatQuantity } from './format.js';
 import { t } from './i18n.js';
 
 const quantity = (amount) =>
-  amount ? formatQuantity(amount.value, amount.unit, amount.value < 10_000 ? 2 : 0) : '';
+  amount ? formatQuantity(amount.value, amount.unit, amount.value < 1000 ? 2 : 0) : '';
 
 const worded = (figures) => ({
   total: figures.map(({ total }) => quantity(total)).join(' + '),
@@ -25,6 +25,10 @@ export const seasonDates = ({ plantedOn, harvestedOn }) =>
   ]
     .filter(Boolean)
     .join(' · ');
+
+/** Some lot numbers; blank for none. */
+export const describeLots = (lots) =>
+  lots.length ? t('season_lots', { count: lots.length, lots: lots.join(', ') }) : '';
 
 /** The name of a product, seed, nutrient or watering. */
 export const inputName = ({ kind, name }) => name ?? t(`season_input_${kind}`);

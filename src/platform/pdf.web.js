@@ -17,9 +17,14 @@ const sharePdf = async ({ name, body, css }) => {
   const sheet = new view.CSSStyleSheet();
   sheet.replaceSync(css);
   page.adoptedStyleSheets = [sheet];
-  page.title = name;
+  page.documentElement.lang = document.documentElement.lang;
   page.body.innerHTML = body;
+  // The file is named after a title: the frame's in some browsers, and the tab's in others.
+  const { title } = document;
+  page.title = name;
+  document.title = name;
   view.print();
+  document.title = title;
 };
 
 export default sharePdf;

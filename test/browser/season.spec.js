@@ -1,7 +1,18 @@
 import moment from 'moment';
+import { trace } from '../../src/services/trace.js';
 import { jobsOn, of } from '../support/seasonFarm.js';
 import { at } from '../support/shapes.js';
-import { button, expect, input, openMore, openTab, shown, signIn, test } from './harness.js';
+import {
+  button,
+  expect,
+  expectAccessible,
+  input,
+  openMore,
+  openTab,
+  shown,
+  signIn,
+  test,
+} from './harness.js';
 import { tapMap, viewMap } from './mapTouch.js';
 import { choose, newSession, prepareFarm } from './seasonSteps.js';
 
@@ -117,6 +128,7 @@ test('a season on three fields: plant, spray, scout, sample, harvest and trace',
 
   await openMore(page, 'Trace a lot or product');
   await page.getByRole('searchbox', { name: 'Lot or product' }).fill('bin4 a');
+  await expectAccessible(page);
   await button(page, /^Bin 4\/A/).click();
   // 120 t at 20% is 120 × 80 ÷ 84.5 = 113.61 t at 15.5%, from 10 ha.
   for (const line of [
@@ -129,6 +141,7 @@ test('a season on three fields: plant, spray, scout, sample, harvest and trace',
   }
   await button(page, /^Corn \d{4}.*11\.36 t\/ha/).click();
   await expect(shown(page, '113.61 t from 10 ha at 15.5% moisture')).toBeVisible();
+  await expectAccessible(page);
   await expect(
     page.getByRole('listitem').filter({ hasText: 'Glyphosate', visible: true }),
   ).toContainText('20 L2 L/ha');
@@ -149,6 +162,7 @@ test('a season on three fields: plant, spray, scout, sample, harvest and trace',
   await expect(page.getByRole('group', { name: /^East/ })).toContainText('Azoxy Pro · 20 L');
   await expect(page.getByRole('group', { name: /^Middle/ })).toContainText('No harvest since.');
   await expect(page.getByRole('group', { name: /^West/ })).toContainText('Lot Bin 4/A');
+  await expectAccessible(page);
 });
 
 test('another device’s spray closes the field on the map, and its product is suggested', async ({
@@ -176,6 +190,45 @@ test('an admin adds one starter form, and then the rest', async ({ page, admin }
   await button(page, 'Add starter forms').click();
   await button(page, 'Add Irrigation').click();
   await expect(button(page, /^Irrigation/)).toContainText('Added');
+  await expectAccessible(page);
   await button(page, 'Add all 17 forms').click();
   await expect(shown(page, /^Added$/)).toHaveCount(18);
+});
+
+test('a spray moved to the earlier season takes its totals along, on every device, and can go back', async ({
+  page,
+  admin,
+}) => {
+  const { device, forms, fields } = await prepareFarm(admin);
+  const jobs = jobsOn(device, forms);
+  await jobs.plant(fields[0], '2024-05-01', { crop: 'Soybeans' });
+  await jobs.harvest(fields[0], '2024-10-01', { crop: 'Soybeans' });
+  await jobs.spray(fields[0], '2024-10-20');
+  await jobs.plant(fields[0], '2025-05-01');
+  await device.sync();
+  const sprayedCrop = async () => {
+    await device.sync();
+    const { seasons } = await trace(device.db, { kind: 'product', key: 'glyphosate' }, 9);
+    return seasons.map(({ crop }) => crop).join();
+  };
+  await signIn(page, admin);
+  await openTab(page, 'Records');
+  await button(page, /^Spray/).click();
+  await expect(button(page, /^Corn 2025/)).toBeVisible();
+
+  await button(page, 'Move').click();
+  await expectAccessible(page);
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Soybeans 2024/ })
+    .click();
+  await button(page, /^Soybeans 2024.*Moved here by hand/).click();
+  await expect(page.getByRole('listitem').filter({ hasText: 'Glyphosate' })).toContainText('20 L');
+  await expect.poll(sprayedCrop).toBe('Soybeans');
+
+  await button(page, 'Back').click();
+  await button(page, 'Move').click();
+  await button(page, 'Let its date decide').click();
+  await expect(button(page, /^Corn 2025/)).toBeVisible();
+  await expect.poll(sprayedCrop).toBe('Corn');
 });

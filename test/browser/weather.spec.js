@@ -5,7 +5,17 @@ import { saveDays, saveGddSettings, setStation } from '../../src/services/weathe
 import { field } from '../support/formFields.js';
 import { createAdmin, openDevice } from '../support/people.js';
 import scoutedFarm from '../support/scoutedFarm.js';
-import { button, expect, input, openMore, openTab, shown, signIn, test } from './harness.js';
+import {
+  button,
+  expect,
+  expectAccessible,
+  input,
+  openMore,
+  openTab,
+  shown,
+  signIn,
+  test,
+} from './harness.js';
 
 // The browser and the test runner have to agree on when yesterday was.
 test.use({ timezoneId: 'UTC' });
@@ -47,6 +57,7 @@ test('acceptance 8: three typed days give the dashboard a cumulative GDD of 20',
   await button(page, 'Edit').click();
   await page.getByLabel('Season start').fill(daysAgo(4));
   await saveSheet(page);
+  await expectAccessible(page);
   await button(page, 'Back').click();
 
   for (const [ago, max, min] of [
@@ -63,6 +74,19 @@ test('acceptance 8: three typed days give the dashboard a cumulative GDD of 20',
   await openMore(page, 'Dashboard');
   await expect(shown(page, /^20 °C-days$/)).toBeVisible();
   await expect(shown(page, 'Days missing').locator('..')).toHaveText('Days missing1');
+  await expect(page.getByRole('img', { name: /^Chart.*: 10 °C-days.*: 20 °C-days/ })).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Add missing days').click();
+  await expectAccessible(page);
+  await button(page, /1 day missing/).click();
+  await expect(page.getByLabel('Date', { exact: true })).toHaveValue(daysAgo(3));
+  await input(page, 'Maximum').fill('20');
+  await input(page, 'Minimum').fill('10');
+  await saveSheet(page);
+  await expect(button(page, /missing/)).toHaveCount(0);
+  await button(page, 'Back').click();
+  await expect(shown(page, /^25 °C-days$/)).toBeVisible();
 });
 
 test("a station's file asks for its unit and date order, and a second import adds nothing", async ({
@@ -72,20 +96,21 @@ test("a station's file asks for its unit and date order, and a second import add
   await openFarm(page, admin, 'Hill');
   await openMore(page, 'Weather stations');
   for (const outcome of [
-    '2 added, 0 changed, 0 already here',
-    '0 added, 0 changed, 2 already here',
+    'Rows added2Corrected0Already here0',
+    'Rows added0Corrected0Already here2',
   ]) {
     await chooseFile(
       page,
       'Hill\n\nDate;Max;Min\n01/05/2026;82,4;53,6\n02/05/2026;95;46,4\n03/05/2026;-999;40',
     );
-    await expect(button(page, 'Import')).toBeDisabled();
+    await expect(button(page, 'Answer the question above')).toBeDisabled();
     await page.getByRole('radio', { name: '°F' }).click();
     await expect(shown(page, /“01\/05\/2026” in row 4/)).toBeVisible();
     await page.getByRole('radio', { name: 'Day first' }).click();
     await expect(shown(page, 'No value: row 6')).toBeVisible();
+    await expectAccessible(page);
     await button(page, 'Import').click();
-    await expect(shown(page, outcome)).toBeVisible();
+    await expect(shown(page, 'Rows added').locator('../..')).toContainText(outcome);
     await button(page, 'Done').click();
   }
   await expect(button(page, /Max 28 °C · Min 12 °C/)).toContainText(/May 1|1 May/);
@@ -101,17 +126,24 @@ test('a new sensor takes imported and typed readings, and lists its latest', asy
   await input(page, 'Name').fill('Shed logger');
   await button(page, 'Asset').click();
   await page.getByRole('radio', { name: /Home farm/ }).click();
+  // A measure of the user's own naming is converted too, if its unit is a known one.
+  await page.getByRole('radio', { name: 'Something else' }).click();
+  await input(page, 'What it measures').fill('Grain temp');
+  await input(page, 'Unit').fill('°C');
+  await expectAccessible(page);
   await saveSheet(page);
   await button(page, /^Shed logger/).click();
-  await chooseFile(page, '"#","Date Time, GMT-04:00","Temp, °F"\n1,06/21/26 01:00:00 PM,68');
+  await chooseFile(page, '"#","Date Time, GMT-04:00","Grain temp, °F"\n1,06/21/26 01:00:00 PM,68');
   await button(page, 'Import').click();
   await button(page, 'Done').click();
-  await expect(shown(page, /^20 °C$/)).toBeVisible();
+  await expect(button(page, /20 °C$/)).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Add reading').click();
-  await input(page, 'Air temperature').fill('-1,5');
+  await input(page, 'Grain temp').fill('-1,5');
   await saveSheet(page);
   await button(page, 'Back').click();
   await expect(button(page, /^Shed logger/)).toContainText('-1.5 °C');
+  await expectAccessible(page);
 });
 
 test("a field's page shows imperial GDD for the season and since planting, and takes new work", async ({

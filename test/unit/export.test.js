@@ -167,6 +167,19 @@ test('the PDF summary keeps typed markup as text', async () => {
   assert.doesNotMatch(body, /<img|Mite/);
 });
 
+test('a PDF summary that lists only some records says so, and its totals cover them all', async () => {
+  const { workspace, north, spray, submit } = await open();
+  const read = async () => summaryBody(await readSummary(workspace, {}));
+  assert.doesNotMatch(await read(), /latest/i);
+  for (let i = 0; i < 200; i += 1) await submit(spray, north, {});
+  const body = await read();
+  assert.match(
+    body,
+    /Only the latest 200 of the 204 records.*Records by category<\/h2>\s*<b>204</s,
+  );
+  assert.equal(body.match(/<b>Spray</g).length, 200);
+});
+
 test('drafts and deleted records count for nothing, and an empty export is refused', async () => {
   const { workspace, farm, north, spray, submit } = await open();
   const expect = async (input) => {

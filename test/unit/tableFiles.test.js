@@ -36,6 +36,8 @@ const SAME_DAYS = {
   'a year and a day of the year':
     'YEAR,DOY,T2M_MAX,T2M_MIN\n2024,133,28.5,12\n2024.0,134.0,9,-2.25',
   'a year, a month and a day': 'Year,Month,Day,Max,Min\n2024,5,12,28.5,12\n2024,5,13,9,-2.25',
+  'rows of units under the headings':
+    'TOA5,Hill,CR1000\nTIMESTAMP,RECORD,AirTC_Max,AirTC_Min\nTS,RN,Deg C,Deg C\n,,Max,Min\n2024-05-12,1,28.5,12\n2024-05-13,2,9,-2.25',
   'newest first': 'Date,Min,Max\n2024-05-13,-2.25,9\n2024-05-12,12,28.5',
   'month first': withDates('5/12/24', '5/13/24'),
   'month names': withDates('Sunday, May 12th, 2024', '13-MAY-24'),
@@ -99,6 +101,18 @@ test('Fahrenheit is converted, and a heading that names another unit is not over
   assert.throws(() => days(text), { code: 'table_other_unit' });
 });
 
+test('a unit or time zone in a row under the headings counts as stated', () => {
+  for (const unit of ['F', '°F', 'deg F'])
+    assert.throws(() => days(`Date,Max,Min\n,${unit},${unit}\n2024-05-12,59,50`), {
+      code: 'table_other_unit',
+    });
+  const {
+    readings: [{ at }],
+    skipped,
+  } = readings('Time,Temp\nUTC+02:00,C\n2024-05-12 10:00,20');
+  assert.deepEqual([at, skipped], ['2024-05-12T08:00:00.000Z', []]);
+});
+
 test("a logger's times follow the offset in its heading, and its values the sensor's unit", () => {
   const text =
     '"Plot Title: shed"\n"#","Date Time, GMT-04:00","Temp, °F"\n1,06/21/16 12:05:13 AM,50\n2,06/21/16 12:30:00 PM,\n3,06/21/16 01:00:00 PM,68';
@@ -124,6 +138,7 @@ test("times with no zone are the device's, in summer and winter, unless an offse
 test('a file that cannot be used is refused with its cause', () => {
   const refusals = {
     table_no_headings: '2024-05-12,28,12\n2024-05-13,9,2',
+    table_empty: ' \n,,\n',
     table_not_text: 'PK\u0003\u0004\u0014\0\0',
     table_open_quote: 'Date,Max,Min\n2024-05-12,"28,12\n2024-05-13,9,2',
     table_not_daily: withDates('2024-05-12 10:00', '2024-05-12 11:00'),

@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { dailyGdd } from '../../rules/gdd.js';
 import { layOutGddChart } from '../../rules/weather/chart.js';
+import { datesBetween, withGaps } from '../../rules/weather/days.js';
 import { gddInput } from '../../rules/workInputs.js';
-import { formatGdd } from '../../src/i18n/measures.js';
+import { describeGddChart, formatGdd, formatMinutes } from '../../src/i18n/measures.js';
 import { listSensors, weatherFor } from '../../src/models/sensors.js';
 import { listDays, readGdd, stationOf } from '../../src/models/weather.js';
 import { createAsset } from '../../src/services/assets.js';
@@ -46,11 +47,46 @@ test('GDD runs from the season start to yesterday, with gaps where days are miss
   );
   assert.deepEqual([gdd.total, gdd.daysMissing], [20, 2]);
 
-  const { path, gaps } = layOutGddChart(gdd, { width: 452, height: 134, unitSystem: 'metric' });
-  assert.equal(path, 'M44.0 110.0L144.0 60.0M344.0 60.0L444.0 10.0');
-  assert.deepEqual(gaps, [{ x: 144, width: 200 }]);
+  const { path, gaps } = layOutGddChart(gdd, { width: 460, height: 142, unitSystem: 'metric' });
+  assert.equal(path, 'M48.0 116.0L148.0 66.0M348.0 66.0L448.0 16.0');
+  assert.deepEqual(gaps, [{ x: 148, width: 200 }]);
+  assert.match(describeGddChart(gdd, 'imperial'), /2026: 18 °F-days\. .*2026: 36 °F-days\.$/);
   const early = await readGdd(workspace.db, { stationId: 'Hill', today: '2026-04-01' });
   assert.deepEqual([early.total, early.daysMissing], [0, 0]);
+});
+
+test('the date axis names as many months as fit, and the two ends of a short or very long period', () => {
+  const marked = (from, to, width) => {
+    const points = datesBetween(from, to).map((date) => ({ date, total: 1 }));
+    const { marks } = layOutGddChart({ points, total: 1 }, { width, height: 190 });
+    return marks.map(({ date, month }) => (month ? date.slice(5, 7) : date)).join(' ');
+  };
+  assert.equal(marked('2026-03-20', '2026-10-20', 640), '04 05 06 07 08 09 10');
+  assert.equal(marked('2026-03-20', '2026-10-20', 290), '04 06 08 10');
+  assert.equal(marked('2026-05-01', '2026-06-10', 640), '2026-05-01 2026-06-10');
+  assert.equal(marked('2023-05-01', '2026-06-10', 640), '2023-05-01 2026-06-10');
+});
+
+test("a station's list names each run of missing days, out to the ends of the season", () => {
+  const listed = (dates, from, to) =>
+    withGaps(
+      dates.map((date) => day(date)),
+      { from: day(from).date, to: day(to).date },
+    )
+      .map(({ date, since, missing }) => (missing ? `${since.at(-1)}-${date.at(-1)}` : date.at(-1)))
+      .join(' ');
+  assert.equal(listed([7, 6, 3], 1, 8), '8-8 7 6 4-5 3 1-2');
+  assert.equal(listed([9, 8, 7], 7, 8), '9 8 7');
+  assert.equal(listed([9, 4], 9, 5), '9 5-5 4');
+});
+
+test('whole hours are written without minutes', () => {
+  assert.deepEqual([0, 59, 120, 61_001].map(formatMinutes), [
+    '0 min',
+    '59 min',
+    '2 h',
+    '1,016 h 41 min',
+  ]);
 });
 
 test('a second import adds no duplicates, corrects what differs, and brings back a deleted day', async () => {

@@ -19,7 +19,7 @@ import FormSheet from '../work/FormSheet.js';
 
 const BLANK = { name: '', kind: '', identifier: '', active: true };
 
-const fields = ({ control }) => (
+const fields = ({ control }, stored) => (
   <>
     <Bound required control={control} name='name' label={t('name')} />
     <Bound
@@ -34,13 +34,15 @@ const fields = ({ control }) => (
       label={t('equipment_identifier')}
       autoCorrect={false}
     />
-    <Bound
-      as={Toggle}
-      control={control}
-      name='active'
-      label={t('equipment_active')}
-      hint={t('equipment_active_hint')}
-    />
+    {stored && (
+      <Bound
+        as={Toggle}
+        control={control}
+        name='active'
+        label={t('equipment_active')}
+        hint={t('equipment_active_hint')}
+      />
+    )}
   </>
 );
 
@@ -81,7 +83,7 @@ const EquipmentScreen = () => {
           save={(workspace, input) => saveEquipment(workspace, { ...input, id: editing.id })}
           onClose={() => setEditing(null)}
         >
-          {fields}
+          {(form) => fields(form, Boolean(editing.id))}
         </FormSheet>
       )}
     </ListPage>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Platform } from 'react-native';
+import Banner from '../../components/Banner.js';
 import Button from '../../components/Button.js';
 import Card from '../../components/Card.js';
 import Chips from '../../components/Chips.js';
@@ -15,7 +16,7 @@ import { decimalMark, formatNumber } from '../../i18n/format.js';
 import { t } from '../../i18n/i18n.js';
 import { shareExport } from '../../services/export/share.js';
 import { SUMMARY_RECORDS } from '../../services/export/summary.js';
-import { FILTERS } from '../dashboard/DashboardScreen.js';
+import { FILTERS } from '../dashboard/DashboardFilter.js';
 import FilterFields from '../records/FilterFields.js';
 import { worded } from '../work/options.js';
 
@@ -33,6 +34,9 @@ const ExportScreen = ({ route }) => {
     meta: { shownInPlace: true },
     onSettled: () => setProgress(0),
   });
+  // A browser makes its PDFs in the print window.
+  const printed = format === 'pdf' && Platform.OS === 'web';
+  const about = format === 'pdf' && count > SUMMARY_RECORDS ? 'pdf_part' : format;
   const onExport = () =>
     share.mutate({
       format,
@@ -49,15 +53,14 @@ const ExportScreen = ({ route }) => {
           <ProblemBanner error={share.error} />
           {progress > 0 && <ProgressBar label={t('export_progress')} progress={progress} />}
           <Button
-            icon='export-variant'
-            label={t('export_title')}
+            icon={printed ? 'printer-outline' : 'export-variant'}
+            label={t(printed ? 'export_print' : 'export_title')}
             busy={share.isPending}
             onPress={onExport}
           />
         </>
       }
     >
-      <FilterFields names={FILTERS} filter={filter} onChange={setFilter} />
       <Chips
         label={t('export_format')}
         options={worded('export_format', ['csv', 'geojson', 'pdf'])}
@@ -67,16 +70,15 @@ const ExportScreen = ({ route }) => {
       <Card
         title={counts ? t('export_count', { count, number: formatNumber(count) }) : t('loading')}
       >
-        <Text variant='small'>
-          {t(`export_about_${format}`, { limit: SUMMARY_RECORDS })}
-          {format === 'pdf' && Platform.OS === 'web' && ` ${t('export_print_hint')}`}
-        </Text>
+        <Text variant='small'>{t(`export_about_${about}`, { limit: SUMMARY_RECORDS })}</Text>
       </Card>
+      {printed && <Banner icon='printer-outline' message={t('export_print_hint')} />}
+      <FilterFields names={FILTERS} filter={filter} onChange={setFilter} />
       {format === 'csv' && (
         <Chips
           label={t('export_style')}
           hint={t('export_style_hint')}
-          options={worded('export_style', ['point', 'comma'])}
+          options={worded('table', ['point', 'comma'])}
           value={style}
           onChange={setStyle}
         />

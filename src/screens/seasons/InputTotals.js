@@ -4,7 +4,7 @@ import ListRow from '../../components/ListRow.js';
 import Section from '../../components/Section.js';
 import { useUnitSystem } from '../../hooks/useMembers.js';
 import { t } from '../../i18n/i18n.js';
-import { describeInput, inputName } from '../../i18n/seasons.js';
+import { describeInput, describeLots, inputName } from '../../i18n/seasons.js';
 
 /** A season's inputs, totalled per product, each with its rate over the area planted. */
 const InputTotals = ({ season: { inputs, areaHa } }) => {
@@ -17,7 +17,7 @@ const InputTotals = ({ season: { inputs, areaHa } }) => {
           const { total, rate } = describeInput(kind, amounts, { areaHa, unitSystem });
           const detail = dotted(
             uses > 1 && t('season_uses', { count: uses }),
-            lots.length > 0 && t('season_lots', { count: lots.length, lots: lots.join(', ') }),
+            describeLots(lots),
             unmeasured > 0 && t('season_unmeasured', { count: unmeasured }),
           );
           return (

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { TABLES } from '../../../rules/tables/index.js';
 import ActionSheet from '../../components/ActionSheet.js';
 import { dotted } from '../../components/assetLook.js';
+import { showNotice } from '../../components/notices.js';
 import Section from '../../components/Section.js';
 import { useMe } from '../../hooks/useMembers.js';
 import { useRecordSeasons, useSeasons } from '../../hooks/useSeasons.js';
@@ -19,7 +20,10 @@ const RecordSeason = ({ record }) => {
   const own = useRecordSeasons(record.id);
   const all = useSeasons(record.assetId);
   const me = useMe();
-  const { mutate } = useAction(moveToSeason);
+  const { mutate } = useAction(moveToSeason, {
+    onSuccess: (_, { season }) =>
+      showNotice(season ? t('season_moved_to', { name: seasonTitle(season) }) : t('saved')),
+  });
   if (!own?.length || !all || record.status === 'draft') return null;
 
   const move = (season) => () => mutate({ recordId: record.id, season });

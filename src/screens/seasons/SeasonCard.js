@@ -9,6 +9,9 @@ import { t } from '../../i18n/i18n.js';
 import { describeYield, seasonTitle } from '../../i18n/seasons.js';
 import theme from '../../themes/theme.js';
 
+// A harvested season needs no badge: it shows its yield and date.
+const TONES = { growing: 'success', ended: 'warning' };
+
 const Yield = ({ harvest }) => {
   const unitSystem = useUnitSystem();
   const { total, rate } = describeYield(harvest, unitSystem);
@@ -55,15 +58,10 @@ const SeasonCard = ({ season }) => {
   return (
     <Card>
       <View style={styles.top}>
-        <Text variant='heading' style={styles.title}>
+        <Text role='heading' aria-level={2} variant='heading' style={styles.title}>
           {seasonTitle(season)}
         </Text>
-        {status !== 'upcoming' && (
-          <Badge
-            tone={status === 'growing' ? 'success' : 'info'}
-            label={t(`season_status_${status}`)}
-          />
-        )}
+        {TONES[status] && <Badge tone={TONES[status]} label={t(`season_status_${status}`)} />}
       </View>
       {status === 'upcoming' && <Text variant='small'>{t('season_upcoming_help')}</Text>}
       {harvest && <Yield harvest={harvest} />}

@@ -2,18 +2,34 @@ import EmptyState from '../../components/EmptyState.js';
 import Loading from '../../components/Loading.js';
 import Page from '../../components/Page.js';
 import { useSeason } from '../../hooks/useSeasons.js';
+import { useStationOf } from '../../hooks/useWeather.js';
 import { t } from '../../i18n/i18n.js';
+import GddCard from '../weather/GddCard.js';
 import SeasonSummary from './SeasonSummary.js';
 
 const ROWS = 30;
 
-const SeasonDetailScreen = ({ route }) => {
+const SeasonDetailScreen = ({ navigation, route }) => {
   const season = useSeason(route.params.seasonId);
+  const stationId = useStationOf(season?.assetId);
+  const openField = {
+    label: t('level_field'),
+    onPress: () => navigation.navigate('AssetDetail', { assetId: season.assetId }),
+  };
   return (
-    <Page title={season?.assetName ?? t('season')}>
+    <Page title={season?.assetName ?? t('season')} action={season && openField}>
       {season === undefined && <Loading />}
       {season === null && <EmptyState icon='sprout-outline' message={t('season_gone')} />}
       {season && <SeasonSummary season={season} rows={ROWS} />}
+      {stationId && season?.plantedOn && season.status !== 'ended' && (
+        <GddCard
+          period={{
+            stationId,
+            from: season.plantedOn,
+            until: season.status === 'harvested' ? season.harvestedOn : null,
+          }}
+        />
+      )}
     </Page>
   );
 };

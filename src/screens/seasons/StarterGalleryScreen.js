@@ -47,7 +47,9 @@ const StarterGalleryScreen = () => {
   return (
     <Page flush title={t('starter_gallery')} footer={addAll}>
       <View style={styles.intro}>
-        <Text color='muted'>{t('starter_about')}</Text>
+        <Text variant='small' color='muted'>
+          {t('starter_about')}
+        </Text>
         <UnitSystemChips hint={null} value={unitSystem} onChange={setUnitSystem} />
       </View>
       {starters.map((starter) => (

@@ -3,6 +3,7 @@ import Button from '../../components/Button.js';
 import FormFields from '../../components/fields/FormFields.js';
 import useAnswers from '../../components/fields/useAnswers.js';
 import Sheet from '../../components/Sheet.js';
+import Text from '../../components/Text.js';
 import useFillContext from '../../hooks/useFillContext.js';
 import { t } from '../../i18n/i18n.js';
 
@@ -20,6 +21,9 @@ const StarterPreview = ({ starter: { name, fields }, onAdd, onClose }) => {
       onClose={onClose}
       footer={onAdd && <Button label={t('starter_add')} onPress={add} />}
     >
+      <Text variant='small' color='muted'>
+        {t('starter_try')}
+      </Text>
       <FormFields form={form} />
     </Sheet>
   );

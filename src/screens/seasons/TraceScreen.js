@@ -35,6 +35,9 @@ const TraceScreen = ({ navigation }) => {
           <EmptyState
             icon='source-branch'
             message={t(browsing ? 'trace_help' : 'trace_no_match')}
+            action={
+              browsing && { label: t('record_new'), onPress: () => navigation.navigate('FormFill') }
+            }
           />
         }
         renderItem={({ item: { kind, key, name, at } }) => (

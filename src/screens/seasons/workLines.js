@@ -2,10 +2,13 @@ import { intervalsOpenOn, totalYield } from '../../../rules/seasons/totals.js';
 import { dotted } from '../../components/assetLook.js';
 import { formatNumber } from '../../i18n/format.js';
 import { t } from '../../i18n/i18n.js';
-import { describeInput, describeInterval, describeYield, inputName } from '../../i18n/seasons.js';
-
-const lotsText = (lots) =>
-  lots.length > 0 && t('season_lots', { count: lots.length, lots: lots.join(', ') });
+import {
+  describeInput,
+  describeInterval,
+  describeLots,
+  describeYield,
+  inputName,
+} from '../../i18n/seasons.js';
 
 const shareText = ({ share, member }) => {
   if (!member) return t('season_shared');
@@ -19,14 +22,14 @@ const workLines = (work, season, unitSystem) => {
   const inputs = detail.inputs.map(({ amount, lot, ...input }) => {
     const amounts = amount && share ? [{ ...amount, value: amount.value * share }] : [];
     const { total } = describeInput(input.kind, amounts, { unitSystem });
-    return dotted(inputName(input), total, lotsText(lot ? [lot] : []));
+    return dotted(inputName(input), total, describeLots(lot ? [lot] : []));
   });
   const harvest = totalYield([work], season);
   const applied = season.works.filter((other) => other.event.at <= event.at);
   return {
     lines: [
       ...inputs,
-      dotted(harvest && describeYield(harvest, unitSystem).total, lotsText(detail.lots)),
+      dotted(harvest && describeYield(harvest, unitSystem).total, describeLots(detail.lots)),
       shareText(work),
     ],
     warnings: [

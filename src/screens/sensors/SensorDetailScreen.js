@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { isManager } from '../../../rules/roles.js';
 import EmptyState from '../../components/EmptyState.js';
-import List from '../../components/List.js';
 import ListPage from '../../components/ListPage.js';
 import ListRow from '../../components/ListRow.js';
 import Loading from '../../components/Loading.js';
@@ -11,10 +10,12 @@ import useRemoval from '../../hooks/useRemoval.js';
 import { useReadings } from '../../hooks/useSensors.js';
 import { useUnsynced } from '../../hooks/useSync.js';
 import { useRow } from '../../hooks/useWorkspace.js';
-import { formatDateTime, formatQuantity } from '../../i18n/format.js';
+import { formatDate, formatQuantity, formatTime } from '../../i18n/format.js';
 import { t } from '../../i18n/i18n.js';
 import EntryButtons from '../weather/EntryButtons.js';
+import BandedList from '../work/BandedList.js';
 import ReadingSheet from './ReadingSheet.js';
+import SensorCard from './SensorCard.js';
 import SensorSheet from './SensorSheet.js';
 
 const PAGE = 100;
@@ -53,8 +54,10 @@ const SensorDetailScreen = ({ navigation, route }) => {
         )
       }
     >
-      <List
+      <BandedList
         data={readings}
+        bandOf={({ at }) => formatDate(at)}
+        ListHeaderComponent={<SensorCard sensor={sensor} latest={readings?.[0]} />}
         onEndReached={() => readings.length === limit && setLimit(limit * 2)}
         empty={
           <EmptyState
@@ -64,7 +67,7 @@ const SensorDetailScreen = ({ navigation, route }) => {
         }
         renderItem={({ item }) => (
           <ListRow
-            title={formatDateTime(item.at)}
+            title={formatTime(item.at)}
             figure={formatQuantity(item.value, sensor.unit, 3)}
             onPress={editable ? () => setReading(item) : undefined}
           >

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { isManager } from '../../../rules/roles.js';
+import { dotted } from '../../components/assetLook.js';
 import EmptyState from '../../components/EmptyState.js';
 import List from '../../components/List.js';
 import ListPage from '../../components/ListPage.js';
@@ -35,7 +36,7 @@ const SensorsScreen = ({ navigation }) => {
           <ListRow
             icon='access-point'
             title={name}
-            detail={`${metricName(metric)} · ${assetName}`}
+            detail={dotted(metricName(metric), assetName)}
             figure={formatQuantity(latest?.value, unit)}
             onPress={() => navigation.navigate('SensorDetail', { sensorId: id })}
           >

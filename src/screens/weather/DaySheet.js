@@ -11,11 +11,13 @@ import { saveDays } from '../../services/weather.js';
 import FormSheet from '../work/FormSheet.js';
 import { temperatureField, typedIn } from './temperatureField.js';
 
-/** Adds a day to a station by hand, or corrects a stored one. `days` are those that it has. */
+/** Adds a day to a station by hand, on `day.date` if given, or corrects a stored one. `days` are those that it has. */
 const DaySheet = ({ stationId, day, days, onClose }) => {
   const unit = useTemperatureUnit();
   const remove = useRemoval('dailyWeather');
-  const date = day.date ?? addDays(today(), -1);
+  const has = (date) => days.some((each) => each.date === date);
+  const yesterday = addDays(today(), -1);
+  const date = day.date ?? (has(yesterday) ? today() : yesterday);
   return (
     <FormSheet
       title={day.id ? formatDate(date) : t('weather_add_day')}
@@ -25,27 +27,23 @@ const DaySheet = ({ stationId, day, days, onClose }) => {
       onDelete={day.id && (() => remove(day.id))}
       onClose={onClose}
     >
-      {({ control, watch }) => {
-        const typedDate = watch('date');
-        const known = days.some((each) => each.date === typedDate);
-        return (
-          <>
-            {!day.id && (
-              <Bound
-                as={DateField}
-                control={control}
-                name='date'
-                label={t('weather_date')}
-                warning={known && t('weather_replaces')}
-              />
-            )}
-            <ButtonRow>
-              <Bound {...temperatureField(control, unit)} name='tMaxC' label={t('weather_max')} />
-              <Bound {...temperatureField(control, unit)} name='tMinC' label={t('weather_min')} />
-            </ButtonRow>
-          </>
-        );
-      }}
+      {({ control, watch }) => (
+        <>
+          {!day.id && (
+            <Bound
+              as={DateField}
+              control={control}
+              name='date'
+              label={t('weather_date')}
+              warning={has(watch('date')) && t('weather_replaces')}
+            />
+          )}
+          <ButtonRow>
+            <Bound {...temperatureField(control, unit)} name='tMaxC' label={t('weather_max')} />
+            <Bound {...temperatureField(control, unit)} name='tMinC' label={t('weather_min')} />
+          </ButtonRow>
+        </>
+      )}
     </FormSheet>
   );
 };

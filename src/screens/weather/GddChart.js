@@ -3,33 +3,32 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { G, Line, Path, Rect, Text } from 'react-native-svg';
 import { layOutGddChart } from '../../../rules/weather/chart.js';
 import { useUnitSystem } from '../../hooks/useMembers.js';
-import { formatDate, formatNumber } from '../../i18n/format.js';
-import { t } from '../../i18n/i18n.js';
+import { formatNumber } from '../../i18n/format.js';
+import { describeGddChart, markText } from '../../i18n/measures.js';
 import theme from '../../themes/theme.js';
 
-const HEIGHT = 180;
 const { colors } = theme;
-const LABEL = { fill: colors.muted, fontSize: 12, fontFamily: theme.type.small.fontFamily };
+const LABEL = { fill: colors.muted, fontSize: 13, fontFamily: theme.type.small.fontFamily };
 
 /** Cumulative GDD by day. The line breaks over a shaded band where days are missing. */
-const GddChart = ({ gdd }) => {
+const GddChart = ({ gdd, height = 190 }) => {
   const [width, setWidth] = useState(0);
   const unitSystem = useUnitSystem();
-  const { top, right, bottom, left, path, gaps, ticks } = layOutGddChart(gdd, {
+  const { top, right, bottom, left, path, gaps, ticks, marks } = layOutGddChart(gdd, {
     width,
-    height: HEIGHT,
+    height,
     unitSystem,
   });
   return (
     <View
       accessible
       role='img'
-      aria-label={t('gdd_chart')}
-      style={styles.chart}
+      aria-label={describeGddChart(gdd, unitSystem)}
+      style={[styles.chart, { height }]}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {width > 100 && (
-        <Svg width={width} height={HEIGHT}>
+        <Svg width={width} height={height}>
           {gaps.map((gap) => (
             <Rect
               key={gap.x}
@@ -57,12 +56,11 @@ const GddChart = ({ gdd }) => {
               strokeLinejoin='round'
             />
           )}
-          <Text {...LABEL} x={left} y={HEIGHT - 6}>
-            {formatDate(gdd.from)}
-          </Text>
-          <Text {...LABEL} x={right} y={HEIGHT - 6} textAnchor='end'>
-            {formatDate(gdd.to)}
-          </Text>
+          {marks.map((mark) => (
+            <Text key={mark.x} {...LABEL} x={mark.x} y={height - 8} textAnchor={mark.anchor}>
+              {markText(mark)}
+            </Text>
+          ))}
         </Svg>
       )}
     </View>
@@ -71,7 +69,6 @@ const GddChart = ({ gdd }) => {
 
 const styles = StyleSheet.create({
   chart: {
-    height: HEIGHT,
     overflow: 'hidden',
     borderRadius: theme.radius,
     backgroundColor: colors.page,

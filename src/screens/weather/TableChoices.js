@@ -57,7 +57,7 @@ const TableChoices = ({ table, valueKeys, units, choice, question, onChange }) =
       {valueKeys.map((key) => (
         <SelectField key={key} {...bind(key)} options={columns} />
       ))}
-      {units.length > 0 && (
+      {units.length > 1 && (
         <Chips {...bind('unit')} options={units.map((value) => ({ value, label: value }))} />
       )}
       {valueKeys.includes('value') && (

@@ -1,15 +1,18 @@
 import { useMemo, useState } from 'react';
 import Problem from '../../../rules/problem.js';
-import { guessColumns, unitIn } from '../../../rules/tableFiles/columns.js';
+import { guessColumns, statedUnit } from '../../../rules/tableFiles/columns.js';
 import { checkTableSize, readTable } from '../../../rules/tableFiles/table.js';
 import Button from '../../components/Button.js';
+import Card from '../../components/Card.js';
 import Detail from '../../components/Detail.js';
 import EmptyState from '../../components/EmptyState.js';
 import Loading from '../../components/Loading.js';
 import Page from '../../components/Page.js';
+import PickerField from '../../components/PickerField.js';
 import ProblemBanner from '../../components/ProblemBanner.js';
 import { useUnitSystem } from '../../hooks/useMembers.js';
 import { useAction, useRow } from '../../hooks/useWorkspace.js';
+import { formatNumber } from '../../i18n/format.js';
 import { t } from '../../i18n/i18n.js';
 import { pickFile } from '../../platform/documents.js';
 import { sensorTarget, stationTarget } from './importTargets.js';
@@ -21,7 +24,7 @@ const IN_PLACE = { meta: { shownInPlace: true } };
 // A unit that the file does not state is left for the user: 60 °F would pass for 60 °C.
 const firstChoice = (table, { metric, valueKeys, units }) => {
   const columns = guessColumns(table, metric);
-  const stated = unitIn(table.columns[columns[valueKeys[0]]] ?? '');
+  const stated = statedUnit(table, columns[valueKeys[0]]);
   return { ...columns, unit: units.find((unit) => unit === stated || units.length === 1) };
 };
 
@@ -65,10 +68,12 @@ const TableImportScreen = ({ navigation, route }) => {
   if (save.isSuccess) {
     return (
       <Page title={title} footer={<Button label={t('done')} onPress={() => navigation.goBack()} />}>
-        <EmptyState
-          icon='check'
-          message={t('table_imported', { ...save.data, skipped: result.skipped.length })}
-        />
+        <EmptyState icon='check' message={t('table_imported', { name: file.name })} />
+        <Card>
+          {Object.entries({ ...save.data, skipped: result.skipped.length }).map(([key, count]) => (
+            <Detail key={key} inline label={t(`table_rows_${key}`)} value={formatNumber(count)} />
+          ))}
+        </Card>
       </Page>
     );
   }
@@ -83,13 +88,11 @@ const TableImportScreen = ({ navigation, route }) => {
   return (
     <Page
       title={title}
-      action={{ ...choose, label: t('table_other_file') }}
       footer={
         <>
-          <ProblemBanner tone='warning' error={result.question} />
           <ProblemBanner error={open.error ?? save.error} />
           <Button
-            label={t('table_confirm')}
+            label={t(result.question ? 'table_answer_first' : 'table_confirm')}
             disabled={!result.items?.length}
             busy={save.isPending}
             onPress={() => save.mutate(result.items)}
@@ -97,7 +100,12 @@ const TableImportScreen = ({ navigation, route }) => {
         </>
       }
     >
-      <Detail label={t('table_file')} value={file.name} />
+      <PickerField
+        icon='file-replace-outline'
+        label={t('table_file')}
+        text={file.name}
+        onPress={choose.onPress}
+      />
       <TableChoices
         {...file}
         valueKeys={target.valueKeys}
@@ -105,6 +113,7 @@ const TableImportScreen = ({ navigation, route }) => {
         question={result.question}
         onChange={(choice) => setFile({ ...file, choice })}
       />
+      <ProblemBanner tone='warning' error={result.question} />
       {result.items && <TablePreview {...result} describe={target.describe} />}
     </Page>
   );

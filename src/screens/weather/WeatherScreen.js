@@ -1,32 +1,32 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { dailyGdd } from '../../../rules/gdd.js';
 import { isManager } from '../../../rules/roles.js';
+import { withGaps } from '../../../rules/weather/days.js';
 import EmptyState from '../../components/EmptyState.js';
-import List from '../../components/List.js';
 import ListPage from '../../components/ListPage.js';
-import ListRow from '../../components/ListRow.js';
-import SyncBadge from '../../components/SyncBadge.js';
-import { useMe, useUnitSystem } from '../../hooks/useMembers.js';
-import { useUnsynced } from '../../hooks/useSync.js';
-import { useDays, useGddSettings, useStations } from '../../hooks/useWeather.js';
-import { formatDate } from '../../i18n/format.js';
+import { useMe } from '../../hooks/useMembers.js';
+import { useDays, useGdd, useStations } from '../../hooks/useWeather.js';
+import { formatMonthYear } from '../../i18n/format.js';
 import { t } from '../../i18n/i18n.js';
-import { formatCelsius, formatGdd } from '../../i18n/measures.js';
 import theme from '../../themes/theme.js';
+import BandedList from '../work/BandedList.js';
+import DayRow from './DayRow.js';
 import DaySheet from './DaySheet.js';
 import EntryButtons from './EntryButtons.js';
+import GapRow from './GapRow.js';
 import StationField from './StationField.js';
 
-/** A station's daily temperatures, which managers type or import. */
+/** A station's daily temperatures, which managers type or import, and the days that it lacks. */
 const WeatherScreen = ({ navigation, route }) => {
-  const [stations, settings, unitSystem] = [useStations(), useGddSettings(), useUnitSystem()];
+  const stations = useStations();
   const [chosen, setChosen] = useState(route.params?.stationId);
   const stationId = chosen ?? stations?.[0] ?? null;
   const editable = isManager(useMe()) && stationId !== null;
   const days = useDays(stationId);
-  const unsynced = useUnsynced('dailyWeather');
+  const gdd = useGdd({ stationId, from: route.params?.from });
+  const rows = useMemo(() => (days?.length ? gdd && withGaps(days, gdd) : days), [days, gdd]);
   const [editing, setEditing] = useState(null);
+  const edit = (day) => (editable ? () => setEditing(day) : undefined);
   const openSettings = () => navigation.navigate('GddSettings');
   const empty = stationId
     ? { message: t('weather_empty') }
@@ -48,27 +48,24 @@ const WeatherScreen = ({ navigation, route }) => {
         )
       }
     >
-      {stations?.length > 0 && (
-        <View style={styles.station}>
-          <StationField stations={stations} value={stationId} onChange={setChosen} />
-        </View>
-      )}
-      <List
-        data={stations && settings && days}
+      <BandedList
+        data={stations && rows}
+        bandOf={({ date }) => formatMonthYear(date)}
+        ListHeaderComponent={
+          stations?.length > 0 ? (
+            <View style={styles.station}>
+              <StationField stations={stations} value={stationId} onChange={setChosen} />
+            </View>
+          ) : null
+        }
         empty={<EmptyState icon='weather-partly-cloudy' {...empty} />}
-        renderItem={({ item }) => (
-          <ListRow
-            title={formatDate(item.date)}
-            detail={t('weather_range', {
-              max: formatCelsius(item.tMaxC, unitSystem),
-              min: formatCelsius(item.tMinC, unitSystem),
-            })}
-            figure={formatGdd(dailyGdd(item, settings), unitSystem)}
-            onPress={editable ? () => setEditing(item) : undefined}
-          >
-            <SyncBadge state={unsynced?.get(item.id)} />
-          </ListRow>
-        )}
+        renderItem={({ item }) =>
+          item.missing ? (
+            <GapRow gap={item} onPress={edit({ date: item.date })} />
+          ) : (
+            <DayRow day={item} limits={gdd} onPress={edit(item)} />
+          )
+        }
       />
       {editing && (
         <DaySheet

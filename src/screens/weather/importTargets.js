@@ -1,5 +1,5 @@
 import { readDays, readReadings } from '../../../rules/tableFiles/series.js';
-import { isWeatherMetric, WEATHER_METRICS } from '../../../rules/weather/metrics.js';
+import { unitsLike } from '../../../rules/weather/metrics.js';
 import { formatDate, formatDateTime, formatQuantity } from '../../i18n/format.js';
 import { formatCelsius } from '../../i18n/measures.js';
 import { saveReadings } from '../../services/sensors.js';
@@ -10,7 +10,7 @@ export const stationTarget = (stationId, unitSystem) => ({
   name: stationId,
   lead: 'table_lead_days',
   valueKeys: ['max', 'min'],
-  units: WEATHER_METRICS.airTemperature.units,
+  units: unitsLike('°C'),
   read: (table, choice) => {
     const { days, skipped } = readDays(table, choice, Date.now());
     return { items: days, skipped };
@@ -28,7 +28,7 @@ export const sensorTarget = (sensor) => ({
   lead: 'table_lead_readings',
   metric: sensor.metric,
   valueKeys: ['value'],
-  units: isWeatherMetric(sensor.metric) ? WEATHER_METRICS[sensor.metric].units : [],
+  units: unitsLike(sensor.unit),
   read: (table, choice) => {
     const { readings, skipped } = readReadings(table, choice, Date.now(), sensor);
     return { items: readings, skipped };

@@ -14,7 +14,7 @@ const clockText = (ms) =>
   `${Math.floor(ms / 3_600_000)}${new Date(ms).toISOString().slice(13, 19)}`;
 
 /** The timer that is running. Only its start is stored, so it keeps time while the app is closed. */
-const RunningTimer = ({ timer, stoppable, style }) => {
+const RunningTimer = ({ timer, stoppable }) => {
   const [now, setNow] = useState(Date.now);
   const onShow = useOnShow();
   const stop = useStopTimer();
@@ -23,7 +23,7 @@ const RunningTimer = ({ timer, stoppable, style }) => {
     return () => clearInterval(ticking);
   }, [onShow]);
   return (
-    <Card style={[styles.card, style]}>
+    <Card style={styles.card}>
       <View style={styles.words}>
         <Text variant='small' color='muted' numberOfLines={2}>
           {t('work_timing', { title: timer.title ?? t('work_reassigned') })}
@@ -41,8 +41,13 @@ const RunningTimer = ({ timer, stoppable, style }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: theme.space.md },
-  words: { flex: 1 },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingVertical: theme.space.md,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: theme.withText(130) },
   clock: { fontVariant: ['tabular-nums'] },
 });
 

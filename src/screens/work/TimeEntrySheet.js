@@ -1,5 +1,6 @@
 import moment from 'moment';
 import { isManager } from '../../../rules/roles.js';
+import { endingAt, isLong } from '../../../rules/timers.js';
 import { timeEntryInput } from '../../../rules/workInputs.js';
 import Bound from '../../components/Bound.js';
 import DateField from '../../components/DateField.js';
@@ -8,9 +9,19 @@ import { useEquipment } from '../../hooks/useEquipment.js';
 import { useMe, useMembers } from '../../hooks/useMembers.js';
 import useRemoval from '../../hooks/useRemoval.js';
 import { t } from '../../i18n/i18n.js';
+import { formatMinutes } from '../../i18n/measures.js';
 import { saveTimeEntry } from '../../services/work.js';
 import FormSheet from './FormSheet.js';
 import { activeOptions } from './options.js';
+
+// A slip of a day or of AM and PM shows at once in the length.
+const lengthNote = ({ start, end }) => {
+  if (!start || !end || end <= start) return {};
+  const time = formatMinutes(endingAt({ start }, end).minutes);
+  return isLong({ start, end })
+    ? { warning: t('work_length_long', { time }) }
+    : { hint: t('work_length', { time }) };
+};
 
 /** Adds time to a work order by hand, or corrects an `entry`. Managers may do so for anyone. */
 const TimeEntrySheet = ({ order, entry, onClose }) => {
@@ -37,7 +48,7 @@ const TimeEntrySheet = ({ order, entry, onClose }) => {
       onDelete={entry.id && (() => remove(entry.id))}
       onClose={onClose}
     >
-      {({ control }) => (
+      {({ control, watch }) => (
         <>
           {isManager(me) && !entry.id && (
             <Bound
@@ -48,16 +59,21 @@ const TimeEntrySheet = ({ order, entry, onClose }) => {
               options={people}
             />
           )}
-          {['start', 'end'].map((name) => (
-            <Bound
-              key={name}
-              as={DateField}
-              withTime
-              control={control}
-              name={name}
-              label={t(`work_time_${name}`)}
-            />
-          ))}
+          <Bound
+            as={DateField}
+            withTime
+            control={control}
+            name='start'
+            label={t('work_time_start')}
+          />
+          <Bound
+            as={DateField}
+            withTime
+            control={control}
+            name='end'
+            label={t('work_time_end')}
+            {...lengthNote(watch())}
+          />
           {machines.length > 0 && (
             <Bound
               as={SelectField}

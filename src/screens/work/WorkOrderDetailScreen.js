@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { isManager } from '../../../rules/roles.js';
 import { workOrders } from '../../../rules/tables/work.js';
 import { isOpen, nextStatuses } from '../../../rules/timers.js';
@@ -18,6 +19,7 @@ import { useAction, useRow } from '../../hooks/useWorkspace.js';
 import { formatDate } from '../../i18n/format.js';
 import { t } from '../../i18n/i18n.js';
 import { setWorkStatus } from '../../services/work.js';
+import theme from '../../themes/theme.js';
 import { namesOf } from './options.js';
 import RunningTimer from './RunningTimer.js';
 import TimeEntries from './TimeEntries.js';
@@ -41,6 +43,7 @@ const WorkOrderDetailScreen = ({ navigation, route }) => {
   }
 
   const timing = timer?.workOrderId === id;
+  const statuses = nextStatuses(me, order);
   const changeTo = async (status) => {
     // A worker cannot undo this, and a glove slips.
     const question = {
@@ -66,20 +69,25 @@ const WorkOrderDetailScreen = ({ navigation, route }) => {
       }
       footer={(isOpen(order) || timing) && <TimerButton order={order} />}
     >
-      <Text variant='title'>{order.title}</Text>
+      <Text role='heading' aria-level={2} variant='title'>
+        {order.title}
+      </Text>
       <WorkBadges order={order} />
       {timing && <RunningTimer timer={timer} />}
-      <ButtonRow>
-        {nextStatuses(me, order).map((status) => (
-          <Button
-            key={status}
-            kind='outline'
-            label={t(`work_set_${status}`)}
-            disabled={setStatus.isPending}
-            onPress={() => changeTo(status)}
-          />
-        ))}
-      </ButtonRow>
+      {statuses.length > 0 && (
+        <ButtonRow>
+          {statuses.map((status) => (
+            <Button
+              key={status}
+              kind={status === 'cancelled' ? 'quiet' : 'outline'}
+              label={t(`work_set_${status}`)}
+              disabled={setStatus.isPending}
+              onPress={() => changeTo(status)}
+              style={styles.status}
+            />
+          ))}
+        </ButtonRow>
+      )}
       {asset && (
         <ListRow
           flush
@@ -91,7 +99,10 @@ const WorkOrderDetailScreen = ({ navigation, route }) => {
       )}
       {Boolean(order.notes) && <Detail label={t('notes')} value={order.notes} />}
       <ButtonRow>
-        <Detail label={t('work_people')} value={namesOf(members, order.assigneeMemberIds)} />
+        <Detail
+          label={t('work_people')}
+          value={namesOf(members, order.assigneeMemberIds) || t('work_unassigned')}
+        />
         <Detail label={t('work_equipment')} value={namesOf(equipment, order.equipmentIds)} />
       </ButtonRow>
       <ButtonRow>
@@ -100,10 +111,12 @@ const WorkOrderDetailScreen = ({ navigation, route }) => {
       </ButtonRow>
       <TimeEntries order={order} />
       {isManager(me) && (
-        <Button kind='text' icon='trash-can-outline' label={t('delete')} onPress={onDelete} />
+        <Button kind='text' icon='trash-can-outline' label={t('work_delete')} onPress={onDelete} />
       )}
     </Page>
   );
 };
+
+const styles = StyleSheet.create({ status: { flexGrow: 1, minHeight: theme.control } });
 
 export default WorkOrderDetailScreen;

@@ -1,5 +1,6 @@
 import moment from 'moment';
-import { dashboardCards, totalOf } from '../../i18n/dashboardCards.js';
+import { isManager } from '../../../rules/roles.js';
+import { dashboardCards, dashboardLimits, totalOf } from '../../i18n/dashboardCards.js';
 import { readDashboard } from '../../models/dashboard.js';
 import { namesIn } from '../../models/recordDetail.js';
 import { listRecords } from '../../models/records.js';
@@ -12,7 +13,8 @@ export const SUMMARY_RECORDS = 200;
 
 /** All that the PDF summary of a filter shows. */
 export const readSummary = async ({ db, orgId, memberId, now }, filter) => {
-  const figures = await readDashboard(db, filter, await findRow(db, 'members', memberId));
+  const me = await findRow(db, 'members', memberId);
+  const figures = await readDashboard(db, filter, me);
   const { stations, ...dates } = figures.weather;
   const today = moment(now()).format('YYYY-MM-DD');
   const listed = await listRecords(db, { ...filter, status: 'submitted' }, SUMMARY_RECORDS);
@@ -28,6 +30,7 @@ export const readSummary = async ({ db, orgId, memberId, now }, filter) => {
   return {
     organisation: await findRow(db, 'organisations', orgId),
     scope: await nameFilter(db, filter),
+    limits: dashboardLimits(filter, isManager(me)),
     madeAt: now(),
     cards: dashboardCards(figures),
     gdds: await Promise.all(

@@ -56,6 +56,7 @@ export default {
   season_move: 'Move',
   season_move_to: 'Move to another season',
   season_moved: 'Moved here by hand',
+  season_moved_to: 'Moved to %{name}',
   season_no_crop: 'Unnamed crop',
   season_no_records: 'No records yet.',
   season_none: 'No seasons yet. A planting record opens one.',
@@ -67,7 +68,6 @@ export default {
   season_show_earlier: 'Show earlier',
   season_status_ended: 'No harvest recorded',
   season_status_growing: 'Growing',
-  season_status_harvested: 'Harvested',
   season_timeline: 'Timeline',
   season_unmeasured: { one: '1 with no amount', other: '%{count} with no amount' },
   season_upcoming: 'Next crop',
@@ -136,6 +136,7 @@ export default {
   starter_added: 'Added',
   starter_added_count: { one: 'Form added', other: '%{count} forms added' },
   starter_gallery: 'Starter forms',
+  starter_try: 'Try the form here. Nothing that you type is saved.',
 
   problem_grid_empty: 'No point of this grid falls inside the boundary. Try a smaller spacing.',
   problem_grid_no_boundary: 'A grid needs a boundary. Draw one, or turn the grid off.',

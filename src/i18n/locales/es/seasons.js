@@ -58,6 +58,7 @@ export default {
   season_move: 'Mover',
   season_move_to: 'Mover a otra campaña',
   season_moved: 'Movido aquí a mano',
+  season_moved_to: 'Movido a %{name}',
   season_no_crop: 'Cultivo sin nombre',
   season_no_records: 'Aún no hay registros.',
   season_none: 'Aún no hay campañas. Un registro de siembra abre una.',
@@ -69,7 +70,6 @@ export default {
   season_show_earlier: 'Ver anteriores',
   season_status_ended: 'Sin cosecha registrada',
   season_status_growing: 'En crecimiento',
-  season_status_harvested: 'Cosechado',
   season_timeline: 'Cronología',
   season_unmeasured: {
     one: '1 sin cantidad',
@@ -144,6 +144,7 @@ export default {
     other: '%{count} formularios añadidos',
   },
   starter_gallery: 'Formularios iniciales',
+  starter_try: 'Prueba aquí el formulario. No se guarda nada de lo que escribas.',
   problem_grid_empty:
     'Ningún punto de esta cuadrícula cae dentro del límite. Prueba una separación menor.',
   problem_grid_no_boundary: 'Una cuadrícula necesita un límite. Dibuja uno o desactívala.',

@@ -1,6 +1,6 @@
 export default {
   work_view_mine: 'Mi trabajo',
-  work_view_all: 'Órdenes de trabajo',
+  work_view_all: 'Órdenes',
   work_new: 'Nueva orden',
   work_edit: 'Editar trabajo',
   work_empty_all:
@@ -38,6 +38,7 @@ export default {
   work_set_cancelled: 'Cancelar trabajo',
   work_set_open: 'Reabrir',
   work_only_manager_reopens: 'Solo un encargado puede reabrirlo. ¿Continuar?',
+  work_delete: 'Eliminar este trabajo',
   work_delete_message: 'Se eliminan el trabajo y todo su tiempo registrado.',
   work_deleted: 'Eliminado',
   work_open_here: 'Trabajo pendiente',
@@ -48,7 +49,7 @@ export default {
   work_stop_short: 'Parar',
   work_start_named: 'Iniciar cronómetro: %{title}',
   work_stop_named: 'Parar cronómetro: %{title}',
-  work_timing: 'Cronometrando: %{title}',
+  work_timing: 'En marcha: %{title}',
   work_reassigned: 'un trabajo ahora asignado a otra persona',
   work_running: 'En marcha',
   work_long: 'Más de 16 horas',
@@ -62,7 +63,10 @@ export default {
   work_time_start: 'Inicio',
   work_time_end: 'Fin',
   work_minutes: '%{minutes} min',
-  work_hours_minutes: '%{hours} h %{minutes} min',
+  work_length: 'En total, %{time}.',
+  work_hours: '%{hours} h',
+  work_length_long: 'En total, %{time}: más de 16 horas. Revise las fechas.',
+  work_finished: 'Terminado',
   work_end_before_start: 'El fin debe ser posterior al inicio.',
   work_in_future: 'Esta fecha aún no ha llegado.',
   problem_work_gone: 'Este trabajo se eliminó o se asignó a otra persona.',
@@ -97,24 +101,28 @@ export default {
   sensor_readings_empty: 'Aún no hay lecturas. Escriba una o importe el CSV del registrador.',
   sensor_add_reading: 'Añadir lectura',
   sensor_taken_at: 'Fecha y hora',
+  sensor_latest: 'Última lectura',
   sensor_delete_message: 'Se eliminan el sensor y sus lecturas. Los registros conservan su clima.',
 
   weather_title: 'Clima',
   weather_station: 'Estación',
   weather_stations: 'Estación meteorológica de cada finca',
-  weather_station_hint: 'Cualquier nombre. Las fincas con la misma estación comparten sus días.',
+  weather_station_hint:
+    'Cualquier nombre, como el del pueblo más cercano. Las fincas con la misma estación comparten sus temperaturas.',
   weather_known_stations: 'Estaciones existentes',
   weather_name_station: 'Asignar una estación',
   weather_no_station: 'Sin estación',
   weather_no_stations:
-    'Aún no hay estaciones. Asigne una a una finca y escriba o importe sus días.',
+    'Aún no hay estaciones. Asigne una a una finca y escriba o importe sus temperaturas diarias.',
   weather_no_farms: 'Aún no hay fincas. Añada una en Activos y asigne aquí su estación.',
-  weather_empty: 'Esta estación aún no tiene días. Escriba uno o importe un CSV.',
+  weather_empty: 'Esta estación aún no tiene temperaturas. Añada un día o importe un CSV.',
   weather_add_day: 'Añadir día',
   weather_date: 'Fecha',
   weather_max: 'Máxima',
   weather_min: 'Mínima',
   weather_range: 'Máx. %{max} · Mín. %{min}',
+  weather_gap: { one: 'Falta 1 día', other: 'Faltan %{count} días' },
+  weather_span: 'Del %{from} al %{to}',
   weather_replaces: 'Este día ya tiene temperaturas. Al guardar se reemplazan.',
   weather_impossible: 'Este valor no puede ser real. Revise la unidad.',
   weather_wrong_id: 'Este día no se guardó con su estación y su fecha.',
@@ -138,7 +146,7 @@ export default {
   gdd_days_missing: 'Días sin datos',
   gdd_fill_gaps: 'Añadir los días que faltan',
   gdd_no_station:
-    'Aún no tiene estación meteorológica. Un encargado puede asignar una a cada finca.',
+    'Se calculan con las temperaturas diarias de una estación meteorológica. Un encargado puede asignar una a cada finca.',
   gdd_since_planting: 'Desde la siembra del %{date}',
   gdd_with_missing: { one: '%{total}, falta 1 día', other: '%{total}, faltan %{count} días' },
 
@@ -149,7 +157,6 @@ export default {
   table_lead_readings:
     'Elija un CSV con una fila por lectura: su hora y su valor. Revisará las columnas antes de guardar nada.',
   table_choose_file: 'Elegir archivo',
-  table_other_file: 'Otro archivo',
   table_file: 'Archivo',
   table_time: 'Columnas de fecha',
   table_time_hint: 'Una, o varias en orden: fecha y hora, o año y día del año.',
@@ -171,9 +178,9 @@ export default {
   table_ready: {
     zero: 'No se puede usar ninguna fila',
     one: '1 fila lista',
-    other: '%{count} filas listas',
+    other: '%{number} filas listas',
   },
-  table_skipped: { one: 'Se omite 1 fila', other: 'Se omiten %{count} filas' },
+  table_skipped: { one: 'Se omite 1 fila', other: 'Se omiten %{number} filas' },
   table_skipped_rows: {
     one: '%{reason}: fila %{rows}',
     other: '%{reason}: %{count} filas (%{rows})',
@@ -189,8 +196,13 @@ export default {
   table_skip_repeated: 'Repite una fila anterior',
   table_skip_conflicting: 'La fecha de una fila anterior, con otro valor',
   table_confirm: 'Importar',
-  table_imported:
-    'Añadidas: %{added}. Cambiadas: %{changed}. Ya estaban: %{same}. Omitidas: %{skipped}.',
+  table_answer_first: 'Responda la pregunta de arriba',
+  table_imported: 'Se ha importado %{name}.',
+  table_rows_added: 'Filas añadidas',
+  table_rows_changed: 'Corregidas',
+  table_rows_same: 'Ya estaban',
+  table_rows_skipped: 'Omitidas',
+  problem_table_empty: 'El archivo está vacío.',
   problem_table_too_large: 'El archivo supera los %{limit} MB. Divídalo e importe cada parte.',
   problem_table_too_long: 'El archivo supera las %{limit} filas. Divídalo e importe cada parte.',
   problem_table_not_text:
@@ -213,8 +225,14 @@ export default {
   dashboard_title: 'Panel',
   dashboard_everything: 'Todas las campañas, activos y formularios',
   dashboard_records: 'Registros por categoría',
-  dashboard_no_records: 'No hay registros enviados. Complete un formulario o quite los filtros.',
+  dashboard_no_records: 'No hay registros enviados.',
   dashboard_work: 'Trabajo pendiente y hecho',
+  dashboard_done_of: '%{done} de %{total} hechos',
+  dashboard_no_work: 'No hay órdenes de trabajo ni tareas.',
+  dashboard_own_work: 'El trabajo y las horas son solo los suyos.',
+  dashboard_form_narrows: 'El formulario solo acota los registros.',
+  dashboard_show_all: 'Ver los %{count}',
+  dashboard_check: 'Revisar',
   dashboard_by_person: 'Horas por persona',
   dashboard_by_equipment: 'Horas por máquina',
   dashboard_no_hours: 'No hay tiempo registrado.',
@@ -223,6 +241,8 @@ export default {
     other: '%{count} entradas superan las 16 horas.',
   },
   dashboard_latest: 'Últimos registros',
+  dashboard_latest_empty:
+    'Aquí aparecen los registros enviados. Complete un formulario o quite los filtros.',
 
   export_title: 'Exportar',
   export_format: 'Formato',
@@ -232,12 +252,16 @@ export default {
   export_about_csv:
     'Una fila por registro enviado, con todas sus respuestas. Para hojas de cálculo.',
   export_about_geojson: 'Las formas y un punto por registro. Para SIG y otros programas agrícolas.',
-  export_about_pdf: 'Las cifras del panel y los últimos %{limit} registros, para leer o imprimir.',
-  export_print_hint: 'En la ventana de impresión, elija «Guardar como PDF».',
-  export_style: 'Números y columnas',
-  export_style_point: '1.5 y comas',
-  export_style_comma: '1,5 y punto y coma',
-  export_style_hint: 'Elija lo que use su hoja de cálculo.',
+  export_about_pdf:
+    'Las cifras del panel y cada registro con sus respuestas. Para leer o imprimir.',
+  export_about_pdf_part:
+    'Los totales los abarcan todos, pero solo se listan los últimos %{limit}. Para verlos todos, acote el filtro o elija CSV.',
+  export_print: 'Imprimir o guardar PDF',
+  export_print_hint:
+    'Se abrirá la ventana de impresión del navegador. Para obtener un archivo, elija «Guardar como PDF» como destino.',
+  export_style: 'Separador decimal',
+  export_style_hint:
+    'Elija el que use su hoja de cálculo. Con coma, las columnas se separan con punto y coma.',
   export_with_records: 'Incluir registros',
   export_with_records_hint: 'Desactívelo para obtener solo las formas e importarlas en otro lugar.',
   export_count: {
@@ -249,7 +273,9 @@ export default {
   problem_export_empty:
     'No hay nada que exportar. Envíe un registro, dibuje una forma o quite los filtros.',
   export_made: 'Generado el %{date}',
-  export_latest_of: 'Los últimos %{shown} de %{total} registros. El CSV los incluye todos.',
+  export_latest: 'Los últimos %{shown} de %{total} registros',
+  export_latest_of:
+    'Aquí solo se listan los últimos %{shown} de los %{total} registros. Los totales abarcan los %{total}, y el CSV los incluye todos.',
   export_answers: 'Respuestas',
   export_col_recorded: 'Registrado',
   export_col_form: 'Formulario',
