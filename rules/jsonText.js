@@ -23,3 +23,12 @@ export class JsonText {
 
 /** The value of a JsonText, parsed anew at each call. Any other value is given back. */
 export const parsed = (value) => (value instanceof JsonText ? value.toJSON() : value);
+
+/** The value in a text, or undefined if it is not JSON. */
+export const parseStrictly = (text) => {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+};

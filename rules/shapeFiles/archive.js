@@ -4,6 +4,8 @@ import { checkUnpackedSize } from './limits.js';
 
 // Small, because one piece may inflate a thousandfold before its size can be checked.
 const CHUNK = 8 * 1024;
+// Stored and deflated: what every system's own zip command writes.
+const METHODS = [0, 8];
 const MAC_LITTER = /(^|\/)(__MACOSX\/|\._)/;
 
 const listEntries = (bytes) => {
@@ -43,11 +45,13 @@ const inflate = async (bytes, entries, step) => {
   return files;
 };
 
-/** Gives `{ names, files }`: all that a zip lists, and the bytes of those that match `pattern`. */
+/** Gives the `names` in a zip, and the bytes of those `files` that match and are not empty. */
 export const unpack = async (bytes, pattern, step) => {
   try {
     const entries = listEntries(bytes);
-    const wanted = entries.filter(({ name }) => pattern.test(name));
+    const wanted = entries.filter(({ name, originalSize }) => originalSize && pattern.test(name));
+    if (wanted.some(({ compression }) => !METHODS.includes(compression)))
+      throw new Problem('import_archive_method');
     checkUnpackedSize(wanted.reduce((sum, { originalSize }) => sum + originalSize, 0));
     return { names: entries.map(({ name }) => name), files: await inflate(bytes, wanted, step) };
   } catch (error) {

@@ -1,11 +1,12 @@
 import Problem from '../problem.js';
-import { parseAroundLists, parseJson } from './geojsonText.js';
+import { parseAroundLists, parseJson, parseList } from './geojsonText.js';
 import { checkFeatureCount } from './limits.js';
 import { plainProperties } from './properties.js';
 
 const isGeometry = (item) => Boolean(item?.type && (item.coordinates ?? item.geometries));
 
 const itemsOf = (json) => {
+  if (!json) throw new Problem('import_not_geojson');
   if (json.type === 'Topology') throw new Problem('import_wrong_kind', { kind: 'TopoJSON' });
   if (json.geometryType) throw new Problem('import_wrong_kind', { kind: 'Esri JSON' });
   if (Array.isArray(json.features)) return json.features;
@@ -30,18 +31,9 @@ const featureOf = (item) => {
   return { geometry: item?.geometry, properties };
 };
 
-const readList = (list, text) => {
-  try {
-    return JSON.parse(list);
-  } catch {
-    // The whole text has the same fault, and names its place in the file.
-    return parseJson(text);
-  }
-};
-
 /**
  * Reads a collection, a feature, a bare geometry or a list of them into one layer. A feature whose
- * coordinates are still as `written` has their `text`, and `read()` to parse it.
+ * coordinates are still as `written` has their `text`, and `read()` for what `parseList` gives.
  */
 export const readGeoJson = (text) => {
   const { json, lists } = parseAroundLists(text) ?? { json: parseJson(text), lists: [] };
@@ -51,7 +43,7 @@ export const readGeoJson = (text) => {
     const feature = featureOf(item);
     const index = feature.geometry?.coordinates;
     const list = typeof index === 'number' && lists[index];
-    if (list) feature.written = { text: list, read: () => readList(list, text) };
+    if (list) feature.written = { text: list, read: () => parseList(list, text) };
     return feature;
   });
   return { features, system: systemOf(json.crs ?? items[0]?.geometry?.crs) };

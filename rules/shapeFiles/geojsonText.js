@@ -1,19 +1,39 @@
+import { parseStrictly } from '../jsonText.js';
 import Problem from '../problem.js';
 
 const KEY = '"coordinates"';
 const BEFORE_LISTS = /^\s*:\s*(?=\[\s*\[)/;
 
+// A string, which is kept, or what programs and people put in JSON that it does not allow: NaN and
+// Infinity, a comma after the last item, comments, and the fence of a pasted code block.
+const SLIP =
+  /("[^"\\]*(?:\\.[^"\\]*)*"?)|(-?\b(?:NaN|Infinity)\b)|,(?=\s*[}\]])|(?:\/\/|```).*|\/\*[^]*?(?:\*\/|$)/g;
+
+const withoutSlips = (text) =>
+  text.replace(SLIP, (_, string, unknown) => string || (unknown ? 'null' : ''));
+
 const countOf = (text, mark) => text.split(mark).length;
 
-/** Parses JSON, or throws a Problem that names what is wrong with it. */
+/** Parses JSON, forgiving the usual slips, or throws a Problem that names what is wrong with it. */
 export const parseJson = (text) => {
   try {
-    return JSON.parse(text);
+    return parseStrictly(text) ?? JSON.parse(withoutSlips(text));
   } catch (error) {
     if (countOf(text, '{') > countOf(text, '}')) throw new Problem('import_cut_short');
     if (/}\s*\n\s*{/.test(text)) throw new Problem('import_wrong_kind', { kind: 'JSON Lines' });
     throw new Problem('import_bad_json', { reason: error.message.slice(0, 120) });
   }
+};
+
+/**
+ * Parses one of the `lists` of a file's `text`: `{ coordinates, text }`, where the text is strict
+ * JSON. If that fails, the whole has the same fault, and names its place in the file.
+ */
+export const parseList = (list, text) => {
+  const coordinates = parseStrictly(list);
+  if (coordinates) return { coordinates, text: list };
+  const mended = withoutSlips(list).trim();
+  return { coordinates: parseStrictly(mended) ?? parseJson(text), text: mended };
 };
 
 // Lists of numbers hold no quote or brace, so they end at the last bracket before either.
@@ -43,14 +63,11 @@ const cutOutLists = (text) => {
  */
 export const parseAroundLists = (text) => {
   const { lists, rest } = cutOutLists(text);
-  try {
-    const json = JSON.parse(rest);
-    const indexes = json.features
-      .map((feature) => feature?.geometry?.coordinates)
-      .filter((coordinates) => typeof coordinates === 'number');
-    const isWhole = indexes.length === lists.length && indexes.every((index, i) => index === i);
-    return isWhole ? { json, lists } : null;
-  } catch {
-    return null;
-  }
+  const json = parseStrictly(rest) ?? parseStrictly(withoutSlips(rest));
+  if (!Array.isArray(json?.features)) return null;
+  const indexes = json.features
+    .map((feature) => feature?.geometry?.coordinates)
+    .filter((coordinates) => typeof coordinates === 'number');
+  const isWhole = indexes.length === lists.length && indexes.every((index, i) => index === i);
+  return isWhole ? { json, lists } : null;
 };

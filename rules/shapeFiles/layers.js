@@ -2,9 +2,10 @@ import Problem from '../problem.js';
 import { readGeoJson } from './geojson.js';
 import { checkFeatureCount } from './limits.js';
 import stepWithin from './stepWithin.js';
-import { decodeText, encodingNamed } from './text.js';
+import { decodeText, knownEncoding } from './text.js';
 
 const READ_FROM_ARCHIVES = /\.(shp|dbf|prj|cpg|kml|geojson|json)$/i;
+const JSON_START = /^(?:[[{]|\/[/*]|```(?:geo)?json)/i;
 const OTHER_KINDS = [
   ['SQLite format', 'GeoPackage'],
   ['%PDF', 'PDF'],
@@ -18,17 +19,22 @@ const OTHER_KINDS = [
 
 const startOf = (bytes) => String.fromCharCode(...bytes.subarray(0, 200));
 
+const statedEncoding = (start) => {
+  if (start[1] === '\0') return 'utf-16le';
+  // A declaration that can be read as single bytes is not in UTF-16, whatever it says.
+  const declared = /^\s*<\?xml[^>]*encoding=["'](?!utf)([\w-]+)/i.exec(start)?.[1];
+  return declared && knownEncoding(declared);
+};
+
 // A file is known by what is in it: phones and mail programs rename them.
 const readDocument = async (bytes, { encoding, step }) => {
   const start = startOf(bytes);
   if (start.startsWith('\0\0\x27\x0a')) throw new Problem('import_bare_shapefile');
   const other = OTHER_KINDS.find(([mark]) => start.startsWith(mark));
   if (other) throw new Problem('import_wrong_kind', { kind: other[1] });
-  // A declaration that can be read as single bytes is not in UTF-16, whatever it says.
-  const declared = /^\s*<\?xml[^>]*encoding=["'](?!utf)([\w-]+)/i.exec(start)?.[1];
-  const text = decodeText(bytes, encoding ?? (declared && encodingNamed(declared))).trim();
+  const text = decodeText(bytes, encoding ?? statedEncoding(start)).trim();
   if (!text) throw new Problem('import_empty_file');
-  if (text[0] === '{' || text[0] === '[') return readGeoJson(text);
+  if (JSON_START.test(text)) return readGeoJson(text);
   if (text[0] !== '<') throw new Problem('import_unknown_kind');
   const { readKml } = await import('./kml.js');
   return readKml(text, step);

@@ -23,8 +23,13 @@ const nameOf = (system) => {
   return codeOf(system) ? `EPSG:${codeOf(system)}` : system;
 };
 
+const definitionFor = (system) => {
+  if (isWkt(system)) return withShift(system);
+  return system.startsWith('+proj=') ? system : definitionOf(codeOf(system));
+};
+
 const parse = async (system) => {
-  const definition = await (isWkt(system) ? withShift(system) : definitionOf(codeOf(system)));
+  const definition = await definitionFor(system);
   try {
     return definition ? new proj4.Proj(definition) : null;
   } catch {
@@ -33,12 +38,12 @@ const parse = async (system) => {
 };
 
 /**
- * How to carry positions to WGS84 from a system given as WKT or an EPSG code:
+ * How to carry positions to WGS84 from a system given as WKT, a PROJ string or an EPSG code:
  * `{ name, inDegrees, approximate, project(x, y) }`. It is `approximate` if its datum is an old one,
  * whose shift is good to a few metres. A datum whose shift is unknown is refused.
  */
 export const projectionOf = async (system) => {
-  const name = nameOf(system).slice(0, 80);
+  const name = nameOf(system).replace(/\s+/g, ' ').slice(0, 80);
   const source = await parse(system);
   const shift = source?.datum.datum_params?.slice(0, 3);
   const isModern =

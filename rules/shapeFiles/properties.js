@@ -7,7 +7,8 @@ const checkNesting = (value, depth) => {
 };
 
 const plainValue = (value) => {
-  if (typeof value === 'string') return value.trim() || null;
+  if (typeof value === 'string')
+    return (value.includes('\r') ? value.replace(/\r\n?/g, '\n') : value).trim() || null;
   if (typeof value === 'number') return Number.isFinite(value) ? value : null;
   if (typeof value !== 'object' || !value) return value;
   checkNesting(value, 1);

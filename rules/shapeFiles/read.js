@@ -8,9 +8,10 @@ import { shapesOf } from './shapes.js';
 import stepWithin from './stepWithin.js';
 import { encodingNamed } from './text.js';
 
-const UNREADABLE_LETTER = '\ufffd';
+// A letter that could not be read, or a letter of UTF-8 that was read as two.
+const GARBLED = /\ufffd|[ÂÃ][\x80-\xbf]/;
 
-const isUnreadable = (value) => typeof value === 'string' && value.includes(UNREADABLE_LETTER);
+const isUnreadable = (value) => typeof value === 'string' && GARBLED.test(value);
 
 const isGarbled = ({ properties, folders }) =>
   Object.values(properties).some(isUnreadable) || folders?.some(isUnreadable);

@@ -6,7 +6,7 @@ import Problem from '../problem.js';
 import { checkFeatureCount } from './limits.js';
 import { plainProperties } from './properties.js';
 import stepWithin from './stepWithin.js';
-import { decodeText, encodingNamed } from './text.js';
+import { decodeText, knownEncoding } from './text.js';
 
 const HEADER = 100;
 const PIECE = 128 * 1024;
@@ -46,11 +46,12 @@ const HEADER_PAGES = {
 };
 
 const encodingOf = (dbf, cpg) => {
-  const stated = (cpg && decodeText(cpg).trim()) || HEADER_PAGES[dbf[29]] || 'utf-8';
-  const page = stated.replace(/^(ANSI|OEM|CP)\s*(?=\d)/i, '');
-  return encodingNamed(
+  const written = cpg ? decodeText(cpg).trim() : '';
+  const driver = written ? /^LDID\/(\d+)/i.exec(written)?.[1] : dbf[29];
+  const page = (HEADER_PAGES[driver] ?? written).replace(/^(ANSI|OEM|CP|WIN(DOWS)?)\W*(?=\d)/i, '');
+  return knownEncoding(
     CODE_PAGES[page] ??
-      page.replace(/^(ISO\s*)?8859-?/i, 'iso-8859-').replace(/^\d+$/, 'windows-$&'),
+      page.replace(/^((ISO\s*)?8859-?|2859)/i, 'iso-8859-').replace(/^\d+$/, 'windows-$&'),
   );
 };
 

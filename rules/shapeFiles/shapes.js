@@ -65,9 +65,12 @@ const textOf = (geometry, source, written) => {
  * each point by itself. A shape has its `kind`, `size`, whether it was `tidied`, its `geometry` as a
  * JsonText and the `outline` that `thin` makes of it; or else a `fault` and a plain `geometry`.
  */
-export const shapesOf = ({ geometry: given, written, fault: unreadable }, project, thin) => {
-  if (unreadable) return [{ fault: fault(unreadable) }];
-  const source = written ? { type: given.type, coordinates: written.read() } : given;
+export const shapesOf = (feature, project, thin) => {
+  if (feature.fault) return [{ fault: fault(feature.fault) }];
+  const written = feature.written?.read();
+  const source = written
+    ? { type: feature.geometry.type, coordinates: written.coordinates }
+    : feature.geometry;
   const found = gather(source, { polygon: [], line: [], point: [] }, project, 1);
   const shapes = [];
   const add = (kind, parts) => {

@@ -68,13 +68,43 @@ test('KML reads the same however it was saved', async () => {
     Buffer.from(`\ufeff${plain}`, 'utf16le'),
     Buffer.from(`<?xml version="1.0" encoding="ISO-8859-1"?>${plain}`, 'latin1'),
     plain.replace(/<(\/?)(\w)/g, '<$1kml:$2'),
+    Buffer.from(plain, 'utf16le'),
     plain.replaceAll(',', ', '),
+    plain.replace(/(\d) -/g, '$1, -'),
+    plain.replace(/(\d) -/g, '$1,0&#10;-'),
+    zip({ 'doc.kml': plain, 'empty.kml': '' }),
     zip({
       'doc.kml': kml('<NetworkLink><Link><href>a/b.kml</href></Link></NetworkLink>'),
       'a/b.kml': plain,
     }),
   ])
     assert.deepEqual((await read(variant)).shapes, shapes);
+});
+
+test('GeoJSON reads the same with the slips that programs and people make', async () => {
+  const plain = geojson([feature({ name: 'NaN, } // "x"', yield: null }, [square(0, 0)])]);
+  const geometriesOf = async (text) =>
+    (await read(text)).shapes.map(({ properties, geometry }) => [properties, geometry.text]);
+  for (const variant of [
+    plain.replace('null', 'NaN'),
+    plain.replace('null', '-Infinity,'),
+    plain.replace(']]]', '],]]'),
+    `// Exported\n${plain.replace('[[[', '[[/* start */[')}`,
+    `\`\`\`json\n${plain}\n\`\`\``,
+  ])
+    assert.deepEqual(await geometriesOf(variant), await geometriesOf(plain));
+  const { skipped } = await read(plain.replace('42.004', 'NaN'));
+  assert.equal(skipped[0].fault.kind, 'bad_position');
+});
+
+test('a table is read in the encoding that it states, and letters that look wrong are pointed out', async () => {
+  const readWith = (name, cpg) =>
+    read(zip({ ...shapefile(name, [square(0, 0)]), 'field.cpg': cpg }));
+  for (const cpg of ['', 'Windows 1252', 'LDID/87', '28591'])
+    assert.deepEqual(namesOf(await readWith('Rübe', cpg)), ['Rübe']);
+  assert.equal((await readWith('Beet', 'System')).garbled, false);
+  assert.equal((await readWith('Rübe', 'System')).garbled, true);
+  assert.equal((await readWith('RÃ¼be', '')).garbled, true);
 });
 
 test('metres are placed by a crs member, a .prj or the user, and never read as degrees', async () => {
@@ -122,6 +152,10 @@ test('a bad file names its cause', async () => {
     ['bare_shapefile', parts['field.shp']],
     ['bad_shapefile', zip({ ...parts, 'field.shp': parts['field.shp'].subarray(0, -8) })],
     ['bad_archive', zip(parts).subarray(0, -40)],
+    [
+      'archive_method',
+      zip(parts).map((byte, i, all) => (all[i - 8] === 1 && all[i - 9] === 0x4b ? 12 : byte)),
+    ],
     ['too_large', Buffer.alloc(10 * 2 ** 20 + 1)],
     ['too_many', geojson(Array(5001).fill(point))],
     ['too_deep', kml('<Folder>'.repeat(100))],

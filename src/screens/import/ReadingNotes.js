@@ -5,6 +5,7 @@ import { t } from '../../i18n/i18n.js';
 import { describeNote } from '../../i18n/importReport.js';
 
 const ENCODINGS = {
+  unicode: 'utf-8',
   western: 'windows-1252',
   central: 'windows-1250',
   baltic: 'windows-1257',

@@ -30,9 +30,9 @@ export default {
     one: '1 link to another file was not followed. Its shapes are not included.',
     other: '%{count} links to other files were not followed. Their shapes are not included.',
   },
-  import_garbled:
-    'Some letters cannot be read, because the file is not in UTF-8. Choose its encoding.',
+  import_garbled: 'Some letters look wrong. Choose the encoding that the file was saved in.',
   import_encoding: 'Encoding',
+  import_encoding_unicode: 'Unicode',
   import_encoding_western: 'Western European',
   import_encoding_central: 'Central European',
   import_encoding_baltic: 'Baltic',
@@ -146,6 +146,8 @@ export default {
     'This is only one part of a shapefile. Zip its .shp, .dbf and .prj files together, and choose the zip.',
   problem_import_bad_archive:
     'The archive is damaged, cut short or locked with a password. Download or zip it again.',
+  problem_import_archive_method:
+    'The archive has a password, or an unusual kind of compression. Unpack it, and zip it again plainly.',
   problem_import_nested_archive:
     'The archive only holds other archives. Unpack it, and choose one of those.',
   problem_import_nothing_in_archive: 'The archive holds no .shp, .kml or .geojson file.',

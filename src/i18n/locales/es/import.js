@@ -30,8 +30,9 @@ export default {
     other: 'No se siguieron %{count} enlaces a otros archivos. Sus formas no se incluyen.',
   },
   import_garbled:
-    'Algunas letras no se pueden leer porque el archivo no está en UTF-8. Elija su codificación.',
+    'Algunas letras se ven mal. Elija la codificación con la que se guardó el archivo.',
   import_encoding: 'Codificación',
+  import_encoding_unicode: 'Unicode',
   import_encoding_western: 'Europa occidental',
   import_encoding_central: 'Europa central',
   import_encoding_baltic: 'Báltico',
@@ -143,6 +144,8 @@ export default {
     'Esto es solo una parte de un shapefile. Comprima juntos sus archivos .shp, .dbf y .prj, y elija el zip.',
   problem_import_bad_archive:
     'El zip está dañado, cortado o protegido con contraseña. Descárguelo o comprímalo de nuevo.',
+  problem_import_archive_method:
+    'El archivo comprimido tiene contraseña o un tipo de compresión poco común. Descomprímalo y vuelva a comprimirlo sin opciones.',
   problem_import_nested_archive:
     'El zip solo contiene otros zip. Descomprímalo y elija uno de ellos.',
   problem_import_nothing_in_archive: 'El zip no contiene ningún archivo .shp, .kml ni .geojson.',
