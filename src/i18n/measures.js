@@ -30,6 +30,13 @@ export const formatGdd = (gddC, unitSystem, decimals = 1) =>
     decimals,
   );
 
+/** Whether a station has any day of a period. */
+export const hasDays = ({ points, daysMissing }) => points.length > daysMissing;
+
+/** A period's sum. With every day missing it is unknown, which is not zero. */
+export const formatGddTotal = (gdd, unitSystem) =>
+  gdd.daysMissing && !hasDays(gdd) ? t('gdd_unknown') : formatGdd(gdd.total, unitSystem);
+
 /** The station, dates and limits behind a GDD figure. */
 export const describeGdd = ({ stationId, from, to, baseC, capC }, unitSystem) =>
   t(from > to ? 'gdd_not_started' : 'gdd_basis', {

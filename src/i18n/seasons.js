@@ -18,13 +18,11 @@ export const seasonTitle = ({ status, crop, harvestYear }) =>
   status === 'upcoming' ? t('season_upcoming') : `${crop ?? t('season_no_crop')} ${harvestYear}`;
 
 /** When a season was planted and harvested, in one line. */
-export const seasonDates = ({ plantedOn, harvestedOn }) =>
-  [
-    plantedOn && t('season_planted_on', { date: formatDate(plantedOn) }),
-    harvestedOn && t('season_harvested_on', { date: formatDate(harvestedOn) }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+export const seasonDates = ({ plantedOn, harvestedOn }) => {
+  if (plantedOn && harvestedOn) return `${formatDate(plantedOn)} – ${formatDate(harvestedOn)}`;
+  if (plantedOn) return t('season_planted_on', { date: formatDate(plantedOn) });
+  return harvestedOn ? t('season_harvested_on', { date: formatDate(harvestedOn) }) : '';
+};
 
 /** Some lot numbers; blank for none. */
 export const describeLots = (lots) =>

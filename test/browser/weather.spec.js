@@ -103,7 +103,8 @@ test("a station's file asks for its unit and date order, and a second import add
       page,
       'Hill\n\nDate;Max;Min\n01/05/2026;82,4;53,6\n02/05/2026;95;46,4\n03/05/2026;-999;40',
     );
-    await expect(button(page, 'Answer the question above')).toBeDisabled();
+    await button(page, 'Import').click();
+    await expect(page.getByRole('alert')).toContainText('Choose the unit');
     await page.getByRole('radio', { name: '°F' }).click();
     await expect(shown(page, /“01\/05\/2026” in row 4/)).toBeVisible();
     await page.getByRole('radio', { name: 'Day first' }).click();

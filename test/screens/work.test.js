@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import { screen, waitFor } from '@testing-library/react-native';
 import { generatePDF } from 'react-native-html-to-pdf';
 import Share from 'react-native-share';
-import { setStation } from '../../src/services/weather.js';
+import { saveGddSettings, setStation } from '../../src/services/weather.js';
 import { createAdmin, openDevice } from '../support/people.js';
 import scoutedFarm from '../support/scoutedFarm.js';
 import { press, signIn, withServer } from './harness.js';
@@ -24,6 +24,7 @@ test('a picked CSV fills a station, and each export reaches the share sheet as a
   const office = await openDevice(admin);
   const { farm } = await scoutedFarm(office);
   await setStation(office, { assetId: farm.id, stationId: 'Hill' });
+  await saveGddSettings(office, { seasonStart: '2026-05-01' });
   await office.sync();
   await signIn(admin);
 
@@ -38,6 +39,9 @@ test('a picked CSV fills a station, and each export reaches the share sheet as a
   await screen.findByText('10 °C-days');
   await press('Back');
 
+  await press('Dashboard');
+  await screen.findByRole('img', { name: /^Chart of cumulative/ });
+  await screen.findByText('Latest records');
   await press('Export');
   const csv = await exportAs('CSV');
   expect(csv.type).toBe('text/csv');

@@ -4,7 +4,12 @@ import { dailyGdd } from '../../rules/gdd.js';
 import { layOutGddChart } from '../../rules/weather/chart.js';
 import { datesBetween, withGaps } from '../../rules/weather/days.js';
 import { gddInput } from '../../rules/workInputs.js';
-import { describeGddChart, formatGdd, formatMinutes } from '../../src/i18n/measures.js';
+import {
+  describeGddChart,
+  formatGdd,
+  formatGddTotal,
+  formatMinutes,
+} from '../../src/i18n/measures.js';
 import { listSensors, weatherFor } from '../../src/models/sensors.js';
 import { listDays, readGdd, stationOf } from '../../src/models/weather.js';
 import { createAsset } from '../../src/services/assets.js';
@@ -51,6 +56,8 @@ test('GDD runs from the season start to yesterday, with gaps where days are miss
   assert.equal(path, 'M48.0 116.0L148.0 66.0M348.0 66.0L448.0 16.0');
   assert.deepEqual(gaps, [{ x: 148, width: 200 }]);
   assert.match(describeGddChart(gdd, 'imperial'), /2026: 18 °F-days\. .*2026: 36 °F-days\.$/);
+  const unknown = await readGdd(workspace.db, { stationId: 'Dale', today: '2026-05-05' });
+  assert.equal(formatGddTotal(unknown, 'metric'), 'No temperatures for these days');
   const early = await readGdd(workspace.db, { stationId: 'Hill', today: '2026-04-01' });
   assert.deepEqual([early.total, early.daysMissing], [0, 0]);
 });

@@ -54,6 +54,7 @@ const DashboardScreen = ({ navigation }) => {
   return (
     <Page
       wide
+      narrow={false}
       title={t('dashboard_title')}
       action={{
         label: t('export_title'),

@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { TABLES } from '../../../rules/tables/index.js';
 import Button from '../../components/Button.js';
 import EmptyState from '../../components/EmptyState.js';
 import Section from '../../components/Section.js';
 import { useMe } from '../../hooks/useMembers.js';
 import { useRecords } from '../../hooks/useRecords.js';
-import useWide from '../../hooks/useWide.js';
+import useTextScale from '../../hooks/useTextScale.js';
 import { t } from '../../i18n/i18n.js';
+import theme from '../../themes/theme.js';
 import RecordRow from '../records/RecordRow.js';
 import RecordTable from './RecordTable.js';
 
@@ -17,7 +18,8 @@ const [FIRST, MORE] = [10, 20];
 /** The newest of a filter's `total` records. One opens for editing, or for reading if it is not the member's to edit. */
 const LatestRecords = ({ filter, total }) => {
   const navigation = useNavigation();
-  const [me, wide] = [useMe(), useWide()];
+  const me = useMe();
+  const roomy = useWindowDimensions().width / useTextScale() >= theme.wideFrom;
   const [limit, setLimit] = useState(FIRST);
   const records = useRecords({ ...filter, status: 'submitted' }, limit);
   if (!records) return null;
@@ -25,7 +27,7 @@ const LatestRecords = ({ filter, total }) => {
     navigation.navigate(TABLES.records.canWrite(me, record) ? 'FormFill' : 'RecordDetail', {
       recordId: record.id,
     });
-  const rows = wide ? (
+  const rows = roomy ? (
     <RecordTable records={records} onOpen={open} />
   ) : (
     <View>

@@ -9,9 +9,15 @@ import SeasonSummary from './SeasonSummary.js';
 
 const ROWS = 30;
 
+/** The degree days from planting to harvest, or to yesterday while the crop stands. */
+const SeasonGdd = ({ season: { assetId, status, plantedOn, harvestedOn } }) => {
+  const stationId = useStationOf(assetId);
+  const until = status === 'harvested' ? harvestedOn : null;
+  return stationId ? <GddCard period={{ stationId, from: plantedOn, until }} /> : null;
+};
+
 const SeasonDetailScreen = ({ navigation, route }) => {
   const season = useSeason(route.params.seasonId);
-  const stationId = useStationOf(season?.assetId);
   const openField = {
     label: t('level_field'),
     onPress: () => navigation.navigate('AssetDetail', { assetId: season.assetId }),
@@ -21,15 +27,7 @@ const SeasonDetailScreen = ({ navigation, route }) => {
       {season === undefined && <Loading />}
       {season === null && <EmptyState icon='sprout-outline' message={t('season_gone')} />}
       {season && <SeasonSummary season={season} rows={ROWS} />}
-      {stationId && season?.plantedOn && season.status !== 'ended' && (
-        <GddCard
-          period={{
-            stationId,
-            from: season.plantedOn,
-            until: season.status === 'harvested' ? season.harvestedOn : null,
-          }}
-        />
-      )}
+      {season?.plantedOn && season.status !== 'ended' && <SeasonGdd season={season} />}
     </Page>
   );
 };

@@ -19,7 +19,8 @@ const Entry = ({ season, entry, last }) => {
   const { id, sessionId, count, category, form, day, at, templateVersionId } = entry;
   const unitSystem = useUnitSystem();
   const work = season.works.find(({ event }) => event.id === id);
-  const plain = !sessionId && !work;
+  const added = work && !sessionId ? workLines(work, season, unitSystem) : null;
+  const plain = !sessionId && !added?.lines.some(Boolean);
   const record = useRow('records', plain ? id : null);
   const version = useRow('templateVersions', plain ? templateVersionId : null);
   const line = sessionId
@@ -32,7 +33,8 @@ const Entry = ({ season, entry, last }) => {
       date={day ?? at}
       last={last}
       route={sessionId ? ['RapidSession', { sessionId }] : ['RecordDetail', { recordId: id }]}
-      {...(work && !sessionId ? workLines(work, season, unitSystem) : { lines: [line] })}
+      lines={line ? [line] : added?.lines}
+      warnings={added?.warnings}
     />
   );
 };

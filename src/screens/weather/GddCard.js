@@ -8,7 +8,7 @@ import { useMe, useUnitSystem } from '../../hooks/useMembers.js';
 import { useGdd } from '../../hooks/useWeather.js';
 import { formatNumber } from '../../i18n/format.js';
 import { t } from '../../i18n/i18n.js';
-import { describeGdd, formatGdd } from '../../i18n/measures.js';
+import { describeGdd, formatGddTotal, hasDays } from '../../i18n/measures.js';
 import GddChart from './GddChart.js';
 
 /** Cumulative GDD for a `period` (`{ stationId, from, until }`), or how to get it if there is no station. */
@@ -28,11 +28,11 @@ const GddCard = ({ period, chartHeight, style, children }) => {
       )}
       {gdd && (
         <>
-          <Text variant='figure'>{formatGdd(gdd.total, unitSystem)}</Text>
+          <Text variant={hasDays(gdd) ? 'figure' : 'body'}>{formatGddTotal(gdd, unitSystem)}</Text>
           <Text variant='small' color='muted'>
             {describeGdd(gdd, unitSystem)}
           </Text>
-          {gdd.points.length > 0 && <GddChart gdd={gdd} height={chartHeight} />}
+          {hasDays(gdd) && <GddChart gdd={gdd} height={chartHeight} />}
           <Detail inline label={t('gdd_days_missing')} value={formatNumber(gdd.daysMissing)} />
           {children}
           {manager && gdd.daysMissing > 0 && (

@@ -4,7 +4,7 @@ import { useSeasons } from '../../hooks/useSeasons.js';
 import { useGdd, useStationOf } from '../../hooks/useWeather.js';
 import { formatDate } from '../../i18n/format.js';
 import { t } from '../../i18n/i18n.js';
-import { formatGdd } from '../../i18n/measures.js';
+import { formatGddTotal, hasDays } from '../../i18n/measures.js';
 import GddCard from './GddCard.js';
 
 /** An asset's GDD for the season and, while a crop stands on it, since that was planted. */
@@ -17,14 +17,14 @@ const GddPanel = ({ asset }) => {
   const sincePlanting = useGdd({ stationId: crop && stationId, from: crop?.plantedOn });
   if (stationId === undefined || (!stationId && ['region', 'grower'].includes(asset.level)))
     return null;
-  const total = sincePlanting && formatGdd(sincePlanting.total, unitSystem);
+  const total = sincePlanting && formatGddTotal(sincePlanting, unitSystem);
   return (
     <GddCard period={{ stationId }}>
       {crop && sincePlanting && (
         <Detail
           label={t('gdd_since_planting', { date: formatDate(crop.plantedOn) })}
           value={
-            sincePlanting.daysMissing
+            sincePlanting.daysMissing && hasDays(sincePlanting)
               ? t('gdd_with_missing', { total, count: sincePlanting.daysMissing })
               : total
           }

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import Problem from '../../../rules/problem.js';
 import { guessColumns, statedUnit } from '../../../rules/tableFiles/columns.js';
 import { checkTableSize, readTable } from '../../../rules/tableFiles/table.js';
@@ -47,6 +47,7 @@ const TableImportScreen = ({ navigation, route }) => {
     () => (sensor ? sensorTarget(sensor) : stationTarget(stationId, unitSystem)),
     [sensor, stationId, unitSystem],
   );
+  const scroll = useRef(null);
   const [file, setFile] = useState(null);
   const result = useMemo(() => file && preview(file.table, file.choice, target), [file, target]);
   const save = useAction(target.save, IN_PLACE);
@@ -85,17 +86,23 @@ const TableImportScreen = ({ navigation, route }) => {
       </Page>
     );
   }
+  const onImport = () => {
+    if (result.items) return save.mutate(result.items);
+    setFile({ ...file, pressed: true });
+    return scroll.current.scrollToEnd();
+  };
   return (
     <Page
       title={title}
+      scrollRef={scroll}
       footer={
         <>
           <ProblemBanner error={open.error ?? save.error} />
           <Button
-            label={t(result.question ? 'table_answer_first' : 'table_confirm')}
-            disabled={!result.items?.length}
+            label={t('table_confirm')}
+            disabled={result.items?.length === 0}
             busy={save.isPending}
-            onPress={() => save.mutate(result.items)}
+            onPress={onImport}
           />
         </>
       }
@@ -111,9 +118,9 @@ const TableImportScreen = ({ navigation, route }) => {
         valueKeys={target.valueKeys}
         units={target.units}
         question={result.question}
-        onChange={(choice) => setFile({ ...file, choice })}
+        onChange={(choice) => setFile({ ...file, choice, pressed: false })}
       />
-      <ProblemBanner tone='warning' error={result.question} />
+      <ProblemBanner tone={file.pressed ? 'error' : 'warning'} error={result.question} />
       {result.items && <TablePreview {...result} describe={target.describe} />}
     </Page>
   );

@@ -2,6 +2,7 @@ import moment from 'moment';
 import { isManager } from '../../../rules/roles.js';
 import { endingAt, isLong } from '../../../rules/timers.js';
 import { timeEntryInput } from '../../../rules/workInputs.js';
+import Banner from '../../components/Banner.js';
 import Bound from '../../components/Bound.js';
 import DateField from '../../components/DateField.js';
 import SelectField from '../../components/SelectField.js';
@@ -50,6 +51,7 @@ const TimeEntrySheet = ({ order, entry, onClose }) => {
     >
       {({ control, watch }) => (
         <>
+          {entry.id && !entry.end && <Banner message={t('work_saving_stops')} />}
           {isManager(me) && !entry.id && (
             <Bound
               as={SelectField}

@@ -3,7 +3,13 @@ import { layOutGddChart } from '../../../rules/weather/chart.js';
 import { describeAnswer, describeWeather } from '../../i18n/answers.js';
 import { formatDateTime, formatNumber } from '../../i18n/format.js';
 import { t } from '../../i18n/i18n.js';
-import { describeGdd, describeGddChart, formatGdd, markText } from '../../i18n/measures.js';
+import {
+  describeGdd,
+  describeGddChart,
+  formatGddTotal,
+  hasDays,
+  markText,
+} from '../../i18n/measures.js';
 import { placeLabel } from './answerColumns.js';
 import html from './html.js';
 
@@ -74,11 +80,11 @@ const chart = (gdd, unitSystem) => {
 
 const gddSection = (gdd, unitSystem) =>
   html`<section>
-    <h2>${t('gdd_title')}: ${formatGdd(gdd.total, unitSystem)}</h2>
+    <h2>${t('gdd_title')}: ${formatGddTotal(gdd, unitSystem)}</h2>
     <p>
       ${describeGdd(gdd, unitSystem)} ${t('gdd_days_missing')}: ${formatNumber(gdd.daysMissing)}
     </p>
-    ${gdd.points.length > gdd.daysMissing && chart(gdd, unitSystem)}
+    ${hasDays(gdd) && chart(gdd, unitSystem)}
   </section>`;
 
 const answersOf = ({ version, values, weather, notes }, context) =>

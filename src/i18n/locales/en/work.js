@@ -59,6 +59,7 @@ export default {
   work_no_time: 'No time yet. Start the timer, or add time by hand.',
   work_add_time: 'Add time',
   work_edit_time: 'Edit time',
+  work_saving_stops: 'This timer is running. Saving stops it at the end given here.',
   work_time_start: 'Start',
   work_time_end: 'End',
   work_minutes: '%{minutes} min',
@@ -143,6 +144,7 @@ export default {
   gdd_not_started: '%{station}. Counting begins with %{from}, once that day is over.',
   gdd_chart: 'Chart of cumulative growing degree days. Missing days are shaded gaps.',
   gdd_days_missing: 'Days missing',
+  gdd_unknown: 'No temperatures for these days',
   gdd_fill_gaps: 'Add missing days',
   gdd_no_station:
     'These are counted from a weather station’s daily temperatures. A manager can name a station for each farm.',
@@ -195,7 +197,6 @@ export default {
   table_skip_repeated: 'A repeat of an earlier row',
   table_skip_conflicting: 'The time of an earlier row, with another value',
   table_confirm: 'Import',
-  table_answer_first: 'Answer the question above',
   table_imported: '%{name} has been imported.',
   table_rows_added: 'Rows added',
   table_rows_changed: 'Corrected',
