@@ -1,6 +1,6 @@
 import { gddIn } from '../gdd.js';
 
-const MARGIN = { top: 16, right: 12, bottom: 26, left: 48 };
+const MARGIN = { top: 16, right: 12, bottom: 26, left: 54 };
 
 // The width that a month's name needs, and the most days over which names alone are clear.
 const MONTH_WIDTH = 44;

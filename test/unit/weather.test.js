@@ -52,9 +52,9 @@ test('GDD runs from the season start to yesterday, with gaps where days are miss
   );
   assert.deepEqual([gdd.total, gdd.daysMissing], [20, 2]);
 
-  const { path, gaps } = layOutGddChart(gdd, { width: 460, height: 142, unitSystem: 'metric' });
-  assert.equal(path, 'M48.0 116.0L148.0 66.0M348.0 66.0L448.0 16.0');
-  assert.deepEqual(gaps, [{ x: 148, width: 200 }]);
+  const { path, gaps } = layOutGddChart(gdd, { width: 466, height: 142, unitSystem: 'metric' });
+  assert.equal(path, 'M54.0 116.0L154.0 66.0M354.0 66.0L454.0 16.0');
+  assert.deepEqual(gaps, [{ x: 154, width: 200 }]);
   assert.match(describeGddChart(gdd, 'imperial'), /2026: 18 °F-days\. .*2026: 36 °F-days\.$/);
   const unknown = await readGdd(workspace.db, { stationId: 'Dale', today: '2026-05-05' });
   assert.equal(formatGddTotal(unknown, 'metric'), 'No temperatures for these days');

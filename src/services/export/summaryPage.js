@@ -27,7 +27,7 @@ export const summaryStyles = ({ text, muted, band, tint, divider, warning, warni
   header p { color: ${text}; }
   .notice { margin: 8px 0; padding: 8px 12px; border-radius: 6px; background: ${warningTint}; color: ${text}; break-after: avoid; }
   table { width: 100%; border-collapse: collapse; table-layout: fixed; }
-  th, td { padding: 4px 6px 4px 0; border-bottom: 1px solid ${divider}; text-align: left; vertical-align: top; }
+  th, td { padding: 4px 10px 4px 0; border-bottom: 1px solid ${divider}; text-align: left; vertical-align: top; }
   tr, section { break-inside: avoid; }
   .cards { display: flex; flex-wrap: wrap; justify-content: space-between; }
   .cards section { box-sizing: border-box; width: 49%; margin-top: 12px; padding: 12px 16px; border-radius: 6px; background: ${tint}; }
@@ -35,8 +35,9 @@ export const summaryStyles = ({ text, muted, band, tint, divider, warning, warni
   .cards b { font-size: 20px; }
   .cards td { padding: 2px 0; border: 0; }
   .cards td + td { width: 35%; text-align: right; }
-  .answers { width: 62%; }
-  .columns { columns: 2; font-size: 11px; }
+  .answers { width: 60%; }
+  .records { font-size: 11px; }
+  .columns { columns: 2; }
   .columns div { break-inside: avoid; }
   .answer { white-space: pre-wrap; }
   svg { width: 100%; }
@@ -144,7 +145,7 @@ export const summaryBody = ({
     ${
       records.length > 0 &&
       html`<h2>${partial ? t('export_latest', counts) : t('tab_records')}</h2>
-        <table>
+        <table class="records">
           <thead>
             <tr>
               <th>${t('export_col_recorded')}</th>
