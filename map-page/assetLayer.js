@@ -104,7 +104,7 @@ const createAssetLayer = (map, scene, ask) => {
   const surface = createSurface(map, {
     name: 'assets',
     zIndex: 300,
-    margin: MARGIN,
+    marginOf: () => MARGIN,
     isEmpty: () => !store.entries.length,
     *paintSlowly(context, frame) {
       const entries = inFrame(frame);

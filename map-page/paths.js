@@ -40,9 +40,10 @@ export const isIn = ({ width, height }, x, y, slack = 0) =>
 export const touches = ({ x0, y0, x1, y1 }, { scale, left, top, width, height }) =>
   x1 * scale > left && x0 * scale < left + width && y1 * scale > top && y0 * scale < top + height;
 
-const OUTSIDE = 16;
+// In pixels: how far beyond the frame a line may still show, and the least bend that is drawn.
+const [OUTSIDE, BEND] = [16, 0.4];
 
-/** Adds a path to the context's own, less steps too small to see and runs beyond one edge. */
+/** Adds a path to the context's own, less steps and bends too small to see, and runs beyond one edge. */
 export const trace = (context, path, { scale, left, top, width, height }, closed) => {
   const sideOf = (x, y) => {
     if (x < -OUTSIDE) return 1;
@@ -52,18 +53,30 @@ export const trace = (context, path, { scale, left, top, width, height }, closed
   };
   let lastX = path[0] * scale - left;
   let lastY = path[1] * scale - top;
+  // The direction in which the path left the last point that was drawn.
+  let heading = null;
+  const runsOn = (x, y, nextX, nextY) => {
+    if (!heading) {
+      const length = Math.hypot(x - lastX, y - lastY);
+      heading = { x: (x - lastX) / length, y: (y - lastY) / length };
+    }
+    const aside = (nextX - lastX) * heading.y - (nextY - lastY) * heading.x;
+    return Math.abs(aside) < BEND && (nextX - x) * heading.x + (nextY - y) * heading.y >= 0;
+  };
   context.moveTo(lastX, lastY);
   for (let i = 2; i < path.length; i += 2) {
     const x = path[i] * scale - left;
     const y = path[i + 1] * scale - top;
     if (i + 2 < path.length) {
       if (Math.abs(x - lastX) + Math.abs(y - lastY) < 1.5) continue;
+      const nextX = path[i + 2] * scale - left;
+      const nextY = path[i + 3] * scale - top;
       const side = sideOf(x, y);
-      const beyond = side && side === sideOf(lastX, lastY);
-      if (beyond && side === sideOf(path[i + 2] * scale - left, path[i + 3] * scale - top))
-        continue;
+      if (side && side === sideOf(lastX, lastY) && side === sideOf(nextX, nextY)) continue;
+      if (runsOn(x, y, nextX, nextY)) continue;
     }
     context.lineTo(x, y);
+    heading = null;
     lastX = x;
     lastY = y;
   }

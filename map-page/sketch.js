@@ -7,16 +7,24 @@ import createSurface, { frameOf } from './surface.js';
 // In pixels: a finger's reach, the least gap between handles, and the least edge with a midpoint.
 const [REACH, HANDLE_GAP, MIDPOINT_FROM] = [26, 20, 64];
 
-/** The paths as they look while a finger holds part of them, before the app has answered. */
-const draggedPaths = (paths, { target, position, from }, snap) => {
+const projected = (paths) => paths.map(({ points, closed }) => ({ closed, flat: pathOf(points) }));
+
+/** The held paths, projected, as they look under the finger before the app has answered. */
+const draggedPaths = ({ paths, flats, target, position, from }, snap) => {
   if (target.kind === 'shape') {
     const shift = ([lon, lat]) => [lon + position[0] - from[0], lat + position[1] - from[1]];
-    return paths.map((path) => ({ ...path, points: path.points.map(shift) }));
+    return projected(paths.map((path) => ({ ...path, points: path.points.map(shift) })));
   }
-  const points = [...paths[target.path].points];
-  points.splice(target.index, target.kind === 'vertex' ? 1 : 0, snap ?? position);
-  return paths.map((path, i) => (i === target.path ? { ...path, points } : path));
+  const { closed, flat: before } = flats[target.path];
+  const after = before.subarray(2 * target.index + (target.kind === 'vertex' ? 2 : 0));
+  const flat = new Float64Array(2 * target.index + 2 + after.length);
+  flat.set(before.subarray(0, 2 * target.index));
+  flat.set(pathOf([snap ?? position]), 2 * target.index);
+  flat.set(after, 2 * target.index + 2);
+  return flats.map((path, i) => (i === target.path ? { closed, flat } : path));
 };
+
+const spans = (across, down, length) => across * across + down * down >= length * length;
 
 /** The handles in a frame. Where vertices crowd, only some get one until the user zooms in. */
 const handlesOf = (paths, { handles = true, midpoints = true, selected }, frame) => {
@@ -30,14 +38,15 @@ const handlesOf = (paths, { handles = true, midpoints = true, selected }, frame)
     const yAt = (i) => flat[2 * (i % count) + 1] * frame.scale - frame.top;
     let last = 0;
     for (let i = 0; i < count; i += 1) {
-      const [x, y] = [xAt(i), yAt(i)];
+      const x = xAt(i);
+      const y = yAt(i);
       const isEnd = i === 0 || i === count - 1 || (selected?.path === path && selected.index === i);
-      if (isEnd || Math.hypot(x - xAt(last), y - yAt(last)) >= HANDLE_GAP) {
+      if (isEnd || spans(x - xAt(last), y - yAt(last), HANDLE_GAP)) {
         add('vertex', path, i, x, y);
         last = i;
       }
       const hasEdge = midpoints && (i < count - 1 || (closed && count > 2));
-      if (hasEdge && Math.hypot(xAt(i + 1) - x, yAt(i + 1) - y) >= MIDPOINT_FROM) {
+      if (hasEdge && spans(xAt(i + 1) - x, yAt(i + 1) - y, MIDPOINT_FROM)) {
         add('midpoint', path, i + 1, (x + xAt(i + 1)) / 2, (y + yAt(i + 1)) / 2);
       }
     }
@@ -74,8 +83,6 @@ const paintSketch = (context, frame, paths, sketch) => {
   }
 };
 
-const projected = (paths) => paths.map(({ points, closed }) => ({ closed, flat: pathOf(points) }));
-
 /** The shape being edited, with its handles. */
 const createSketchLayer = (map, scene) => {
   let held = null;
@@ -83,13 +90,14 @@ const createSketchLayer = (map, scene) => {
   const surface = createSurface(map, {
     name: 'sketch',
     zIndex: 340,
-    margin: 48,
+    // The map stands still during a drag, whose every frame costs by the size of the canvas.
+    marginOf: () => (held ? 0 : 48),
     isEmpty: () => !scene.sketch,
     paint: (context, frame) => {
       const { sketch } = scene;
-      const paths = held ? draggedPaths(held.paths, held, sketch.snap) : sketch.paths;
+      const paths = held ? draggedPaths(held, sketch.snap) : projected(sketch.paths);
       const selected = held ? held.target : sketch.selected;
-      paintSketch(context, frame, projected(paths), { ...sketch, selected });
+      paintSketch(context, frame, paths, { ...sketch, selected });
     },
   });
 
@@ -125,7 +133,8 @@ const createSketchLayer = (map, scene) => {
       return { target, position, draggable: true };
     },
     hold: (drag) => {
-      held = drag && scene.sketch && { paths: held?.paths ?? scene.sketch.paths, ...drag };
+      const { paths } = scene.sketch ?? {};
+      held = drag && paths && { ...(held ?? { paths, flats: projected(paths) }), ...drag };
       surface.redraw();
     },
   };

@@ -2,6 +2,7 @@ import { DomUtil, point } from 'leaflet';
 import { scaleAt } from '../rules/mercator.js';
 
 const SLICE_MS = 6;
+const MARGIN = 128;
 // A third pixel per point cannot be seen, and would more than double the work and memory.
 const MAX_RATIO = 2;
 
@@ -54,7 +55,7 @@ const prepare = (canvas, { width, height }) => {
  * leaves it. `paint(context, frame)` draws at once. `paintSlowly` is a generator that draws out of
  * sight over as many animation frames as it needs, so that no gesture waits for it.
  */
-const createSurface = (map, { name, zIndex, margin = 128, isEmpty, paint, paintSlowly }) => {
+const createSurface = (map, { name, zIndex, marginOf, isEmpty, paint, paintSlowly }) => {
   const pane = map.createPane(name);
   pane.style.zIndex = zIndex;
   let [shown, spare] = [newCanvas(), newCanvas()];
@@ -75,7 +76,7 @@ const createSurface = (map, { name, zIndex, margin = 128, isEmpty, paint, paintS
 
   const begin = () => {
     stale = false;
-    const frame = frameOf(map, margin);
+    const frame = frameOf(map, marginOf?.() ?? MARGIN);
     if (isEmpty?.()) {
       drawn = null;
       release(shown);

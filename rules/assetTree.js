@@ -1,14 +1,15 @@
 import { LEVELS } from './tables/assets.js';
 import { foldText, textMatcher } from './text.js';
 
-const sortKey = (name) => foldText(name).replace(/\d+/g, (digits) => digits.padStart(10, '0'));
+const padded = (digits) => digits.padStart(10, '0');
 
 /** Assets in the order that people count in, "Field 2" before "Field 10", ignoring accents. */
 export const sortByName = (assets) =>
+  // With no JIT, sorting plain text is several times quicker than calling a comparison.
   assets
-    .map((asset) => [sortKey(asset.name), asset])
-    .sort(([a], [b]) => (a < b ? -1 : Number(a > b)))
-    .map(([, asset]) => asset);
+    .map(({ name }, i) => `${foldText(name).replace(/\d+/g, padded)}\0${padded(String(i))}`)
+    .sort()
+    .map((key) => assets[Number(key.slice(-10))]);
 
 const rank = ({ level }) => LEVELS.indexOf(level);
 

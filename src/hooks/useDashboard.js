@@ -1,5 +1,6 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { countRecords, readDashboard } from '../models/dashboard.js';
+import { readDashboard } from '../models/dashboard.js';
+import { countRecords } from '../models/recordCounts.js';
 import { FILTER_TABLES } from '../models/recordFilter.js';
 import { nameFilter } from '../services/export/filterName.js';
 import { useMe } from './useMembers.js';

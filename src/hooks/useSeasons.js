@@ -1,4 +1,4 @@
-import { keepPreviousData } from '@tanstack/react-query';
+import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { listReentry } from '../models/recordFacts.js';
 import {
@@ -15,6 +15,7 @@ import { searchTraceable, trace } from '../services/trace.js';
 import { useLocalQuery, useWorkspace } from './useWorkspace.js';
 
 const REENTRY_CHECK_MS = 20_000;
+const REENTRY_FIRST_DAYS = 14;
 const STEADY = { placeholderData: keepPreviousData };
 
 // Each of these is undefined while it loads.
@@ -41,9 +42,18 @@ export const useCrops = () => useDerived(['crops'], readCrops);
 
 /** What is under a re-entry interval now: `{ assetId, clearsAt, recordId }`. It follows the clock. */
 export const useReentryList = () => {
-  const { now } = useWorkspace();
+  const { now, memberId } = useWorkspace();
+  const queryClient = useQueryClient();
+  const read = async (db) => {
+    // After a first download, the latest sprays are marked while the older ones are being read.
+    const key = [memberId, 'reentry'];
+    if (!queryClient.getQueryData(key)) {
+      queryClient.setQueryData(key, await listReentry(db, now(), REENTRY_FIRST_DAYS));
+    }
+    return listReentry(db, now());
+  };
   const clock = { staleTime: 0, refetchInterval: REENTRY_CHECK_MS };
-  return useDerived(['reentry'], (db) => listReentry(db, now()), clock);
+  return useDerived(['reentry'], read, clock);
 };
 
 /** A Map from each asset under a re-entry interval to the instant that it clears. */

@@ -42,7 +42,7 @@ export const parentChain = (reader, id) =>
  * those were split or merged from.
  */
 export const subtreeIds = async (reader, id) => {
-  const rows = await reader.all(
+  const { ids } = await reader.get(
     `WITH RECURSIVE
        replaced (oldId, newId) AS MATERIALIZED (
          SELECT assets.id, value FROM assets, json_each(successorIds)
@@ -51,10 +51,10 @@ export const subtreeIds = async (reader, id) => {
          SELECT ?
          UNION SELECT id FROM assets JOIN below ON parentId = assetId WHERE deleted = 0
          UNION SELECT oldId FROM replaced JOIN below ON newId = assetId)
-     SELECT assetId FROM below`,
+     SELECT json_group_array(assetId) AS ids FROM below`,
     [id],
   );
-  return rows.map(({ assetId }) => assetId);
+  return JSON.parse(ids);
 };
 
 /** The current assets, whole, whose bounds touch `[west, south, east, north]`. */

@@ -1,9 +1,9 @@
 import { isManager } from '../../rules/roles.js';
 import { LONG_MINUTES } from '../../rules/timers.js';
 import { subtreeIds } from './assets.js';
-import { recordFilter } from './recordFilter.js';
+import { countRecords } from './recordCounts.js';
 import { LIST } from './rows.js';
-import { refreshSeasons } from './seasonIndex.js';
+import { refreshChosen } from './seasons.js';
 import { listStations, stationOf } from './weather.js';
 import { workCondition } from './workOrders.js';
 
@@ -11,26 +11,6 @@ const CHOSEN_SEASONS = "? IN (seasons.id, 'year:' || seasons.harvestYear)";
 // Work is dated by when it was begun, or else by when it is due.
 const WORK_TIME = `coalesce((SELECT min(start) FROM timeEntries WHERE workOrderId = w.id AND deleted = 0),
   w.dueDate || 'T12', w.updatedAt)`;
-
-/** Submitted records as `[{ category, count }]`, most first. */
-export const countRecords = async (db, { templateId = null, ...narrower }) => {
-  if (Object.values(narrower).some(Boolean)) {
-    const { sql, params } = await recordFilter(db, {
-      ...narrower,
-      templateId,
-      status: 'submitted',
-    });
-    return db.all(
-      `SELECT category, count(*) AS count FROM records WHERE ${sql} GROUP BY 1 ORDER BY 2 DESC, 1`,
-      params,
-    );
-  }
-  return db.all(
-    `SELECT category, sum(count) AS count FROM recordCounts
-     WHERE count > 0 AND templateId = coalesce(?, templateId) GROUP BY 1 ORDER BY 2 DESC, 1`,
-    [templateId],
-  );
-};
 
 /** Narrows a condition on work `w` to a season's fields, and to the `time` between its ends. */
 const inSeason = ({ sql, params }, seasonId, time) =>
@@ -53,7 +33,8 @@ const countWork = (db, work, seasonId) => {
 const sumHours = (db, work, { seasonId, memberId }, [table, ref, name]) => {
   const { sql, params } = inSeason(work, seasonId, 'e.start');
   return db.all(
-    `SELECT who.id, who.${name} AS name, sum(minutes) AS minutes, sum(minutes > ${LONG_MINUTES}) AS long
+    `SELECT who.id, who.${name} AS name, sum(minutes) AS minutes, sum(minutes > ${LONG_MINUTES}) AS long,
+       max(iif(minutes > ${LONG_MINUTES}, w.id, NULL)) AS longWorkId
      FROM timeEntries e CROSS JOIN workOrders w ON w.id = e.workOrderId CROSS JOIN ${table} who ON who.id = e.${ref}
      WHERE ${sql} AND e.deleted = 0 AND minutes IS NOT NULL AND e.memberId = coalesce(?, e.memberId)
      GROUP BY who.id ORDER BY 3 DESC, 2`,
@@ -86,7 +67,7 @@ const gddScope = async (db, { assetId, seasonId }, assetIds) => {
  */
 export const readDashboard = async (db, filter, viewer) => {
   const { assetId, seasonId } = filter;
-  if (seasonId) await refreshSeasons(db);
+  if (seasonId) await refreshChosen(db, [seasonId]);
   const assetIds = assetId ? await subtreeIds(db, assetId) : null;
   const work = workCondition({ viewer, assetIds });
   const hours = { seasonId, memberId: isManager(viewer) ? null : viewer.id };

@@ -16,6 +16,11 @@ const readerOn = (run) => ({
   get: async (sql, params) => (await run(sql, params))[0],
 });
 
+const nextTurn = () =>
+  new Promise((resolve) => {
+    setTimeout(resolve);
+  });
+
 const migrate = async (db) => {
   const { user_version: version } = await db.get('PRAGMA user_version');
   if (version > migrations.length) {
@@ -67,6 +72,14 @@ export const openDatabase = async (driver) => {
   const db = {
     ...readerOn((sql, params) => enqueue(() => run(sql, params))),
     transaction: (work) => enqueue(() => transact(work)),
+    /** Waits until nothing else is using the database: for long work that nobody should wait behind. */
+    idle: async () => {
+      for (let last; last !== queue;) {
+        last = queue;
+        await last;
+        await nextTurn();
+      }
+    },
     /** Calls back after each commit with the set of tables that it touched. */
     subscribe: (listener) => {
       listeners.add(listener);

@@ -21,7 +21,7 @@ export const selectRecords = async (db, filter) => {
   const { rowIds, versions, mostRows } = await db.transaction(async (tx) => {
     const chosen = await tx.get(
       `SELECT json_group_array(place) AS rowIds, json_group_array(DISTINCT templateVersionId) AS versionIds
-       FROM (SELECT rowid AS place, templateVersionId FROM records WHERE ${sql} ORDER BY capturedAt)`,
+       FROM (SELECT rowid AS place, templateVersionId FROM records WHERE ${sql} ORDER BY +capturedAt, place)`,
       params,
     );
     const used = await findRows(tx, 'templateVersions', JSON.parse(chosen.versionIds));

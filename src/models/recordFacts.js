@@ -1,6 +1,7 @@
+import { DAY_MS } from '../../rules/seasons/days.js';
 import { searchKey } from '../../rules/seasons/names.js';
 import { LIST } from './rows.js';
-import { readLineage, refreshSeasons } from './seasonIndex.js';
+import { readLineage, refreshReentry, refreshSeasons } from './seasonIndex.js';
 
 const worksOf = (rows) =>
   rows
@@ -25,13 +26,17 @@ export const worksOnAssets = async (db, assetIds) =>
     ]),
   );
 
-/** The assets that are under a re-entry interval at an instant: `{ assetId, clearsAt, recordId }`. */
-export const listReentry = async (db, now) => {
-  const lineage = await readLineage(db);
+/**
+ * The assets that are under a re-entry interval at an instant: `{ assetId, clearsAt, recordId }`.
+ * With `recentDays` it comes sooner after a large download, and may then lack older records' intervals.
+ */
+export const listReentry = async (db, now, recentDays) => {
+  await refreshReentry(db, recentDays && new Date(now - recentDays * DAY_MS).toISOString());
   const rows = await db.all(
     'SELECT recordId, assetId, clearsAt FROM recordFacts WHERE clearsAt > ? ORDER BY clearsAt',
     [new Date(now).toISOString()],
   );
+  const lineage = rows.length && (await readLineage(db));
   const closed = new Map();
   for (const { recordId, assetId: treatedId, clearsAt } of rows.filter(({ assetId }) => assetId)) {
     for (const assetId of lineage.closedWith(treatedId)) {

@@ -1,6 +1,7 @@
 import moment from 'moment';
 import { subtreeIds } from './assets.js';
-import { amongTerm, searchTerms } from './recordSearch.js';
+import { searchTerms } from './recordSearch.js';
+import { LIST } from './rows.js';
 import { SEASON_TABLES, seasonCondition } from './seasons.js';
 
 const EQUALS = ['templateId', 'category', 'sessionId'];
@@ -10,6 +11,12 @@ const STATUSES = { draft: "records.status = 'draft'", submitted: "records.status
 export const FILTER_TABLES = ['records', 'assets', 'templateVersions', 'members', ...SEASON_TABLES];
 
 const term = (sql, ...params) => ({ sql, params });
+
+// With more assets than this, walking the time index finds a page sooner than sorting all their records.
+const MANY_ASSETS = 200;
+
+const assetTerm = (ids) =>
+  term(`${ids.length > MANY_ASSETS ? '+' : ''}records.assetId IN ${LIST}`, JSON.stringify(ids));
 
 // One person may have written most records, so any other index is the better one.
 const authorTerm = ({ authorId, assetId, templateId, status }) =>
@@ -34,7 +41,7 @@ export const recordFilter = async (db, filter) => {
     term('records.deleted = 0'),
     ...EQUALS.map((column) => filter[column] && term(`records.${column} = ?`, filter[column])),
     filter.authorId && authorTerm(filter),
-    assetId && amongTerm('assetId', await subtreeIds(db, assetId)),
+    assetId && assetTerm(await subtreeIds(db, assetId)),
     seasonId && (await seasonCondition(db, seasonId)),
     from && term('records.capturedAt >= ?', moment(from).toISOString()),
     to && term('records.capturedAt <= ?', moment(to).endOf('day').toISOString()),

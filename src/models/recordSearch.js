@@ -1,4 +1,5 @@
-import { textMatcher } from '../../rules/text.js';
+import { foldText } from '../../rules/text.js';
+import { CURRENT } from './assets.js';
 import { readLocalValue, writeLocalValue } from './localValues.js';
 import { LIST } from './rows.js';
 
@@ -36,22 +37,22 @@ const indexStep = async (tx) => {
 
 /** Indexes the words of new and changed records, in steps, for as long as `wanted()` holds. */
 export const indexRecords = async (db, wanted = () => true) => {
-  for (let more = true; more && wanted();) more = await db.transaction(indexStep);
+  while (wanted() && (await db.transaction(indexStep))) await db.idle();
 };
 
-// With more ids than this, walking the time index finds a page sooner than sorting all their records.
-const MANY_IDS = 200;
-
-/** A WHERE term for records whose `column` is one of these ids. */
-export const amongTerm = (column, ids) => ({
-  sql: `${ids.length > MANY_IDS ? '+' : ''}records.${column} IN ${LIST}`,
-  params: [JSON.stringify(ids)],
-});
-
+// The assets' names come from two indexes, and not from their rows.
 const NAMES = {
-  assetId: 'SELECT id, name FROM assets WHERE deleted = 0',
-  templateVersionId: 'SELECT id, name FROM templateVersions',
+  assetId: `SELECT id, name FROM assets WHERE ${CURRENT}
+    UNION ALL SELECT id, name FROM assets WHERE deleted = 0 AND successorIds IS NOT NULL`,
+  templateId: 'SELECT templateId AS id, name FROM templateVersions',
   authorId: 'SELECT id, displayName AS name FROM members',
+};
+
+const readNames = async (db, sql) => {
+  const { names } = await db.get(
+    `SELECT json_group_array(json_array(id, name)) AS names FROM (${sql})`,
+  );
+  return JSON.parse(names).map((pair) => ({ id: pair[0], name: foldText(pair[1]) }));
 };
 
 /**
@@ -63,20 +64,20 @@ export const searchTerms = async (db, query) => {
   if (!words.length) return [];
   await indexRecords(db);
   const names = {};
-  for (const [column, sql] of Object.entries(NAMES)) names[column] = await db.all(sql);
+  for (const [column, sql] of Object.entries(NAMES)) names[column] = await readNames(db, sql);
 
   return words.map((word) => {
-    const matches = textMatcher(word);
-    const ways = ['records.rowid IN (SELECT rowid FROM recordWords WHERE recordWords MATCH ?)'];
+    const folded = foldText(word);
+    const ways = ['SELECT rowid FROM recordWords WHERE recordWords MATCH ?'];
     // Quoted, so that FTS5 reads none of it as its own syntax.
     const params = [`"${word.replaceAll('"', '""')}"*`];
     for (const [column, rows] of Object.entries(names)) {
-      const ids = rows.filter(({ name }) => matches(name)).map(({ id }) => id);
+      const ids = rows.filter(({ name }) => name.includes(folded)).map(({ id }) => id);
       if (!ids.length) continue;
-      const named = amongTerm(column, ids);
-      ways.push(named.sql);
-      params.push(...named.params);
+      ways.push(`SELECT rowid FROM records WHERE ${column} IN ${LIST}`);
+      params.push(JSON.stringify(ids));
     }
-    return { sql: `(${ways.join(' OR ')})`, params };
+    // With the `+`, the newest matches are picked from indexes alone, however many there are.
+    return { sql: `+records.rowid IN (${ways.join(' UNION ALL ')})`, params };
   });
 };

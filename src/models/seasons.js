@@ -1,6 +1,6 @@
 import { cropKey } from '../../rules/seasons/grains.js';
 import { LIST } from './rows.js';
-import { readLineage, refreshSeasons } from './seasonIndex.js';
+import { readLineage, refreshFields, refreshSeasons } from './seasonIndex.js';
 
 /** The synced tables that seasons are worked out from. */
 export const SEASON_TABLES = ['records', 'assets', 'templateVersions'];
@@ -9,6 +9,18 @@ const YEAR = /^year:(\d+)$/;
 
 /** The id under which every season of one harvest year is filtered. */
 export const yearId = (harvestYear) => `year:${harvestYear}`;
+
+/** Whether a filter's season is a whole harvest year. */
+export const isYear = (seasonId) => YEAR.test(seasonId);
+
+/** Brings up to date some seasons, or the whole of a harvest year. A season's id starts with its field's. */
+export const refreshChosen = (db, seasonIds) =>
+  seasonIds.some(isYear)
+    ? refreshSeasons(db)
+    : refreshFields(
+        db,
+        seasonIds.map((id) => id.split(':')[0]),
+      );
 
 /** SQL for the ids of a record's seasons: by what it says if it has facts, and else by its time. */
 const seasonIdsOf = (record) => `
@@ -21,7 +33,7 @@ const seasonIdsOf = (record) => `
 
 /** A WHERE term, as `{ sql, params }`, for the records of one season or of a harvest year. */
 export const seasonCondition = async (db, seasonId, alias = 'records') => {
-  await refreshSeasons(db);
+  await refreshChosen(db, [seasonId]);
   const theirs = `SELECT 1 FROM (${seasonIdsOf(alias)})`;
   const year = YEAR.exec(seasonId)?.[1];
   if (year) {
@@ -44,6 +56,7 @@ export const findSeasons = (db, ids) =>
 
 /** The seasons of the field that an asset is, lies in or has become, newest first. */
 export const listSeasons = async (db, { assetId }) => {
+  await refreshFields(db, [assetId]);
   const fieldIds = [...(await readLineage(db)).holdersOf(assetId).keys()];
   return db.all(`${SEASONS} WHERE assetId IN ${LIST} ORDER BY position DESC, assetName`, [
     JSON.stringify(fieldIds),
@@ -65,7 +78,16 @@ export const listHarvestYears = async (db) => {
 
 /** The seasons that a record belongs to, each with the `kind` and `day` of the record's event if it has one. */
 export const seasonOfRecord = async (db, recordId) => {
-  await refreshSeasons(db);
+  const places = await db.all(
+    `SELECT assetId FROM records WHERE id = ? AND assetId IS NOT NULL
+     UNION SELECT assetId FROM recordFacts WHERE recordId = ? AND assetId IS NOT NULL
+     UNION SELECT assetId FROM seasonRecords CROSS JOIN seasons ON id = seasonId WHERE recordId = ?`,
+    [recordId, recordId, recordId],
+  );
+  await refreshFields(
+    db,
+    places.map(({ assetId }) => assetId),
+  );
   const row = await db.get(
     `SELECT (SELECT json_group_array(seasonId) FROM (${seasonIdsOf('records')})) AS ids,
        event ->> 'kind' AS kind, event ->> 'day' AS day

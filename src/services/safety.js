@@ -3,7 +3,7 @@ import { deriveSeasons } from '../../rules/seasons/seasons.js';
 import { intervalsOpenOn } from '../../rules/seasons/totals.js';
 import { worksOnAssets } from '../models/recordFacts.js';
 import { findRow } from '../models/rows.js';
-import { readLineage } from '../models/seasonIndex.js';
+import { readLineage, refreshFields } from '../models/seasonIndex.js';
 
 /** The works that would be in a harvest's season on a field, were the harvest submitted. */
 const worksBefore = async (db, lineage, fieldId, harvest) => {
@@ -35,6 +35,7 @@ export const preHarvestWarnings = async ({ db, now }, record) => {
   })?.event;
   if (harvest?.kind !== 'harvest') return [];
 
+  await refreshFields(db, [record.assetId]);
   const lineage = await readLineage(db);
   // Work recorded on a whole farm is in no field's season, but its intervals hold there all the same.
   const fieldIds = [...lineage.holdersOf(record.assetId).keys()];

@@ -2,8 +2,7 @@ import { alikeLoads, withoutRepeats } from '../../rules/seasons/repeats.js';
 import { plantedHa, totalInputs, totalYield } from '../../rules/seasons/totals.js';
 import { worksInSeasons } from '../models/recordFacts.js';
 import { findRows } from '../models/rows.js';
-import { refreshSeasons } from '../models/seasonIndex.js';
-import { findSeasons } from '../models/seasons.js';
+import { findSeasons, refreshChosen } from '../models/seasons.js';
 
 const readAlike = async (db, works) => {
   const ids = alikeLoads(works).flatMap((group) => group.map(({ work }) => work.event.id));
@@ -22,7 +21,7 @@ const readAlike = async (db, works) => {
 
 /** Seasons with their `works`, planted `areaHa`, total `inputs` and `harvest`, in the order of the ids. */
 export const summariseSeasons = async (db, ids) => {
-  await refreshSeasons(db);
+  await refreshChosen(db, ids);
   const [seasons, allWorks] = [await findSeasons(db, ids), await worksInSeasons(db, ids)];
   const alike = await readAlike(db, allWorks);
   return seasons

@@ -3,6 +3,7 @@ import assets from './002-assets.js';
 import records from './003-records.js';
 import seasons from './004-seasons.js';
 import work from './005-work.js';
+import summaries from './006-summaries.js';
 
 // Each migration is a list of statements. Add new ones at the end; never edit a released one.
-export default [sync, assets, records, seasons, work];
+export default [sync, assets, records, seasons, work, summaries];

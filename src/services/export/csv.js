@@ -8,8 +8,30 @@ const BYTE_ORDER_MARK = '\uFEFF';
 // All that a spreadsheet could run. A negative number starts alike, and has to stay a number.
 const LIKE_A_FORMULA = /^(?!-\d+([.,]\d+)?(e[-+]\d+)?$)(\s*[=+\-@＝＋－＠]|[\t\r\n])/;
 
-const withDecimalComma = (cell) =>
-  typeof cell === 'number' ? String(cell).replace('.', ',') : cell;
+// Text that needs neither quotes nor escaping, as dates and ids do not.
+const PLAIN = /^\w(?:[\w .:/-]*\w)?$/;
+const MOST_REMEMBERED = 20_000;
+
+/** A function that writes a row as a line. Papa Parse is asked about each other text only once. */
+const lineWriter = (decimalComma) => {
+  const delimiter = decimalComma ? ';' : ',';
+  const options = {
+    delimiter,
+    escapeFormulae: LIKE_A_FORMULA,
+    quotes: (text) => /[;\t]/.test(text),
+  };
+  const written = new Map();
+  const write = (cell) => {
+    if (typeof cell === 'number') return decimalComma ? String(cell).replace('.', ',') : cell;
+    const known = written.get(cell);
+    if (known !== undefined) return known;
+    if (written.size > MOST_REMEMBERED) written.clear();
+    const text = PLAIN.test(cell) ? cell : Papa.unparse([[cell]], options);
+    written.set(cell, text);
+    return text;
+  };
+  return (cells) => `${cells.map(write).join(delimiter)}\r\n`;
+};
 
 /**
  * Writes a filter's submitted records as CSV, a row for each, through `write(text)`.
@@ -19,16 +41,10 @@ export const writeCsv = async ({ db }, { filter, unitSystem, decimalComma, write
   const selection = await selectRecords(db, filter);
   if (!selection.count) throw new Problem('export_empty');
   const { headings, cellsOf } = recordTable(selection, await readDirectory(db), unitSystem);
-  const options = {
-    delimiter: decimalComma ? ';' : ',',
-    escapeFormulae: LIKE_A_FORMULA,
-    quotes: (cell) => typeof cell === 'string' && /[;\t]/.test(cell),
-  };
-  const lines = (rows) =>
-    `${Papa.unparse(decimalComma ? rows.map((row) => row.map(withDecimalComma)) : rows, options)}\r\n`;
-  await write(BYTE_ORDER_MARK + lines([headings]));
+  const lineOf = lineWriter(decimalComma);
+  await write(BYTE_ORDER_MARK + lineOf(headings));
   await selection.eachPage(async (records, done) => {
-    await write(lines(records.map(cellsOf)));
+    await write(records.map((record) => lineOf(cellsOf(record))).join(''));
     onProgress?.((done + records.length) / selection.count);
   });
 };

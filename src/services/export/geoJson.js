@@ -1,7 +1,9 @@
 import Problem from '../../../rules/problem.js';
+import { LEVELS } from '../../../rules/tables/assets.js';
+import { t } from '../../i18n/i18n.js';
 import { readDirectory, selectRecords, selectShapes } from '../../models/exportRows.js';
 import { findSeasons } from '../../models/seasons.js';
-import { distinct, placeNames, recordTable } from './recordTable.js';
+import { distinct, placeNames, PLACES, recordTable } from './recordTable.js';
 
 const SHAPE_KEYS = ['name', 'kind', 'level', 'featureType', 'parent', 'areaHa', 'lengthM'];
 
@@ -44,15 +46,15 @@ const pointOf = (record) => {
 const recordFeatures = (selection, directory, unitSystem) => {
   const { headings, cellsOf } = recordTable(selection, directory, unitSystem);
   // A record's Farm and a shape's farm share a column, so that a GIS gets one layer with no twins.
-  const shared = [...SHAPE_KEYS, 'region', 'grower', 'farm', 'field', 'zone', 'feature'];
-  const keys = distinct(headings, SHAPE_KEYS).map((key) =>
-    shared.includes(key.toLowerCase()) ? key.toLowerCase() : key,
+  const levelOf = new Map(PLACES.map((level) => [t(`level_${level}`), level]));
+  const keys = distinct(headings, [...SHAPE_KEYS, ...LEVELS]).map(
+    (key, column) => levelOf.get(headings[column]) ?? key,
   );
   const formNames = new Map(selection.versions.map(({ id, name }) => [id, name]));
   return (record) => {
     const properties = { name: formNames.get(record.templateVersionId), kind: 'record' };
     cellsOf(record).forEach((cell, column) => {
-      if (cell !== null && cell !== undefined) properties[keys[column]] = cell;
+      properties[keys[column]] = cell;
     });
     return feature(record.id, pointOf(record), properties);
   };

@@ -4,7 +4,8 @@ import { describeWeatherSource } from '../../i18n/answers.js';
 import { t } from '../../i18n/i18n.js';
 import { answerColumns, localTime } from './answerColumns.js';
 
-const PLACES = LEVELS.slice(0, -1);
+/** The levels that have a column of their own. */
+export const PLACES = LEVELS.slice(0, -1);
 
 /** The names of an asset and of those above it, by level. */
 export const placeNames = (directory, assetId) => {
@@ -85,15 +86,26 @@ export const recordTable = (selection, directory, unitSystem) => {
   const [first, last] = [before, after].map((columns) => columns.map(([heading]) => heading));
   const headings = [...first, ...distinct(answers.headings, [...first, ...last]), ...last];
   const fixed = [
-    ...before.map(([, read], i) => [i, read]),
-    ...after.map(([, read], i) => [headings.length - after.length + i, read]),
+    ...before.map(([, read], column) => ({ column, read })),
+    ...after.map(([, read], i) => ({ column: headings.length - after.length + i, read })),
   ];
+  const readersOf = new Map(
+    [...answers.readers].map(([versionId, own]) => [
+      versionId,
+      [...fixed, ...own.map(([column, read]) => ({ column: before.length + column, read }))],
+    ]),
+  );
+  const placesOf = new Map();
   const cellsOf = (record) => {
-    const places = placeNames(directory, record.assetId);
+    const { assetId, templateVersionId } = record;
+    if (!placesOf.has(assetId)) placesOf.set(assetId, placeNames(directory, assetId));
+    const places = placesOf.get(assetId);
+    const readers = readersOf.get(templateVersionId) ?? fixed;
+    // Left sparse, so that the columns of other forms cost nothing.
     const cells = new Array(headings.length);
-    for (const [column, read] of fixed) cells[column] = tidy(read(record, places));
-    for (const [column, read] of answers.readers.get(record.templateVersionId) ?? []) {
-      cells[before.length + column] = tidy(read(record));
+    for (let i = 0; i < readers.length; i += 1) {
+      const cell = readers[i].read(record, places);
+      if (cell !== null && cell !== undefined) cells[readers[i].column] = tidy(cell);
     }
     return cells;
   };

@@ -15,15 +15,15 @@ const TEXT_FORMATS = {
 };
 
 // Short enough for any file system in any script, and free of what a path or an address would read.
-const safeName = (text) =>
-  [...text.replace(/[^\p{L}\p{M}\p{N}]+/gu, '-')].slice(0, 50).join('').replace(/^-|-$/g, '');
+const safeName = (text, length) =>
+  [...text.replace(/[^\p{L}\p{M}\p{N}]+/gu, '-')].slice(0, length).join('').replace(/^-|-$/g, '');
 
 /** Makes a `csv`, `geojson` or `pdf` export of a filter, and hands it to the share sheet. */
 export const shareExport = async (workspace, { format, filter, ...options }) => {
   const { db, orgId, now } = workspace;
   const { name: orgName, unitSystem } = await findRow(db, 'organisations', orgId);
-  const about = safeName(`${orgName} ${await nameFilter(db, filter)}`);
-  const name = [about, moment(now()).format('YYYY-MM-DD')].filter(Boolean).join('-');
+  const about = [safeName(orgName, 20), safeName(await nameFilter(db, filter), 38)];
+  const name = [...about, moment(now()).format('YYYY-MM-DD')].filter(Boolean).join('-');
   if (format === 'pdf') {
     const body = summaryBody(await readSummary(workspace, filter));
     await sharePdf({ name, body, css: summaryStyles(theme.colors) });
