@@ -10,6 +10,7 @@ import { PACK_LIMITS } from '../../rules/tables/imagery.js';
 
 const CONVERTER = fileURLToPath(new URL('convertMbtiles.js', import.meta.url));
 const RASTER = [TileType.Png, TileType.Jpeg, TileType.Webp];
+const ABANDONED_MS = 3_600_000;
 
 /** Where an organisation's pack lies. Both ids must be known to be UUIDs. */
 export const packPath = (dataDir, orgId, id) => path.join(dataDir, 'tiles', orgId, `${id}.pmtiles`);
@@ -54,12 +55,28 @@ const describe = async (file) => {
   return { bytes, minZoom, maxZoom, bounds: [minLon, minLat, maxLon, maxLat] };
 };
 
+// What uploads left when the server was killed. One still under way was written to more recently.
+const removeAbandoned = async (folder) => {
+  for (const name of await fs.promises.readdir(folder)) {
+    const file = path.join(folder, name);
+    const stats = name.includes('.part') && (await fs.promises.stat(file).catch(() => null));
+    if (stats && Date.now() - stats.mtimeMs > ABANDONED_MS)
+      await fs.promises.rm(file, { force: true });
+  }
+};
+
 /** Streams an upload to `file` as PMTiles, and gives its size, zoom levels and bounds. */
 export const storePack = async (file, stream) => {
   const [received, converted] = [`${file}.in.part`, `${file}.part`];
   await fs.promises.mkdir(path.dirname(file), { recursive: true });
+  await removeAbandoned(path.dirname(file));
   try {
-    await pipeline(stream, withinLimit, fs.createWriteStream(received, { flush: true }));
+    await pipeline(stream, withinLimit, fs.createWriteStream(received, { flush: true })).catch(
+      (error) => {
+        // A cancelled upload is no fault of the server's.
+        throw error.code === 'ECONNRESET' ? new Problem('pack_unreadable') : error;
+      },
+    );
     const isDatabase = (await readFront(received)).toString('latin1', 0, 6) === 'SQLite';
     if (isDatabase) await convert(received, converted);
     const ready = isDatabase ? converted : received;

@@ -1,5 +1,6 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import theme from '../themes/theme.js';
+import FormScroll from './FormScroll.js';
 import Header from './Header.js';
 import Screen from './Screen.js';
 
@@ -8,14 +9,13 @@ import Screen from './Screen.js';
  * fill a desktop. Other props are Header's.
  */
 const Page = ({ footer, flush, wide, scrollRef, children, ...header }) => (
-  <Screen header={<Header narrow {...header} />} footer={footer}>
-    <ScrollView
+  <Screen header={<Header narrow={!wide} {...header} />} footer={footer}>
+    <FormScroll
       ref={scrollRef}
-      keyboardShouldPersistTaps='handled'
       contentContainerStyle={[styles.column, wide && styles.wide, !flush && styles.padded]}
     >
       {children}
-    </ScrollView>
+    </FormScroll>
   </Screen>
 );
 

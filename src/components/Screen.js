@@ -1,27 +1,30 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
+import useKeyboardRoom from '../hooks/useKeyboardRoom.js';
 import theme from '../themes/theme.js';
 
 /** The frame of every screen: a `header`, a body clear of the keyboard and safe areas, and a `footer`. */
 const Screen = ({ header, footer, children }) => {
-  const { left, right, bottom } = useSafeAreaInsets();
+  const { covered, cramped, insets, onLayout } = useKeyboardRoom();
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
-  const insets = { paddingLeft: left, paddingRight: right, paddingBottom: aboveTabs ? 0 : bottom };
+  const padding = {
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: covered + (aboveTabs ? 0 : insets.bottom),
+  };
   return (
-    // Android draws edge to edge, so it no longer resizes the window for the keyboard either.
-    <KeyboardAvoidingView behavior='padding' style={styles.screen}>
+    <View testID='screen' style={styles.screen} onLayout={onLayout}>
       {header}
-      <View style={[styles.body, insets]}>
+      <View style={[styles.body, padding]}>
         <View style={styles.body}>{children}</View>
         {footer && (
-          <View style={styles.footer}>
+          <View style={[styles.footer, cramped && styles.hidden]}>
             <View style={styles.footerColumn}>{footer}</View>
           </View>
         )}
       </View>
-    </KeyboardAvoidingView>
+    </View>
   );
 };
 
@@ -29,6 +32,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: theme.colors.page },
   body: { flex: 1 },
   footer: { borderTopWidth: 1, borderColor: theme.colors.divider },
+  hidden: { display: 'none' },
   footerColumn: {
     alignSelf: 'center',
     width: '100%',

@@ -1,11 +1,17 @@
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useState } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+import useKeyboardRoom from '../hooks/useKeyboardRoom.js';
 import useWide from '../hooks/useWide.js';
 import { t } from '../i18n/i18n.js';
+import { SheetQueue, useSheetTurn } from '../platform/presenting.js';
 import theme from '../themes/theme.js';
+import FormScroll from './FormScroll.js';
 import IconButton from './IconButton.js';
 import Scrim from './Scrim.js';
 import Text from './Text.js';
+import Toasts from './Toasts.js';
+
+const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
 
 /**
  * A modal sheet from the foot of a phone, or a dialog on a tablet. Render it only while it is open.
@@ -13,48 +19,51 @@ import Text from './Text.js';
  */
 const Sheet = ({ title, onClose, footer, flush, tall, scrollRef, children }) => {
   const wide = useWide();
-  const { top, bottom } = useSafeAreaInsets();
+  const showing = useSheetTurn();
+  const [opened] = useState([]);
+  const { covered, cramped, insets, onLayout } = useKeyboardRoom();
+  const gap = cramped ? 0 : theme.space.xl;
+  const around = { paddingTop: insets.top + gap, paddingBottom: covered };
+  const frame = wide
+    ? [styles.dialog, { marginBottom: insets.bottom + gap }]
+    : { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right };
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      visible={showing}
       aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
+      supportedOrientations={ORIENTATIONS}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior='padding'
-        style={[styles.scrim, wide && styles.centred, { paddingTop: top + theme.space.xl }]}
-      >
-        <Scrim onPress={onClose} />
+      <SheetQueue value={opened}>
         <View
-          style={[
-            styles.sheet,
-            wide ? styles.dialog : { paddingBottom: bottom },
-            tall && styles.tall,
-          ]}
+          testID='sheet'
+          style={[styles.scrim, wide && styles.centred, around]}
+          onLayout={onLayout}
+          onAccessibilityEscape={onClose}
         >
-          <View style={styles.top}>
-            <Text role='heading' aria-level={2} variant='heading' style={styles.fill}>
-              {title}
-            </Text>
-            <IconButton icon='close' label={t('close')} onPress={onClose} />
+          <Scrim onPress={onClose} />
+          <View style={[styles.sheet, frame, tall && styles.tall]}>
+            <View style={styles.top}>
+              <Text role='heading' aria-level={2} variant='heading' style={styles.fill}>
+                {title}
+              </Text>
+              <IconButton icon='close' label={t('close')} onPress={onClose} />
+            </View>
+            {tall ? (
+              <View style={styles.fill}>{children}</View>
+            ) : (
+              <FormScroll ref={scrollRef} contentContainerStyle={!flush && styles.padded}>
+                {children}
+              </FormScroll>
+            )}
+            {footer && <View style={[styles.footer, cramped && styles.hidden]}>{footer}</View>}
           </View>
-          {tall ? (
-            <View style={styles.fill}>{children}</View>
-          ) : (
-            <ScrollView
-              ref={scrollRef}
-              keyboardShouldPersistTaps='handled'
-              contentContainerStyle={!flush && styles.padded}
-            >
-              {children}
-            </ScrollView>
-          )}
-          {footer && <View style={styles.footer}>{footer}</View>}
         </View>
-      </KeyboardAvoidingView>
+        <Toasts />
+      </SheetQueue>
     </Modal>
   );
 };
@@ -69,7 +78,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: 12,
     backgroundColor: theme.colors.page,
   },
-  dialog: { width: 520, borderRadius: 12, marginBottom: theme.space.xl },
+  dialog: { width: 520, borderRadius: 12 },
   tall: { height: 640 },
   top: {
     flexDirection: 'row',
@@ -79,6 +88,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: theme.colors.divider,
   },
+  hidden: { display: 'none' },
   fill: { flex: 1 },
   padded: { gap: theme.space.lg, padding: theme.space.lg },
   footer: { gap: theme.space.sm, padding: theme.space.lg, paddingTop: theme.space.sm },

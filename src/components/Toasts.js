@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -37,8 +38,28 @@ const KINDS = {
   error: toast('alert-circle', theme.colors.action),
 };
 
-// Below the header, so that it covers neither Back nor the main button at the foot.
-const Toasts = () => <Toast config={KINDS} topOffset={useSafeAreaInsets().top + 64} />;
+let latest = null;
+
+/** Shows a toast, as react-native-toast-message describes one, in the topmost `Toasts`. */
+export const showToast = (options) => {
+  const onHide = () => {
+    if (latest === options) latest = null;
+  };
+  latest = options;
+  Toast.show({ ...options, onHide });
+};
+
+/** Where toasts show. A sheet covers the app's, so each has its own, and hands its toast on as it closes. */
+const Toasts = () => {
+  useEffect(() => {
+    const earlier = latest;
+    return () => {
+      if (latest && latest !== earlier) showToast(latest);
+    };
+  }, []);
+  // Below the header, so that it covers neither Back nor the main button at the foot.
+  return <Toast config={KINDS} topOffset={useSafeAreaInsets().top + 64} />;
+};
 
 const styles = StyleSheet.create({
   toast: {

@@ -1,10 +1,10 @@
-import Toast from 'react-native-toast-message';
 import { describeProblem, t } from '../i18n/i18n.js';
 import askQuestion from '../platform/question.js';
+import { showToast } from './Toasts.js';
 
 /** Confirms a finished step for a moment. `action` is an optional `{ label, onPress }`, such as Undo. */
 export const showNotice = (message, action) =>
-  Toast.show({
+  showToast({
     type: 'success',
     text1: message,
     props: { action },
@@ -13,7 +13,7 @@ export const showNotice = (message, action) =>
 
 /** Tells the user why something failed. */
 export const showProblem = (error) =>
-  Toast.show({ type: 'error', text1: describeProblem(error), visibilityTime: 7000 });
+  showToast({ type: 'error', text1: describeProblem(error), visibilityTime: 7000 });
 
 /** Asks `{ title, message, action }` and resolves to whether the user chose the action. */
 export const confirm = (question) =>

@@ -3,7 +3,8 @@ import { selectRows } from './rows.js';
 
 export const PACK_TABLES = ['tilePacks', 'localValues:keptPacks'];
 
-const keptIds = async (reader) => (await readLocalValue(reader, 'keptPacks')) ?? [];
+/** The ids of the packs whose files are whole on this device. */
+export const keptIds = async (reader) => (await readLocalValue(reader, 'keptPacks')) ?? [];
 
 /** The server's packs, and any that it has dropped but this device has, each saying if it is `kept`. */
 export const listPacks = async (reader) => {

@@ -1,7 +1,8 @@
 import { openAsync } from '@op-engineering/op-sqlite';
 
-// In a browser, WAL needs the exclusive lock. FULL keeps a saved record through a dead battery.
-const PRAGMAS = ['locking_mode = EXCLUSIVE', 'synchronous = FULL'];
+// In a browser, WAL needs the exclusive lock. FULL keeps a saved record through a dead battery,
+// on iOS only with `fullfsync`.
+const PRAGMAS = ['locking_mode = EXCLUSIVE', 'synchronous = FULL', 'fullfsync = ON'];
 
 /** A driver for the SQLite file of this name: in the app's folder, or in a browser's private files. */
 const openDriver = async (name) => {

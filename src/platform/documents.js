@@ -6,43 +6,48 @@ import {
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
-import { fromBase64 } from '@exodus/bytes/base64.js';
-import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker';
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { errorCodes, keepLocalCopy, pick } from '@react-native-documents/picker';
 import Share from 'react-native-share';
 import Problem from '../../rules/problem.js';
+import { addressOf, pathOf } from './files.js';
+import { afterSheets } from './presenting.js';
 
-const localPath = async ({ uri, name }) => {
+// A second tap while the picker opens is answered with IN_PROGRESS.
+const NO_CHOICE = [errorCodes.OPERATION_CANCELED, errorCodes.IN_PROGRESS];
+
+const withCopy = async (uri, work) => {
+  // Each copy gets a folder of its own. The file's own name could hold a slash.
   const [copy] = await keepLocalCopy({
-    files: [{ uri, fileName: name ?? 'file' }],
+    files: [{ uri, fileName: 'picked' }],
     destination: 'cachesDirectory',
   });
   if (copy.status !== 'success') throw new Problem('file_unreadable');
-  return decodeURIComponent(copy.localUri.replace(/^file:\/\//, ''));
+  const path = pathOf(copy.localUri);
+  return work(path).finally(() => unlink(path.replace(/\/picked$/, '')));
 };
 
 /**
  * Lets the user choose a file. Gives null if they cancel, else `{ name, size, source, readBytes() }`.
  * Nothing is read until `readBytes`, so that an oversized file can be refused by its `size`.
+ * `source(work)` runs `work(path)` on a copy. iOS moves the file to make it, so it can be read only once.
  */
 export const pickFile = async () => {
   try {
     // No type filter: neither system has a dependable type for GeoJSON, KML or tile packs.
-    const [file] = await pick();
-    const source = { localPath: () => localPath(file) };
-    const readBytes = async () => {
-      const path = await source.localPath();
-      return fromBase64(await readFile(path, 'base64').finally(() => unlink(path)));
-    };
-    return { name: file.name ?? '', size: file.size, source, readBytes };
+    const [{ uri, name, size }] = await afterSheets(pick);
+    const source = (work) => withCopy(uri, work);
+    const readBytes = async () => fromBase64(await source((path) => readFile(path, 'base64')));
+    return { name: name ?? '', size, source, readBytes };
   } catch (error) {
-    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
+    if (NO_CHOICE.includes(error.code)) return null;
     throw error;
   }
 };
 
 /** Hands a file on this device to the share sheet. */
 export const sharePath = (path, mime) =>
-  Share.open({ url: `file://${encodeURI(path)}`, type: mime, failOnCancel: false });
+  afterSheets(() => Share.open({ url: addressOf(path), type: mime, failOnCancel: false }));
 
 /** Starts a text file: `write(text)` adds to it, and `share()` hands it to the share sheet. */
 export const startFile = async (name, mime) => {
@@ -50,5 +55,9 @@ export const startFile = async (name, mime) => {
   const path = `${folder}/${name.replace(/[\\/:*?"<>|#%]/g, '-')}`;
   await mkdir(folder);
   await writeFile(path, '', 'utf8');
-  return { write: (text) => appendFile(path, text, 'utf8'), share: () => sharePath(path, mime) };
+  return {
+    // The library would encode the text in JavaScript; these two are native in Hermes.
+    write: (text) => appendFile(path, toBase64(new TextEncoder().encode(text)), 'base64'),
+    share: () => sharePath(path, mime),
+  };
 };

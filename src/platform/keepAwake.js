@@ -1,9 +1,15 @@
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 
-/** Keeps the screen on, since positions stop coming when it sleeps. Returns a stop. */
+let holders = 0;
+
+/** Keeps the screen on, since positions and transfers stop when it sleeps. Returns a stop. */
 const keepAwake = () => {
+  holders += 1;
   activateKeepAwake();
-  return deactivateKeepAwake;
+  return () => {
+    holders -= 1;
+    if (!holders) deactivateKeepAwake();
+  };
 };
 
 export default keepAwake;

@@ -5,7 +5,8 @@ const service = 'org.farmdata.app.refresh-token';
 /** Where the refresh token is kept. */
 const tokenStore = {
   headers: {},
-  read: async () => (await Keychain.getGenericPassword({ service }))?.password,
+  // Android moves the token to a new phone but not its key. One that cannot be read ends the session.
+  read: async () => (await Keychain.getGenericPassword({ service }).catch(() => null))?.password,
   write: (token) =>
     Keychain.setGenericPassword('refresh-token', token, {
       service,

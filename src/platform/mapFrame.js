@@ -5,6 +5,8 @@ import html from '../../map-page/dist/html.js';
 // The page holds all that it needs, and its own policy forbids every request.
 const SOURCE = { html, baseUrl: 'about:blank' };
 const ANY_ORIGIN = ['*'];
+// iOS would make a link of a label that looks like a phone number. Android takes only an array.
+const NO_LINKS = ['none'];
 const staysOnPage = ({ url }) => url.startsWith('about:');
 
 /** The map page in a WebView. `ref.send(message)` goes to the page, and `onMessage` hears from it. */
@@ -37,6 +39,8 @@ const MapFrame = ({ ref, title, onMessage }) => {
       setBuiltInZoomControls={false}
       automaticallyAdjustContentInsets={false}
       allowsLinkPreview={false}
+      textInteractionEnabled={false}
+      dataDetectorTypes={NO_LINKS}
     />
   );
 };

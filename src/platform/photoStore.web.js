@@ -1,5 +1,5 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
-import { createStore, get, set } from 'idb-keyval';
+import { createStore, del, get, keys, set } from 'idb-keyval';
 
 const bytesOf = async (blob) => new Uint8Array(await blob.arrayBuffer());
 
@@ -18,6 +18,8 @@ const openPhotoStore = (memberId) => {
     write,
     firstBytes: (source) => bytesOf(source.slice(0, 3)),
     copy: async (source) => write(await bytesOf(source)),
+    list: () => keys(store),
+    remove: (hash) => del(hash, store),
     addressOf: async (hash) => {
       if (!addresses.has(hash)) addresses.set(hash, URL.createObjectURL(await get(hash, store)));
       return addresses.get(hash);

@@ -5,10 +5,10 @@ const openPackStore = (memberId) => {
       create: true,
     });
   return {
-    upload: (file, send) => send(file),
-    download: async (id, { url, headers, onBytes }) => {
-      const { status, body } = await fetch(url, { headers });
-      if (status !== 200) return status;
+    upload: (file, send) => send({ data: file }),
+    download: async (id, { url, headers, signal, onBytes }) => {
+      const { status, body } = await fetch(url, { headers, signal });
+      if (status !== 200) return { status };
       let bytes = 0;
       const counter = new TransformStream({
         transform: (chunk, stream) => {
@@ -19,11 +19,16 @@ const openPackStore = (memberId) => {
       });
       const file = await (await folder()).getFileHandle(id, { create: true });
       await body.pipeThrough(counter).pipeTo(await file.createWritable());
-      return status;
+      return { status, bytes };
     },
     read: async (id, offset, length) => {
       const file = await (await (await folder()).getFileHandle(id)).getFile();
       return file.slice(offset, offset + length).arrayBuffer();
+    },
+    list: async () => {
+      const names = [];
+      for await (const name of (await folder()).keys()) names.push(name);
+      return names;
     },
     remove: async (id) => {
       const files = await folder();

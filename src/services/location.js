@@ -20,6 +20,8 @@ const watch = () => {
     ({ coords: { longitude, latitude, accuracy }, timestamp }) =>
       publish('ready', { position: [longitude, latitude], accuracyM: accuracy, at: timestamp }),
     ({ code }) => publish(code === PERMISSION_DENIED ? 'denied' : 'unavailable'),
+    // The last fix would otherwise pass for the present one, wherever the phone is next taken out.
+    () => publish('waiting'),
   );
 };
 

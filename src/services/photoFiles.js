@@ -19,6 +19,8 @@ const transfer = (config) =>
 /** The workspace's `photoFiles` port, on the platform's store of bytes by hash. */
 const createPhotoFiles = (store) => ({
   has: store.has,
+  list: store.list,
+  remove: store.remove,
   /** An address that an Image can show. It is never stored. */
   addressOf: store.addressOf,
   /** Copies a picture out of the picker's cache, and gives its `{ hash, mime }`. */

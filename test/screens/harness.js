@@ -1,8 +1,9 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../../App.js';
+import { afterSheets } from '../../src/platform/presenting.js';
 import { setConnected } from './standIns/netinfo.js';
 
 /** Runs the real server for this file's tests, and gives each test a phone with nobody signed in. */
@@ -24,11 +25,13 @@ export const withServer = () => {
 export const launch = () => render(<App />);
 
 // The last match is the topmost, as when a sheet repeats a button of the screen below it.
+const topmost = async (find) => (await afterSheets(() => act(async () => {})).then(find)).at(-1);
+
 export const press = async (name, role = 'button') =>
-  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+  fireEvent.press(await topmost(() => screen.findAllByRole(role, { name })));
 
 export const type = async (label, text) =>
-  fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);
+  fireEvent.changeText(await topmost(() => screen.findAllByLabelText(label)), text);
 
 /** Launches the app and signs in a person from `test/support/people.js`. */
 export const signIn = async ({ api, email, password, orgName }) => {

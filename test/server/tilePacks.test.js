@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs';
+import { Readable } from 'node:stream';
 import { after, test } from 'node:test';
-import { deletePack, readTile, uploadPack } from '../../src/services/tilePacks.js';
+import { storePack } from '../../server/tiles/packFiles.js';
+import { deletePack, downloadPack, readTile, uploadPack } from '../../src/services/tilePacks.js';
 import { HOME_TILE, mbtiles, tileAt } from '../support/mbtiles.js';
 import { createAdmin, createMember, openDevice } from '../support/people.js';
 import { startServer } from '../support/server.js';
@@ -10,7 +12,7 @@ import { HOME } from '../support/shapes.js';
 const server = await startServer();
 after(server.close);
 
-const packStore = { upload: (bytes, send) => send(bytes), remove: () => {} };
+const packStore = { upload: (data, send) => send({ data }), remove: () => {} };
 const upload = (person, source, size = source.length) =>
   uploadPack(
     { ...person, packStore },
@@ -62,4 +64,34 @@ test('only managers add and delete packs, and only members get them', async () =
   );
   await deletePack(await openDevice(admin, { packStore }), pack.id);
   assert.deepEqual(filesOf(admin), []);
+});
+
+test('a broken upload leaves nothing, and clears what a killed server left', async () => {
+  const folder = `${server.dataDir}/tiles/broken`;
+  fs.mkdirSync(folder, { recursive: true });
+  for (const name of ['old.pmtiles', 'old.pmtiles.in.part', 'busy.pmtiles.in.part']) {
+    fs.writeFileSync(`${folder}/${name}`, '');
+    if (name.startsWith('old')) fs.utimesSync(`${folder}/${name}`, 0, 0);
+  }
+  async function* halfway() {
+    yield 'PMTiles';
+    throw Object.assign(new Error('aborted'), { code: 'ECONNRESET' });
+  }
+  await assert.rejects(storePack(`${folder}/new.pmtiles`, Readable.from(halfway())), {
+    code: 'pack_unreadable',
+  });
+  assert.deepEqual(filesOf({ orgId: 'broken' }), ['busy.pmtiles.in.part', 'old.pmtiles']);
+});
+
+test("a captive portal's page is not kept as a pack", async () => {
+  const removed = [];
+  const portal = {
+    download: async () => ({ status: 200, bytes: 900 }),
+    remove: (id) => removed.push(id),
+  };
+  const device = await openDevice(await createAdmin(server.url), { packStore: portal });
+  await assert.rejects(downloadPack(device, { pack: { id: 'june', bytes: 5000 } }), {
+    code: 'unreachable',
+  });
+  assert.deepEqual(removed, ['june']);
 });

@@ -14,6 +14,8 @@ const memoryPhotoFiles = () => {
     has: async (hash) => files.has(hash),
     firstBytes: async (source) => source,
     addressOf: async (hash) => `memory:${hash}`,
+    list: async () => [...files.keys()],
+    remove: async (hash) => files.delete(hash),
     copy: write,
     write,
     read,

@@ -1,4 +1,5 @@
-import { useEffect, useImperativeHandle, useRef } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useLocalValue from '../../hooks/useLocalValue.js';
 import useLocation from '../../hooks/useLocation.js';
@@ -46,6 +47,13 @@ const MapView = ({
     },
     { tap: onTap, drag: onDrag, view: onViewChange },
   );
+
+  // On iOS a drag from near the left edge would leave the screen, not move the map or a corner.
+  const navigation = useContext(NavigationContext);
+  useEffect(() => {
+    navigation?.setOptions({ gestureEnabled: false });
+    return () => navigation?.setOptions({ gestureEnabled: undefined });
+  }, [navigation]);
 
   const fitText = fit ? JSON.stringify(fit) : null;
   useEffect(() => {

@@ -1,5 +1,3 @@
-import { useIsMutating } from '@tanstack/react-query';
-import { useState } from 'react';
 import { isManager } from '../../../rules/roles.js';
 import { dotted } from '../../components/assetLook.js';
 import Badge from '../../components/Badge.js';
@@ -9,6 +7,7 @@ import { confirm } from '../../components/notices.js';
 import ProgressBar from '../../components/ProgressBar.js';
 import { useMe } from '../../hooks/useMembers.js';
 import { useSyncNow } from '../../hooks/useSync.js';
+import useTransfer from '../../hooks/useTransfer.js';
 import { useAction } from '../../hooks/useWorkspace.js';
 import { formatQuantity } from '../../i18n/format.js';
 import { t } from '../../i18n/i18n.js';
@@ -17,28 +16,23 @@ import { deletePack, downloadPack, removePack } from '../../services/tilePacks.j
 /** One tile pack, with the ways to get it onto this device and off again. */
 const PackRow = ({ pack, onShow }) => {
   const { id, name, bytes, minZoom, maxZoom, kept, deleted } = pack;
-  const [progress, setProgress] = useState(undefined);
   const syncNow = useSyncNow();
   const canDelete = isManager(useMe()) && !deleted;
-  // A download goes on after its screen is left, and must not be started twice.
-  const mutationKey = ['downloadPack', id];
-  const downloading = useIsMutating({ mutationKey }) > 0;
-  const download = useAction(downloadPack, { mutationKey });
+  const download = useTransfer(id, (workspace, watch) =>
+    downloadPack(workspace, { pack, ...watch }),
+  );
   const remove = useAction(removePack);
   const destroy = useAction(deletePack, { onSuccess: () => syncNow() });
   const ask = async (words, action, mutation) => {
     const question = { title: t(words, { name }), message: t(`${words}_note`), action: t(action) };
     if (await confirm(question)) mutation.mutate(id);
   };
-  const buttons = [
-    !kept && [
-      'download',
-      'pack_download',
-      () => download.mutate({ pack, onProgress: setProgress }),
-    ],
+  const choices = [
+    !kept && ['download', 'pack_download', download.start],
     kept && ['cellphone-remove', 'pack_remove', () => ask('pack_remove', 'remove', remove)],
     canDelete && ['trash-can-outline', 'pack_delete', () => ask('pack_delete', 'delete', destroy)],
   ];
+  const buttons = download.running ? [['close', 'pack_cancel', download.cancel]] : choices;
   return (
     <ListRow
       title={name}
@@ -48,15 +42,12 @@ const PackRow = ({ pack, onShow }) => {
       )}
       onPress={onShow}
       trailing={buttons.filter(Boolean).map(([icon, words, onPress]) => (
-        <IconButton
-          key={words}
-          label={t(words, { name })}
-          disabled={downloading}
-          {...{ icon, onPress }}
-        />
+        <IconButton key={words} label={t(words, { name })} {...{ icon, onPress }} />
       ))}
     >
-      {downloading && <ProgressBar label={t('pack_download', { name })} progress={progress} />}
+      {download.running && (
+        <ProgressBar label={t('pack_download', { name })} progress={download.progress} />
+      )}
       {kept && (
         <Badge tone='success' icon='check' label={t(deleted ? 'pack_only_here' : 'pack_kept')} />
       )}

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { isManager } from '../../../rules/roles.js';
 import Button from '../../components/Button.js';
 import EmptyState from '../../components/EmptyState.js';
@@ -10,7 +9,7 @@ import Text from '../../components/Text.js';
 import { usePacks } from '../../hooks/useMapData.js';
 import { useMe } from '../../hooks/useMembers.js';
 import { useSyncNow } from '../../hooks/useSync.js';
-import { useAction } from '../../hooks/useWorkspace.js';
+import useTransfer from '../../hooks/useTransfer.js';
 import { t } from '../../i18n/i18n.js';
 import { pickFile } from '../../platform/documents.js';
 import { uploadPack } from '../../services/tilePacks.js';
@@ -20,30 +19,30 @@ const TilePacksScreen = ({ navigation }) => {
   const packs = usePacks();
   const manager = isManager(useMe());
   const syncNow = useSyncNow();
-  const [progress, setProgress] = useState(0);
-  const upload = useAction(
-    async (workspace) => {
+  const upload = useTransfer(
+    'upload',
+    async (workspace, watch) => {
       const file = await pickFile();
       if (!file) return;
-      setProgress(0);
-      await uploadPack(workspace, { file, onProgress: setProgress });
+      await uploadPack(workspace, { file, ...watch });
       await syncNow();
     },
     { meta: { shownInPlace: true } },
   );
+  // Once all of it is sent, the server adds the pack whether or not anyone waits.
+  const cancellable = upload.running && upload.progress !== 1;
   const footer = manager && (
     <>
       <ProblemBanner error={upload.error} />
-      {upload.isPending && <ProgressBar label={t('pack_add')} progress={progress} />}
+      {upload.running && <ProgressBar label={t('pack_add')} progress={upload.progress} />}
       <Text variant='small' color='muted'>
         {t('pack_formats')}
       </Text>
-      <Button
-        icon='plus'
-        label={t('pack_add')}
-        busy={upload.isPending}
-        onPress={() => upload.mutate()}
-      />
+      {cancellable ? (
+        <Button kind='outline' label={t('cancel')} onPress={upload.cancel} />
+      ) : (
+        <Button icon='plus' label={t('pack_add')} busy={upload.running} onPress={upload.start} />
+      )}
     </>
   );
   return (

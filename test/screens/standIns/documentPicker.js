@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import { pathToFileURL } from 'node:url';
 import { CachesDirectoryPath } from './files.js';
+import { presentPicker } from './modal.js';
 
 let offered = null;
 
@@ -9,17 +10,20 @@ export const offerFile = (name, content) => {
   offered = { name, bytes: Buffer.from(content) };
 };
 
-export const errorCodes = { OPERATION_CANCELED: 'OPERATION_CANCELED' };
-export const isErrorWithCode = (error) => 'code' in error;
+export const errorCodes = {
+  OPERATION_CANCELED: 'OPERATION_CANCELED',
+  IN_PROGRESS: 'ASYNC_OP_IN_PROGRESS',
+};
 
 export const pick = async () => {
+  await presentPicker('The file picker');
   if (!offered)
     throw Object.assign(new Error('cancelled'), { code: errorCodes.OPERATION_CANCELED });
   return [{ uri: 'content://documents/1', name: offered.name, size: offered.bytes.length }];
 };
 
 export const keepLocalCopy = async ({ files: [{ uri, fileName }] }) => {
-  const file = `${CachesDirectoryPath}/${fileName}`;
+  const file = `${fs.mkdtempSync(`${CachesDirectoryPath}/`)}/${fileName}`;
   fs.writeFileSync(file, offered.bytes);
   return [{ status: 'success', sourceUri: uri, localUri: pathToFileURL(file).href }];
 };

@@ -28,7 +28,8 @@ const createPage = () => {
         if ('sketchChange' in changes) {
           page.scene.sketch = applySketchChange(page.scene.sketch, changes.sketchChange);
         }
-      } else if (type === 'camera' && !message.by) {
+      } else if (type === 'answer') page.onAnswer(message.value);
+      else if (type === 'camera' && !message.by) {
         page.scene.view = viewFor(message);
         Promise.resolve().then(() => page.post({ type: 'view', ...page.scene.view }));
       }
@@ -69,6 +70,12 @@ export const mapScene = () => {
   const { scene } = pages.at(-1);
   return { ...scene, names: JSON.parse(scene.assets ?? '[]').map(([, , , name]) => name) };
 };
+
+/** Asks the app a question as the page does, and gives its answer. */
+export const askApp = (name, input) =>
+  new Promise((onAnswer) => {
+    Object.assign(pages.at(-1), { onAnswer }).post({ type: 'ask', id: 1, name, input });
+  });
 
 export const tapMap = (position, target = null) => gesture({ type: 'tap', position, target });
 

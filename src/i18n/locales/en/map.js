@@ -143,6 +143,7 @@ export default {
   pack_kept: 'On this device',
   pack_only_here: 'Only on this device',
   pack_download: 'Download %{name}',
+  pack_cancel: 'Cancel the download of %{name}',
   pack_remove: 'Remove %{name} from this device',
   pack_remove_note: 'You can download it again while the server has it.',
   pack_delete: 'Delete %{name} from the server',

@@ -140,6 +140,7 @@ export default {
   pack_kept: 'En este dispositivo',
   pack_only_here: 'Solo en este dispositivo',
   pack_download: 'Descargar %{name}',
+  pack_cancel: 'Cancelar la descarga de %{name}',
   pack_remove: 'Quitar %{name} de este dispositivo',
   pack_remove_note: 'Se puede volver a descargar mientras esté en el servidor.',
   pack_delete: 'Eliminar %{name} del servidor',

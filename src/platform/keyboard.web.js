@@ -1,0 +1,4 @@
+// A browser makes room for its keyboard by itself.
+export const keyboardTop = () => null;
+export const watchKeyboard = () => () => {};
+export const focusedInput = () => null;
