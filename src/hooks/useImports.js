@@ -3,9 +3,11 @@ import { matchDrafts } from '../../rules/shapeFiles/matches.js';
 import { listShapedAssets } from '../models/imports.js';
 import { useLocalQuery } from './useWorkspace.js';
 
-/** The ids of the drafts that are already on the map, as keys of a Map. */
-export const useMatches = (drafts) => {
-  const { data: assets } = useLocalQuery(['shapedAssets'], ['assets'], listShapedAssets);
+/** The ids of the drafts that are already on the map, as keys of a Map. `paused` keeps the last answer. */
+export const useMatches = (drafts, paused = false) => {
+  const { data: assets } = useLocalQuery(['shapedAssets'], ['assets'], listShapedAssets, {
+    enabled: drafts.length > 0 && !paused,
+  });
   return useMemo(() => matchDrafts(drafts, assets ?? []), [drafts, assets]);
 };
 

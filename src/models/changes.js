@@ -23,14 +23,13 @@ const idsWhere = async (tx, table, condition, params) =>
 
 /** Adds `save`, `remove` and `restore` to a transaction. Rows and their outbox entries commit together. */
 export const withChanges = (tx, { orgId, deviceId, now }) => {
-  const put = async (table, patches, tombstoneChange) => {
+  const put = async (table, patches) => {
     if (!patches.length) return [];
     const named = patches.map(({ id }) => id).filter(Boolean);
     const stored = named.length ? await findRows(tx, table, named) : [];
     const storedById = new Map(stored.map((row) => [row.id, row]));
     const updatedAt = await nextStamp(tx, now(), stored);
-    // `deviceId` names the device of the row's content, which a delete or restore leaves alone.
-    const stamp = tombstoneChange ? { updatedAt } : { orgId, deviceId, updatedAt };
+    const stamp = { orgId, deviceId, updatedAt };
     const ids = patches.map(({ id }) => id ?? newId());
     const before = ids.map((id) => storedById.get(id));
     const rows = TABLES[table].parseRows(patches.length, (i, column) => {
@@ -40,17 +39,27 @@ export const withChanges = (tx, { orgId, deviceId, now }) => {
     });
     await writeRows(tx, table, rows);
     const bases = ids.map((id, i) => [id, before[i]?.updatedAt ?? null]);
-    await markPending(tx, table, bases, tombstoneChange);
+    await markPending(tx, table, bases);
     return rows;
+  };
+
+  // `deviceId` names the device of the row's content, which a delete or restore leaves alone.
+  const setTombstones = async (table, ids, deletionId, restores) => {
+    if (!ids.length) return;
+    const list = JSON.stringify(ids);
+    const stored = await tx.all(`SELECT id, updatedAt FROM ${table} WHERE id IN ${LIST}`, [list]);
+    await tx.run(
+      `UPDATE ${table} SET deleted = ?, deletionId = ?, updatedAt = ? WHERE id IN ${LIST}`,
+      [Number(deletionId !== null), deletionId, await nextStamp(tx, now(), stored), list],
+    );
+    tx.touch(table);
+    const bases = stored.map(({ id, updatedAt }) => [id, updatedAt]);
+    await markPending(tx, table, bases, { edited: false, restores });
   };
 
   const remove = async (table, ids, deletionId = newId()) => {
     if (!ids.length) return deletionId;
-    await put(
-      table,
-      ids.map((id) => ({ id, deleted: true, deletionId })),
-      { edited: false },
-    );
+    await setTombstones(table, ids, deletionId);
     for (const link of linksUnder(table)) {
       const condition = `deleted = 0 AND ${link.field} IN ${LIST}`;
       const below = await idsWhere(tx, link.table, condition, [JSON.stringify(ids)]);
@@ -70,8 +79,7 @@ export const withChanges = (tx, { orgId, deviceId, now }) => {
     restore: async (deletionId) => {
       for (const table of Object.keys(TABLES)) {
         const ids = await idsWhere(tx, table, 'deleted = 1 AND deletionId = ?', [deletionId]);
-        const revived = ids.map((id) => ({ id, deleted: false, deletionId: null }));
-        await put(table, revived, { edited: false, restores: deletionId });
+        await setTombstones(table, ids, null, deletionId);
       }
     },
   };

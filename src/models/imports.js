@@ -1,13 +1,17 @@
+import { CURRENT } from './assets.js';
 import { LIST } from './rows.js';
 
 /** The local values that hold the last import's report, and what its undo puts back. */
 export const [LAST_IMPORT, REPLACED_BY_IMPORT] = ['lastImport', 'replacedByImport'];
 
+const SHAPED = 'id, name, areaHa, lengthM, west, south, east, north';
+
 /** Every asset with a shape, without its geometry. Fields that were split or merged are `replaced`. */
 export const listShapedAssets = (reader) =>
+  // Each half has an index that spares it from reading all the geometry.
   reader.all(
-    `SELECT id, name, areaHa, lengthM, west, south, east, north, successorIds IS NOT NULL AS replaced
-     FROM assets WHERE deleted = 0 AND west IS NOT NULL`,
+    `SELECT ${SHAPED}, 0 AS replaced FROM assets WHERE ${CURRENT} AND west IS NOT NULL UNION ALL
+     SELECT ${SHAPED}, 1 FROM assets WHERE deleted = 0 AND successorIds IS NOT NULL AND west IS NOT NULL`,
   );
 
 /** The assets that an import made, without geometry. */

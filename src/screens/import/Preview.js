@@ -45,7 +45,7 @@ const Preview = ({ file, parent, onOtherFile, ...reading }) => {
     () => draftsOf(file.shapes, file.name, { keys, types, unticked }),
     [file, keys, types, unticked],
   );
-  const matches = useMatches(drafts);
+  const matches = useMatches(drafts, job.busy);
   const fresh = drafts.filter(({ id }) => choices.onMatch === 'add' || !matches.has(id));
   const homeless = fresh.filter(
     ({ level, farm, grower }) => !farm && !grower && !canSitUnder(level, parentLevel),

@@ -30,7 +30,7 @@ export default {
     other: 'No se siguieron %{count} enlaces a otros archivos. Sus formas no se incluyen.',
   },
   import_garbled:
-    'Algunas letras se ven mal. Elija la codificación con la que se guardó el archivo.',
+    'Algunas letras se ven mal. Elige la codificación con la que se guardó el archivo.',
   import_encoding: 'Codificación',
   import_encoding_unicode: 'Unicode',
   import_encoding_western: 'Europa occidental',
@@ -145,7 +145,7 @@ export default {
   problem_import_bad_archive:
     'El zip está dañado, cortado o protegido con contraseña. Descárguelo o comprímalo de nuevo.',
   problem_import_archive_method:
-    'El archivo comprimido tiene contraseña o un tipo de compresión poco común. Descomprímalo y vuelva a comprimirlo sin opciones.',
+    'El archivo comprimido tiene contraseña o un tipo de compresión poco común. Descomprímelo y vuelve a comprimirlo sin opciones.',
   problem_import_nested_archive:
     'El zip solo contiene otros zip. Descomprímalo y elija uno de ellos.',
   problem_import_nothing_in_archive: 'El zip no contiene ningún archivo .shp, .kml ni .geojson.',
