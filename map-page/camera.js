@@ -2,7 +2,7 @@ import { metresPerPixelAt } from '../rules/mercator.js';
 
 export const MAX_ZOOM = 22;
 // The buttons stand at the right, and banners at the top.
-const FIT = { paddingTopLeft: [24, 40], paddingBottomRight: [72, 40], animate: false };
+const FIT = { paddingTopLeft: [24, 76], paddingBottomRight: [72, 40], animate: false };
 // A block of trial plots needs a closer look than a well, which needs its surroundings.
 const [SHAPE_ZOOM, POINT_ZOOM] = [20, 18];
 const FIELD_ZOOM = 16;

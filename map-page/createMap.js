@@ -14,6 +14,8 @@ const OPTIONS = {
   attributionControl: false,
   // Two quick taps place two vertices.
   doubleClickZoom: false,
+  // Leaflet's own keys pan too far to aim with, and drop a press made during the last pan.
+  keyboard: false,
   trackResize: false,
   zoomSnap: 0,
   wheelPxPerZoomLevel: 40,

@@ -1,4 +1,5 @@
 import { metresPerPixelAt } from '../rules/mercator.js';
+import watchKeys from './keys.js';
 
 // A gloved finger wanders this many pixels during a tap.
 const TAP_SLOP = 10;
@@ -90,6 +91,10 @@ const watchGestures = (map, layers, send) => {
   document.addEventListener('pointercancel', onUp, true);
   // The click that follows a touch would land on whatever the tap has just opened.
   document.addEventListener('touchend', (event) => event.cancelable && event.preventDefault());
+  watchKeys(map, (pixel) => {
+    const { target = null } = layers.map((layer) => layer.find(pixel)).find(Boolean) ?? {};
+    send({ type: 'tap', ...placeOf(pixel), target });
+  });
   return { isBusy: () => Boolean(settling) };
 };
 

@@ -59,3 +59,17 @@ body,
     linear-gradient(90deg, var(--bar)) center / 100% 2px no-repeat;
   filter: drop-shadow(0 0 1px var(--page)) drop-shadow(0 0 1px var(--page));
 }
+
+#map:focus-visible ~ #crosshair {
+  display: block;
+}
+#map:focus-visible::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+  z-index: 1000;
+  box-shadow:
+    inset 0 0 0 3px var(--text),
+    inset 0 0 0 5px var(--page);
+  pointer-events: none;
+}

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useAction } from '../hooks/useWorkspace.js';
 import { t } from '../i18n/i18n.js';
@@ -31,10 +31,10 @@ const AssetNameSheet = ({ asset, levels = [asset.level], parentId, onSaved, onCl
     },
   });
   const submit = handleSubmit((values) => save.mutate({ ...values, id: asset?.id, parentId }));
-  const addTitle = t(levels.length > 1 ? 'asset_add' : `asset_add_${levels[0]}`);
+  const level = useWatch({ control, name: 'level' });
   return (
     <Sheet
-      title={asset ? t('asset_rename') : addTitle}
+      title={t(asset ? 'asset_rename' : `asset_add_${level}`)}
       onClose={onClose}
       footer={<Button label={t(asset ? 'save' : 'add')} busy={save.isPending} onPress={submit} />}
     >

@@ -5,7 +5,7 @@ import { useAssets } from '../hooks/useAssets.js';
 import { useMe } from '../hooks/useMembers.js';
 import { useRow } from '../hooks/useWorkspace.js';
 import { t } from '../i18n/i18n.js';
-import { dotted, kindLabel } from './assetLook.js';
+import { dotted, iconOf, kindLabel } from './assetLook.js';
 import AssetNameSheet from './AssetNameSheet.js';
 import { toggled } from './choices.js';
 import OptionSheet from './OptionSheet.js';
@@ -24,6 +24,7 @@ export const useAssetOptions = (levels) => {
       .map((asset) => ({
         value: asset.id,
         label: asset.name,
+        icon: iconOf(asset),
         detail: dotted(kindLabel(asset), names.get(asset.parentId)),
       }));
   }, [assets, wanted]);
@@ -70,7 +71,7 @@ const AssetPicker = ({
         <AssetOptions
           {...{ levels, value, multiple, onChange }}
           title={field.label}
-          create={canCreate ? create : undefined}
+          {...(canCreate && { create, emptyMessage: t('asset_none_add') })}
           onClose={() => setStep(null)}
         />
       )}

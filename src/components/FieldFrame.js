@@ -4,7 +4,7 @@ import FieldNote from './FieldNote.js';
 import Text from './Text.js';
 
 /** An input's outline, with its label set into the top border and its note below. */
-const FieldFrame = ({ label, required, focused, error, warning, hint, children }) => (
+const FieldFrame = ({ label, required, focused, error, warning, hint, noteId, children }) => (
   <View>
     <Text variant='small' color={error ? 'action' : 'muted'} style={styles.label}>
       {required ? `${label} *` : label}
@@ -12,7 +12,7 @@ const FieldFrame = ({ label, required, focused, error, warning, hint, children }
     <View style={[styles.outline, focused && styles.focused, Boolean(error) && styles.wrong]}>
       {children}
     </View>
-    <FieldNote error={error} warning={warning} hint={hint} />
+    <FieldNote id={noteId} error={error} warning={warning} hint={hint} />
   </View>
 );
 

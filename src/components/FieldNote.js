@@ -4,11 +4,11 @@ import Icon from './Icon.js';
 import Text from './Text.js';
 
 /** The line under an input: its error, or else its warning, or else its hint. */
-const FieldNote = ({ error, warning, hint }) => {
+const FieldNote = ({ id, error, warning, hint }) => {
   if (!error && !warning && !hint) return null;
   const color = (error && 'action') || (warning && 'warning') || 'muted';
   return (
-    <View role={error ? 'alert' : undefined} style={styles.note}>
+    <View id={id} role={error ? 'alert' : undefined} style={styles.note}>
       {color !== 'muted' && (
         <Icon name={error ? 'alert-circle' : 'alert'} color={color} size={18} />
       )}

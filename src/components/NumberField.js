@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { parseNumber } from '../../rules/numbers.js';
-import { decimalMark } from '../i18n/format.js';
+import { decimalMark, formatUnit } from '../i18n/format.js';
 import { t } from '../i18n/i18n.js';
 import TextField from './TextField.js';
 
@@ -43,7 +43,7 @@ const NumberField = ({
       keyboardType={signed ? SIGNED_KEYS : 'decimal-pad'}
       autoCorrect={false}
       selectTextOnFocus
-      suffix={unit || undefined}
+      suffix={(typeof unit === 'string' ? formatUnit(unit) : unit) || undefined}
       value={current ? typed : written(value)}
       error={unreadable || error}
       warning={understood || warning}

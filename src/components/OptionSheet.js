@@ -7,6 +7,7 @@ import Button from './Button.js';
 import { isChosen, toggled } from './choices.js';
 import EmptyState from './EmptyState.js';
 import List from './List.js';
+import ListRow from './ListRow.js';
 import OptionRow from './OptionRow.js';
 import SearchBox from './SearchBox.js';
 import Sheet from './Sheet.js';
@@ -15,13 +16,15 @@ const SEARCH_FROM = 13;
 
 /**
  * A sheet of `{ value, label, detail }` options, searchable when long. `create` is an optional button
- * at its foot, and `emptyMessage` says what to do when there are no options.
+ * at its foot, and `emptyMessage` says what to do when there are no options. A `menu` marks nothing as
+ * chosen, and shows each option's `icon`.
  */
 const OptionSheet = ({
   title,
   options,
   value,
   multiple,
+  menu,
   onChange,
   onClose,
   create,
@@ -40,16 +43,19 @@ const OptionSheet = ({
     if (!multiple) onClose();
     onChange(multiple ? toggled(value, option) : option);
   };
-  const row = (option) => (
-    <OptionRow
-      key={long ? undefined : String(option.value)}
-      role={multiple ? 'checkbox' : 'radio'}
-      label={option.label}
-      detail={option.detail}
-      checked={isChosen(value, option.value, multiple)}
-      onPress={() => choose(option.value)}
-    />
-  );
+  const row = ({ value: option, label, detail, icon }) => {
+    const [key, onPress] = [long ? undefined : String(option), () => choose(option)];
+    return menu ? (
+      <ListRow key={key} title={label} {...{ icon, detail, onPress }} />
+    ) : (
+      <OptionRow
+        key={key}
+        role={multiple ? 'checkbox' : 'radio'}
+        checked={isChosen(value, option, multiple)}
+        {...{ label, detail, onPress }}
+      />
+    );
+  };
   const footer = (create || multiple) && (
     <>
       {create && <Button kind='outline' icon='plus' {...create} />}

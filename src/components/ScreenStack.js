@@ -1,4 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
+import { memo } from 'react';
 import { Platform } from 'react-native';
 import FaultBoundary from './FaultBoundary.js';
 import Scene from './Scene.js';
@@ -26,4 +27,4 @@ const ScreenStack = ({ screens }) => (
   </Stack.Navigator>
 );
 
-export default ScreenStack;
+export default memo(ScreenStack);

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useId, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { t } from '../i18n/i18n.js';
 import theme from '../themes/theme.js';
@@ -24,10 +24,13 @@ const TextField = ({
 }) => {
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
+  const noteId = useId();
   return (
-    <FieldFrame {...{ label, required, error, warning, hint, focused }}>
+    <FieldFrame {...{ label, required, error, warning, hint, focused, noteId }}>
       <TextInput
         aria-label={label}
+        aria-required={required}
+        aria-describedby={error || warning || hint ? noteId : undefined}
         aria-invalid={Boolean(error)}
         maxFontSizeMultiplier={2}
         placeholderTextColor={theme.colors.muted}

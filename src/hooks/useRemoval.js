@@ -5,16 +5,16 @@ import { useAction } from './useWorkspace.js';
 
 /**
  * A function that deletes one row of a table and offers Undo. It asks first if given a `question`
- * (`{ title, message }`), and resolves to whether the row was deleted.
+ * (`{ title, message }`), shows `notice`, and resolves to whether the row was deleted.
  */
 const useRemoval = (table) => {
   const remove = useAction(({ write }, id) => write((tx) => tx.remove(table, [id])));
   const restore = useAction(restoreDeletion);
-  return async (id, question) => {
+  return async (id, question, notice = t('work_deleted')) => {
     if (question && !(await confirm({ ...question, action: t('delete') }))) return false;
     const deletionId = await remove.mutateAsync(id).catch(() => null);
     if (deletionId)
-      showNotice(t('work_deleted'), {
+      showNotice(notice, {
         label: t('undo'),
         onPress: () => restore.mutate(deletionId),
       });

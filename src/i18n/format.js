@@ -1,6 +1,6 @@
 import moment from 'moment';
 import { convert, SYSTEM_UNITS } from '../../rules/units.js';
-import { currentLocale } from './i18n.js';
+import { currentLocale, t } from './i18n.js';
 
 const formatters = new Map();
 
@@ -25,9 +25,13 @@ export const formatNumber = (value, decimals = 2) =>
 /** The locale's decimal point or comma. */
 export const decimalMark = () => (formatNumber(1.5).includes(',') ? ',' : '.');
 
+/** A unit as the user reads it: words such as `seeds` are translated, and symbols stay. */
+export const formatUnit = (unit) =>
+  unit?.replace(/[a-z]{4,}/g, (word) => t(`symbol_${word}`, { defaultValue: word })) ?? '';
+
 /** A number with its unit; blank for no number. */
 export const formatQuantity = (value, unit, decimals) =>
-  Number.isFinite(value) ? `${formatNumber(value, decimals)} ${unit ?? ''}`.trim() : '';
+  Number.isFinite(value) ? `${formatNumber(value, decimals)} ${formatUnit(unit)}`.trim() : '';
 
 /** Hectares as ha or ac. A small plot gets more places. */
 export const formatArea = (areaHa, unitSystem) => {

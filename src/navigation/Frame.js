@@ -1,4 +1,5 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useState } from 'react';
 import { Platform } from 'react-native';
 import theme from '../themes/theme.js';
 import ScreenStack from '../components/ScreenStack.js';
@@ -16,11 +17,21 @@ const HISTORY = {
   getStateFromPath: () => undefined,
 };
 
-/** A navigation container around one root stack. */
-const Frame = ({ screens }) => (
-  <NavigationContainer theme={THEME} linking={HISTORY} documentTitle={{ enabled: false }}>
-    <ScreenStack screens={screens} />
-  </NavigationContainer>
-);
+/** A navigation container around one root stack. A new `language` draws every screen afresh, in place. */
+const Frame = ({ screens, language }) => {
+  const [place, setPlace] = useState();
+  return (
+    <NavigationContainer
+      key={language}
+      theme={THEME}
+      linking={HISTORY}
+      documentTitle={{ enabled: false }}
+      initialState={place}
+      onStateChange={setPlace}
+    >
+      <ScreenStack screens={screens} />
+    </NavigationContainer>
+  );
+};
 
 export default Frame;

@@ -4,7 +4,7 @@ import Text from '../components/Text.js';
 import Touchable from '../components/Touchable.js';
 import theme from '../themes/theme.js';
 
-/** The tabs: at the foot of a phone, and a rail at the left of a wide landscape screen. */
+/** The tabs: at the foot of a phone, and a rail at the left of a landscape screen. */
 const TabBar = ({ state, descriptors, navigation, insets }) => {
   const rail = descriptors[state.routes[0].key].options.tabBarPosition === 'left';
   const padding = {
@@ -36,7 +36,7 @@ const TabBar = ({ state, descriptors, navigation, insets }) => {
               variant='tab'
               color={current ? 'text' : 'muted'}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={theme.growth.bar}
             >
               {title}
             </Text>
@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
   rail: { ...edge, borderRightWidth: 1 },
   tab: { alignItems: 'center', gap: 2 },
   barTab: { flex: 1, paddingVertical: 6 },
-  railTab: { minWidth: 84, paddingVertical: theme.space.md },
+  railTab: { flexBasis: 76, flexShrink: 1, minWidth: 84, paddingHorizontal: theme.space.xs },
   pill: { paddingHorizontal: theme.space.lg, paddingVertical: 3, borderRadius: theme.radius },
   current: { backgroundColor: theme.colors.band },
 });

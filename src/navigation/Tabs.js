@@ -1,8 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useWindowDimensions } from 'react-native';
+import useLandscape from '../hooks/useLandscape.js';
 import { t } from '../i18n/i18n.js';
 import TourOffer from '../screens/more/TourOffer.js';
-import theme from '../themes/theme.js';
 import { DETAILS, HOMES } from './routes.js';
 import Scene from '../components/Scene.js';
 import ScreenStack from '../components/ScreenStack.js';
@@ -22,8 +21,7 @@ const renderTabBar = (props) => <TabBar {...props} />;
 
 /** Five tabs, each with a stack of its own. */
 const Tabs = () => {
-  const { width, height } = useWindowDimensions();
-  const tabBarPosition = width >= theme.wideFrom && width > height ? 'left' : 'bottom';
+  const tabBarPosition = useLandscape() ? 'left' : 'bottom';
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false, tabBarPosition }}>
       {Object.entries(ICONS)

@@ -19,7 +19,7 @@ const Downloaded = ({ language }) => {
   const [me, organisation] = [useMe(), useOrganisation()];
   if (downloaded === null) return <FirstDownloadScreen />;
   return downloaded && me && organisation ? (
-    <Frame key={language} screens={SCREENS} />
+    <Frame language={language} screens={SCREENS} />
   ) : (
     <Loading />
   );

@@ -34,6 +34,3 @@ export const moveAsset = (workspace, { id, level, parentId }) =>
     await placeAsset(tx, { id, level, parentId });
     await bringPredecessors(tx, id, parentId);
   });
-
-/** Moves an asset and all below it to the trash. Returns the id of the deletion. */
-export const deleteAsset = (workspace, id) => workspace.write((tx) => tx.remove('assets', [id]));

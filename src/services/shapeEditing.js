@@ -1,11 +1,12 @@
 import { findOverlaps } from '../../rules/edits/combine.js';
+import { likelyType } from '../../rules/edits/details.js';
 import { advance, startHistory } from '../../rules/edits/history.js';
 import { emptyOutline, outlineOf } from '../../rules/edits/outline.js';
 import { stepOf } from '../../rules/edits/steps.js';
 import { boxOf, distanceM, kindOf, measure } from '../../rules/geometry/measure.js';
 import { pathsOf } from '../../rules/geometry/parts.js';
 import { growBox } from '../../rules/geometry/plane.js';
-import { KINDS_OF_TYPE } from '../../rules/geometry/validity.js';
+import { findFault, KINDS_OF_TYPE } from '../../rules/geometry/validity.js';
 import { newId } from '../../rules/ids.js';
 import { assetsInBox, fieldAt, listAssets } from '../models/assets.js';
 import { findRow } from '../models/rows.js';
@@ -70,20 +71,30 @@ const fieldHolding = (db, geometry, overlaps) => {
   return fieldAt(db, points[Math.floor(points.length / 2)].slice(0, 2));
 };
 
+const fieldOverlaps = async (db, geometry, ownIds) => {
+  const near = kindOf(geometry) === 'polygon' ? await assetsInBox(db, boxOf(geometry)) : [];
+  const fields = near.filter(({ id, level }) => level === 'field' && !ownIds.includes(id));
+  return findOverlaps(geometry, fields);
+};
+
+/** The fields that a polygon being drawn overlaps, if it is valid and is, or looks like, a boundary. */
+export const boundaryOverlaps = async (db, { id, geometry, featureType }) => {
+  if ((featureType ?? 'boundary') !== 'boundary' || findFault(geometry)) return [];
+  const overlaps = await fieldOverlaps(db, geometry, [id]);
+  const type = featureType ?? likelyType('polygon', await fieldHolding(db, geometry, overlaps));
+  return type === 'boundary' ? overlaps : [];
+};
+
 /**
  * What lies around a shape that is about to be saved: the fields that it `overlaps`, apart from
  * `ownIds`, and its likely `parents`: the one given, the field that it lies in, the nearest farm.
  */
 export const surveyShape = async ({ db }, { geometry, ownIds, parentId }) => {
-  const box = boxOf(geometry);
-  const fields = (kindOf(geometry) === 'polygon' ? await assetsInBox(db, box) : []).filter(
-    ({ id, level }) => level === 'field' && !ownIds.includes(id),
-  );
-  const overlaps = findOverlaps(geometry, fields);
+  const overlaps = await fieldOverlaps(db, geometry, ownIds);
   const parents = [
     await currentAsset(db, parentId),
     await fieldHolding(db, geometry, overlaps),
-    await farmNear(db, box),
+    await farmNear(db, boxOf(geometry)),
   ];
   return { overlaps, parents: parents.filter(Boolean) };
 };

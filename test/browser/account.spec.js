@@ -1,5 +1,15 @@
 import { createMember, newAccount } from '../support/people.js';
-import { button, expect, input, openMore, openTab, shown, signIn, test } from './harness.js';
+import {
+  button,
+  expect,
+  expectAccessible,
+  input,
+  openMore,
+  openTab,
+  shown,
+  signIn,
+  test,
+} from './harness.js';
 
 const password = (page, label = 'Password') => page.getByLabel(label, { exact: true });
 
@@ -13,13 +23,16 @@ test('acceptance 1: a first organisation opens on the empty map', async ({ page,
   await page.goto(server.url);
   await button(page, 'New here? Create an account').click();
   await typeAccount(page, newAccount('Test admin'));
-  await button(page, 'Create account').click();
+  await expectAccessible(page);
+  await password(page).press('Enter');
   await input(page, 'Organisation name').fill('North Acres');
-  await button(page, 'Create organisation').click();
+  await expectAccessible(page);
+  await input(page, 'Organisation name').press('Enter');
   await expect(shown(page, 'No assets yet. Draw or import a field boundary.')).toBeVisible();
 
   await button(page, 'New here? Take the tour').click();
   await expect(shown(page, 'Map your fields')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Skip the tour').click();
   await expect(page.getByRole('tablist')).toBeVisible();
   await expect(button(page, 'New here? Take the tour')).toBeHidden();
@@ -67,6 +80,7 @@ test('an invited worker joins, and the admin changes their role', async ({
   await signIn(page, admin);
   await openMore(page, 'Members');
   await button(page, 'Invite member').click();
+  await expectAccessible(page);
   await button(page, 'Make invite code').click();
   const code = await page.getByText(/^\w{4}-\w{4}-\w{4}$/).textContent();
 
@@ -127,5 +141,7 @@ test('the password and the language change in Settings', async ({ page, admin })
   await expect(shown(page, 'Password changed.')).toBeVisible();
 
   await page.getByRole('combobox', { name: 'Language' }).selectOption('es');
-  await expect(page.getByRole('tab', { name: 'Registros' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Ajustes' })).toBeVisible();
+  await button(page, 'Atrás').click();
+  await expect(button(page, 'Miembros')).toBeVisible();
 });

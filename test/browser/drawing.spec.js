@@ -15,7 +15,16 @@ import {
   takeTool,
   tapAll,
 } from './editorSteps.js';
-import { button, expect, input, openTab, shown, signIn, test } from './harness.js';
+import {
+  button,
+  expect,
+  expectAccessible,
+  input,
+  openTab,
+  shown,
+  signIn,
+  test,
+} from './harness.js';
 import { dragMap, mapScene, viewMap } from './mapTouch.js';
 
 const expectAt = (position, east, north, metres = 4) =>
@@ -35,8 +44,10 @@ test('acceptance 2: a four-corner boundary saves, with its farm made in place', 
   await button(sheet(page), 'Save').tap();
   await expect(shown(page, 'Fill this in.')).toBeVisible();
   await expect(shown(page, 'Choose the farm, or add one.')).toBeVisible();
+  await expectAccessible(page);
   await press(page, 'Farm or grower');
   await press(page, 'Add farm');
+  await expect(input(sheet(page), 'Name')).toBeFocused();
   await input(sheet(page), 'Name').fill('Home Farm');
   await press(page, 'Add');
   await expect(button(page, 'Farm or grower: Home Farm')).toBeVisible();
@@ -158,9 +169,11 @@ test('corners snap to a neighbour, and an overlap is shown and trimmed', async (
   const [[corner, , , onEdge]] = await sketched(page);
   expect([corner, onEdge[0]]).toEqual([at(200, 0), corner[0]]);
   await dragMap(page, onEdge, at(100, 220));
-  await press(page, 'Save');
   await expect(shown(page, /This overlaps “North” by 1\.\d+ ha/)).toBeVisible();
   expect((await mapScene(page)).shapes.map(({ style }) => style)).toEqual(['overlap']);
+  await press(page, 'Save');
+  await expect(button(page, 'Keep overlap')).toBeVisible();
+  await expectAccessible(page);
   await press(page, 'Trim overlap');
   await saveAs(page, 'East');
   expect((await arrived(device, 'East')).west).toBe(corner[0]);

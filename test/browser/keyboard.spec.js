@@ -1,7 +1,6 @@
-import { NORTH, openFarm } from './editorSteps.js';
+import { arrived, figures, NORTH, openFarm, sketched, startDrawing } from './editorSteps.js';
 import { button, expect, expectAccessible, input, openMore, test } from './harness.js';
-
-test.use({ hasTouch: false });
+import { mapScene } from './mapTouch.js';
 
 const tab = (page, name) => page.getByRole('tab', { name });
 
@@ -61,4 +60,33 @@ test('Enter submits a sheet, and the page names its language', async ({ page, ad
   await expect(page.locator('html')).toHaveAttribute('lang', 'en');
   await page.getByRole('combobox', { name: 'Language' }).selectOption('es');
   await expect(page.locator('html')).toHaveAttribute('lang', 'es');
+});
+
+test('a field is drawn, saved and opened with the keys alone', async ({ page, admin }) => {
+  const device = await openFarm(page, admin);
+  const map = page.locator('iframe').filter({ visible: true }).contentFrame().locator('#map');
+  const keys = async (...names) => {
+    for (const name of names) await page.keyboard.press(name);
+  };
+  await startDrawing(page);
+  const { zoom } = (await mapScene(page)).view;
+  await button(page, 'Back').press('Tab');
+  await expect(map).toBeFocused();
+  await keys('+');
+  expect((await mapScene(page)).view.zoom).toBeCloseTo(zoom + 1);
+  await keys('Enter');
+  for (const arrow of ['ArrowRight', 'ArrowDown', 'ArrowLeft']) await keys(arrow, arrow, 'Enter');
+  await expect.poll(async () => (await sketched(page))[0].length).toBe(4);
+  await expect(figures(page)).toContainText('Edges');
+  await button(page, 'Save').press('Enter');
+  await expect(input(page, 'Name')).toBeFocused();
+  await page.keyboard.type('Square');
+  await keys('Enter');
+  expect((await arrived(device, 'Square')).areaHa).toBeGreaterThan(0);
+
+  await button(page, 'Close').press('Enter');
+  await map.press('Enter');
+  await expect(page.getByRole('heading', { name: 'Square' })).toBeVisible();
+  await keys('Escape');
+  await expect(page.getByRole('heading', { name: 'Square' })).toHaveCount(0);
 });

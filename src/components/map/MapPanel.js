@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import useLandscape from '../../hooks/useLandscape.js';
 import useWide from '../../hooks/useWide.js';
 import theme from '../../themes/theme.js';
 import PanelSheet from './PanelSheet.js';
@@ -10,13 +11,18 @@ import PanelTitle from './PanelTitle.js';
  * `summary` always shows; on a phone `children` show once the sheet is pulled up.
  */
 const MapPanel = ({ map, open = true, summary, children, ...heading }) => {
-  const { width, height } = useWindowDimensions();
-  const beside = useWide() || width > height;
+  const { height } = useWindowDimensions();
+  const [wide, landscape] = [useWide(), useLandscape()];
+  const beside = wide || landscape;
   const [room, setRoom] = useState(height);
+  // A sheet's keys come here too, from outside this view.
+  const closeOnEscape = ({ key, target, currentTarget }) =>
+    key === 'Escape' && currentTarget.contains(target) && heading.onClose?.();
   return (
     <View
       testID='map-panel'
       style={[styles.layout, beside && styles.row]}
+      onKeyUp={closeOnEscape}
       onLayout={({ nativeEvent: { layout } }) => layout.height && setRoom(layout.height)}
     >
       {map}
@@ -46,7 +52,7 @@ const styles = StyleSheet.create({
   side: {
     flexGrow: 0,
     flexShrink: 0,
-    width: theme.panelWidth,
+    width: theme.withText(theme.panelWidth),
     maxWidth: '50%',
     borderLeftWidth: 1,
     borderColor: theme.colors.divider,

@@ -33,7 +33,12 @@ const CreateOrganisationScreen = ({ navigation }) => {
       }
     >
       <Text color='muted'>{t('new_organisation_lead')}</Text>
-      <Bound control={control} name='name' label={t('organisation_name')} />
+      <Bound
+        control={control}
+        name='name'
+        label={t('organisation_name')}
+        onSubmitEditing={submit}
+      />
       <Bound as={UnitSystemChips} control={control} name='unitSystem' />
       <ProblemBanner error={create.error} />
     </Page>

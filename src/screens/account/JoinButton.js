@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { joinInput } from '../../../rules/accounts.js';
 import { joinOrganisation } from '../../api/accounts.js';
-import Bound from '../../components/Bound.js';
 import Button from '../../components/Button.js';
 import ProblemBanner from '../../components/ProblemBanner.js';
 import Sheet from '../../components/Sheet.js';
 import { useGainOrganisation } from '../../hooks/useAccount.js';
 import { t } from '../../i18n/i18n.js';
+import InviteCodeField from './InviteCodeField.js';
 
 /** Lets a signed-in user join another organisation by invite code. */
 const JoinButton = () => {
@@ -28,14 +28,7 @@ const JoinButton = () => {
           onClose={() => setOpen(false)}
           footer={<Button label={t('use_invite_action')} busy={join.isPending} onPress={submit} />}
         >
-          <Bound
-            control={control}
-            name='code'
-            label={t('invite_code')}
-            autoCapitalize='characters'
-            autoCorrect={false}
-            onSubmitEditing={submit}
-          />
+          <InviteCodeField autoFocus control={control} onSubmitEditing={submit} />
           <ProblemBanner error={join.error} />
         </Sheet>
       )}

@@ -22,6 +22,7 @@ import { CAN_CHOOSE_SERVER } from '../../platform/server.js';
 import { signedIn } from '../../redux/account.js';
 import { enter } from '../../services/account.js';
 import theme from '../../themes/theme.js';
+import InviteCodeField from './InviteCodeField.js';
 import Landscape from './Landscape.js';
 
 const way = (input, words) => ({ schema: input.extend({ serverUrl: serverAddress }), words });
@@ -32,6 +33,8 @@ const WAYS = {
   acceptInvite: way(acceptInviteInput, 'use_invite'),
 };
 
+// From the top of the page down.
+const FIELDS = ['serverUrl', 'code', 'displayName', 'email', 'password'];
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
 
 const SignInScreen = () => {
@@ -39,7 +42,8 @@ const SignInScreen = () => {
   const { top } = useSafeAreaInsets();
   const { serverUrl, lastEmail, expired } = useSelector(({ account }) => account);
   const [mode, setMode] = useState('signIn');
-  const { control, handleSubmit, clearErrors } = useForm({
+  const { control, handleSubmit, clearErrors, setFocus } = useForm({
+    shouldFocusError: false,
     resolver: zodResolver(WAYS[mode].schema),
     defaultValues: { serverUrl, email: lastEmail, password: '', displayName: '', code: '' },
   });
@@ -48,7 +52,16 @@ const SignInScreen = () => {
     mutationFn: (input) => enter(mode, input),
     onSuccess: (account) => dispatch(signedIn(account)),
   });
-  const submit = handleSubmit((input) => entry.mutate(input));
+  const submit = handleSubmit(
+    (input) => entry.mutate(input),
+    (errors) => setFocus(FIELDS.find((name) => errors[name])),
+  );
+  const leadingTo = (next) => ({
+    control,
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => setFocus(next),
+  });
   const returning = mode === 'signIn';
   const switchTo = (next) => {
     setMode(next);
@@ -68,7 +81,7 @@ const SignInScreen = () => {
     <Screen>
       <ScrollView keyboardShouldPersistTaps='handled'>
         <View style={[styles.sky, { paddingTop: top }]}>
-          <Landscape height={returning ? 160 : 120} />
+          <Landscape />
         </View>
         <View style={styles.form}>
           <View style={styles.heading}>
@@ -90,25 +103,17 @@ const SignInScreen = () => {
               {...VERBATIM}
             />
           )}
-          {mode === 'acceptInvite' && (
-            <Bound
-              control={control}
-              name='code'
-              label={t('invite_code')}
-              autoCapitalize='characters'
-              autoCorrect={false}
-            />
-          )}
+          {mode === 'acceptInvite' && <InviteCodeField {...leadingTo('displayName')} />}
           {!returning && (
             <Bound
-              control={control}
+              {...leadingTo('email')}
               name='displayName'
               label={t('your_name')}
               autoComplete='name'
             />
           )}
           <Bound
-            control={control}
+            {...leadingTo('password')}
             name='email'
             label={t('email')}
             inputMode='email'

@@ -1,13 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { countPoints, emptyOutline } from '../../../rules/edits/outline.js';
 import { activeOutline, originOf, stepOf } from '../../../rules/edits/steps.js';
 import Banner from '../../components/Banner.js';
 import Chips from '../../components/Chips.js';
+import OverMap from '../../components/map/OverMap.js';
+import { useUnitSystem } from '../../hooks/useMembers.js';
 import { t } from '../../i18n/i18n.js';
 import theme from '../../themes/theme.js';
 import OverlapCard from './OverlapCard.js';
 import WalkStatus from './WalkStatus.js';
-import { describeRefusal } from './wording.js';
+import { describeOverlaps, describeRefusal } from './wording.js';
 
 const KINDS = ['polygon', 'line', 'point'];
 
@@ -26,7 +28,7 @@ const hintOf = ({ step, shapeChanged }, farOut) => {
   );
 };
 
-const bannerOf = (editor, fault, farOut) => {
+const bannerOf = (editor, warning, farOut) => {
   if (editor.refusal) {
     const reason = describeRefusal(editor.refusal);
     return {
@@ -34,15 +36,19 @@ const bannerOf = (editor, fault, farOut) => {
       message: editor.refusal.onSave ? t('editor_not_saved', { reason }) : reason,
     };
   }
-  if (fault) return { tone: 'warning', message: t(`shape_fault_${fault.kind}`) };
+  if (warning) return { tone: 'warning', message: warning };
   const hint = !editor.walk && hintOf(editor, farOut);
   return hint && { message: t(hint) };
 };
 
 /** What to do next, or what is wrong, over the top of the map. */
-const Guidance = ({ editor, fault, saving, farOut }) => {
+const Guidance = ({ editor, fault, overlaps, saving, farOut }) => {
   const { asset, step, walk, edit } = editor;
-  const banner = (editor.refusal || !saving.overlaps) && bannerOf(editor, fault, farOut);
+  const unitSystem = useUnitSystem();
+  const warning = fault
+    ? t(`shape_fault_${fault.kind}`)
+    : overlaps && describeOverlaps(overlaps, unitSystem);
+  const banner = (editor.refusal || !saving.overlaps) && bannerOf(editor, warning, farOut);
   // A feature that was added in the tree has no kind of shape yet.
   const choosesKind =
     asset?.level === 'feature' &&
@@ -50,7 +56,7 @@ const Guidance = ({ editor, fault, saving, farOut }) => {
     step.tool === 'draw' &&
     !countPoints(step.shape);
   return (
-    <View style={styles.top}>
+    <OverMap>
       {walk && <WalkStatus walk={walk} />}
       {saving.overlaps && <OverlapCard saving={saving} />}
       {banner && <Banner {...banner} style={styles.banner} />}
@@ -63,20 +69,11 @@ const Guidance = ({ editor, fault, saving, farOut }) => {
           onChange={(kind) => edit(() => stepOf(emptyOutline(kind)))}
         />
       )}
-    </View>
+    </OverMap>
   );
 };
 
 const styles = StyleSheet.create({
-  top: {
-    position: 'absolute',
-    top: theme.space.sm,
-    left: theme.space.sm,
-    right: theme.space.sm,
-    maxWidth: 480,
-    gap: theme.space.sm,
-    pointerEvents: 'box-none',
-  },
   banner: { ...theme.shadow, pointerEvents: 'none' },
 });
 

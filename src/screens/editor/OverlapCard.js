@@ -3,18 +3,13 @@ import Banner from '../../components/Banner.js';
 import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
 import { useUnitSystem } from '../../hooks/useMembers.js';
-import { formatArea } from '../../i18n/format.js';
 import { t } from '../../i18n/i18n.js';
 import theme from '../../themes/theme.js';
+import { describeOverlaps } from './wording.js';
 
 /** Names the fields that a boundary overlaps, with one tap to trim that ground away. */
 const OverlapCard = ({ saving: { overlaps, trim, keepOverlap } }) => {
-  const areaHa = overlaps.reduce((sum, overlap) => sum + overlap.areaHa, 0);
-  const message = t('editor_overlaps', {
-    count: overlaps.length,
-    name: overlaps[0].asset.name,
-    area: formatArea(areaHa, useUnitSystem()),
-  });
+  const message = describeOverlaps(overlaps, useUnitSystem());
   return (
     <View style={styles.card}>
       <Banner tone='warning' message={message} />

@@ -31,6 +31,7 @@ import { placeAtFix, toolActions } from './toolActions.js';
 import Toolbar from './Toolbar.js';
 import useEditor from './useEditor.js';
 import useNeighbours from './useNeighbours.js';
+import useOverlaps from './useOverlaps.js';
 import useSaving from './useSaving.js';
 import useWalk, { discardWalk } from './useWalk.js';
 import Workbench from './Workbench.js';
@@ -57,6 +58,7 @@ const ShapeEditor = ({ start }) => {
   const [typed, setTyped] = useState('');
   const editor = useEditor(start);
   const neighbours = useNeighbours(editor);
+  const overlaps = useOverlaps(editor, neighbours.farOut);
   const { step, walk, edit, undo, redo } = editor;
   const inTool = Boolean(walk) || step.tool !== 'draw';
   const closeSheet = () => openSheet(null);
@@ -70,10 +72,13 @@ const ShapeEditor = ({ start }) => {
     if (staysOpen) return;
     editor.close();
     leaving.current = true;
-    showOnMap(
-      navigation,
-      saved.length > 1 ? { bbox: boxAroundShapes(saved) } : { assetId: first.id },
-    );
+    // The import's report may list more shapes to mend.
+    if (editor.details.imported) navigation.goBack();
+    else
+      showOnMap(
+        navigation,
+        saved.length > 1 ? { bbox: boxAroundShapes(saved) } : { assetId: first.id },
+      );
   });
 
   const cancelTool = () => (walk ? discardWalk(editor) : edit(({ shape }) => stepOf(shape)));
@@ -116,6 +121,7 @@ const ShapeEditor = ({ start }) => {
     <Screen header={<Header title={titleOf(editor)} right={controls} />}>
       <Workbench
         {...{ editor, fit, neighbours, saving }}
+        overlaps={saving.overlaps ?? overlaps}
         mapRef={setMap}
         toolbar={
           <Toolbar {...toolActions({ editor, map, neighbours, unitSystem, locate, openSheet })} />

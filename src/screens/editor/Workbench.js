@@ -1,5 +1,7 @@
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import MapView from '../../components/map/MapView.js';
+import { TextGrowth } from '../../components/Text.js';
+import useLandscape from '../../hooks/useLandscape.js';
 import theme from '../../themes/theme.js';
 import Guidance from './Guidance.js';
 import Readout from './Readout.js';
@@ -10,11 +12,10 @@ import useScene from './useScene.js';
  * The map with its panel: at the foot, or at the side in landscape. The panel keeps its height, so
  * that the map never shifts under a finger. A drag redraws only this part of the screen.
  */
-const Workbench = ({ editor, mapRef, fit, neighbours, saving, mainButton, toolbar }) => {
-  const { width, height } = useWindowDimensions();
+const Workbench = ({ editor, mapRef, fit, neighbours, overlaps, saving, mainButton, toolbar }) => {
   const { drag, onTap, onDrag } = useGestures(editor, neighbours.snap);
-  const { live, pieces, fault, scene } = useScene(editor, drag, saving.overlaps);
-  const beside = width > height;
+  const { live, pieces, fault, scene } = useScene(editor, drag, drag ? undefined : overlaps);
+  const beside = useLandscape();
   return (
     <View style={[styles.bench, beside && styles.row]}>
       <MapView
@@ -23,13 +24,15 @@ const Workbench = ({ editor, mapRef, fit, neighbours, saving, mainButton, toolba
         crosshair={scene.sketch.handles}
         onViewChange={neighbours.onViewChange}
       >
-        <Guidance {...{ editor, fault, saving }} farOut={neighbours.farOut} />
+        <Guidance {...{ editor, fault, overlaps, saving }} farOut={neighbours.farOut} />
       </MapView>
       <ScrollView style={beside ? styles.side : styles.foot}>
-        <View style={styles.summary}>
-          <Readout step={live} pieces={pieces} fault={fault} />
-          {mainButton}
-        </View>
+        <TextGrowth value={theme.growth.bar}>
+          <View style={styles.summary}>
+            <Readout step={live} pieces={pieces} fault={fault} />
+            {mainButton}
+          </View>
+        </TextGrowth>
         {toolbar}
       </ScrollView>
     </View>

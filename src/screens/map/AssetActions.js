@@ -10,7 +10,7 @@ import theme from '../../themes/theme.js';
 import AssetMenu from './AssetMenu.js';
 
 /** An asset's main button, with its shape editor and its menu beside it. */
-const AssetActions = ({ asset, onMap }) => {
+const AssetActions = ({ asset, onMap, onDeleted }) => {
   const { navigate } = useNavigation();
   const [menuOpen, setMenuOpen] = useState(false);
   const canEditShape = isManager(useMe()) && Boolean(asset.geometry);
@@ -35,7 +35,9 @@ const AssetActions = ({ asset, onMap }) => {
         style={styles.square}
         onPress={() => setMenuOpen(true)}
       />
-      {menuOpen && <AssetMenu asset={asset} onMap={onMap} onClose={() => setMenuOpen(false)} />}
+      {menuOpen && (
+        <AssetMenu {...{ asset, onMap, onDeleted }} onClose={() => setMenuOpen(false)} />
+      )}
     </View>
   );
 };

@@ -29,7 +29,7 @@ const AssetDetailScreen = ({ navigation, route }) => {
     <Page
       title={asset.name}
       action={current && onMap}
-      footer={current && <AssetActions asset={asset} />}
+      footer={current && <AssetActions asset={asset} onDeleted={() => navigation.goBack()} />}
     >
       <ReentryBanner assetId={assetId} />
       <AssetLinks title={t('asset_replaced')} assets={successors} />

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Detail from '../../components/Detail.js';
-import Section from '../../components/Section.js';
+import FoldingSection from '../../components/FoldingSection.js';
 import SyncBadge from '../../components/SyncBadge.js';
 import { useAssetsBelow, useParentChain } from '../../hooks/useAssets.js';
 import { useUnsynced } from '../../hooks/useSync.js';
@@ -41,11 +41,11 @@ const AssetFacts = ({ asset }) => {
       <AssetLinks title={t('asset_parents')} assets={parents} />
       <EarlierShapes asset={asset} />
       {properties.length > 0 && (
-        <Section title={t('asset_properties')}>
+        <FoldingSection title={t('asset_properties')}>
           {properties.map(([name, value]) => (
             <Detail key={name} label={name} value={asText(value)} />
           ))}
-        </Section>
+        </FoldingSection>
       )}
     </View>
   );

@@ -17,7 +17,7 @@ const AssetFigures = ({ asset: { level, featureType, geometry, areaHa, lengthM }
   const [lon, lat] = geometry?.type === 'Point' ? geometry.coordinates : [];
   const figures = {
     asset_level: t(`level_${level}`),
-    asset_type: featureType && featureType !== level && t(`type_${featureType}`),
+    asset_type: level === 'feature' && featureType && t(`type_${featureType}`),
     asset_area: formatArea(areaHa, unitSystem),
     asset_perimeter: formatLength(perimeter, unitSystem),
     asset_length: formatLength(lengthM, unitSystem),

@@ -13,11 +13,14 @@ import MoveAssetSheet from './MoveAssetSheet.js';
 import { useDeleteAsset } from './useDeleteAsset.js';
 
 /** All that the user's role may do with an asset. `onMap` leaves out the way to the map. */
-const AssetMenu = ({ asset, onMap, onAdded, onClose }) => {
+const AssetMenu = ({ asset, onMap, onAdded, onDeleted, onClose }) => {
   const navigation = useNavigation();
   const manager = isManager(useMe());
   const [step, setStep] = useState(null);
-  const remove = useDeleteAsset({ onSettled: onClose });
+  const remove = useDeleteAsset({
+    onSuccess: (deleted) => deleted && onDeleted?.(),
+    onSettled: onClose,
+  });
 
   if (step === 'add') return <AddAssetSheet parent={asset} onAdded={onAdded} onClose={onClose} />;
   if (step === 'rename') return <AssetNameSheet asset={asset} onClose={onClose} />;

@@ -87,7 +87,12 @@ const AssetTreeScreen = ({ navigation }) => {
 };
 
 const styles = StyleSheet.create({
-  totals: { gap: 2, margin: theme.space.md, marginBottom: 0, paddingVertical: theme.space.md },
+  totals: {
+    gap: 2,
+    margin: theme.space.md,
+    marginBottom: theme.space.xs,
+    paddingVertical: theme.space.md,
+  },
 });
 
 export default AssetTreeScreen;

@@ -11,7 +11,12 @@ const Legend = ({ entries }) => (
     {entries.slice(0, MOST).map(({ label, color, kind = 'polygon' }) => (
       <View key={label} style={styles.entry}>
         <View style={[styles[kind], { borderColor: color, backgroundColor: `${color}55` }]} />
-        <Text variant='tab' numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.label}>
+        <Text
+          variant='tab'
+          numberOfLines={1}
+          maxFontSizeMultiplier={theme.growth.bar}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>

@@ -4,6 +4,7 @@ import { LEVELS } from '../../../rules/tables/assets.js';
 import { AssetOptions } from '../../components/AssetPicker.js';
 import Header from '../../components/Header.js';
 import IconButton from '../../components/IconButton.js';
+import useLandscape from '../../hooks/useLandscape.js';
 import { useOrganisation } from '../../hooks/useMembers.js';
 import useWide from '../../hooks/useWide.js';
 import { t } from '../../i18n/i18n.js';
@@ -13,7 +14,7 @@ import MapToolbar from './MapToolbar.js';
 /** The Map's band: the tools, and a search that gives `onFind` an asset's id. */
 const MapHeader = ({ onFind, ...tools }) => {
   const [finding, setFinding] = useState(false);
-  const wide = useWide();
+  const wide = [useWide(), useLandscape()].some(Boolean);
   const toolbar = <MapToolbar {...tools} style={wide ? styles.beside : styles.below} />;
   return (
     <Header
@@ -29,6 +30,7 @@ const MapHeader = ({ onFind, ...tools }) => {
       {!wide && toolbar}
       {finding && (
         <AssetOptions
+          menu
           title={t('map_find')}
           levels={LEVELS}
           onChange={onFind}
@@ -41,7 +43,7 @@ const MapHeader = ({ onFind, ...tools }) => {
 
 const styles = StyleSheet.create({
   below: { marginHorizontal: theme.space.sm, marginBottom: theme.space.sm },
-  beside: { width: 420, margin: theme.space.sm },
+  beside: { margin: theme.space.xs },
 });
 
 export default MapHeader;

@@ -1,11 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { isManager } from '../../../rules/roles.js';
 import Banner from '../../components/Banner.js';
 import Button from '../../components/Button.js';
+import OverMap from '../../components/map/OverMap.js';
 import useLocate from '../../components/map/useLocate.js';
 import Text from '../../components/Text.js';
 import { useAssetsById } from '../../hooks/useAssets.js';
 import { useMapIndex } from '../../hooks/useMapData.js';
+import { useMe } from '../../hooks/useMembers.js';
 import { useReentry } from '../../hooks/useSeasons.js';
 import { t } from '../../i18n/i18n.js';
 import { selectOnline } from '../../redux/connection.js';
@@ -16,6 +19,7 @@ import { boxOfAssets } from './useMapChoice.js';
 /** What the user should know at a glance, across the top of the map. `brief` leaves room for a panel. */
 const MapNotices = ({ map, brief }) => {
   const online = useSelector(selectOnline);
+  const manager = isManager(useMe());
   const index = useMapIndex();
   const locate = useLocate((position) => map.current?.centreOn(position));
   const closed = (useAssetsById([...(useReentry()?.keys() ?? [])]) ?? []).filter(
@@ -23,7 +27,7 @@ const MapNotices = ({ map, brief }) => {
   );
   const closedBox = boxOfAssets(closed);
   return (
-    <View style={styles.notices}>
+    <OverMap>
       {!online && (
         <Banner icon='cloud-off-outline' message={t('map_offline')} style={theme.shadow} />
       )}
@@ -38,7 +42,7 @@ const MapNotices = ({ map, brief }) => {
       {!brief && <ResumeShapeBanner style={theme.shadow} />}
       {index?.bbox === null && (
         <View style={styles.card}>
-          <Text>{t('map_empty')}</Text>
+          <Text>{t(manager ? 'map_empty' : 'asset_tree_empty_worker')}</Text>
           <Button
             kind='quiet'
             icon='crosshairs-gps'
@@ -48,20 +52,11 @@ const MapNotices = ({ map, brief }) => {
           />
         </View>
       )}
-    </View>
+    </OverMap>
   );
 };
 
 const styles = StyleSheet.create({
-  notices: {
-    position: 'absolute',
-    top: theme.space.sm,
-    left: theme.space.sm,
-    right: theme.space.sm,
-    maxWidth: 420,
-    gap: theme.space.sm,
-    pointerEvents: 'box-none',
-  },
   card: {
     ...theme.shadow,
     gap: theme.space.sm,

@@ -6,6 +6,7 @@ import { dotted, iconOf, kindLabel, sizeLabel } from '../../components/assetLook
 import MapPanel from '../../components/map/MapPanel.js';
 import MapView from '../../components/map/MapView.js';
 import Screen from '../../components/Screen.js';
+import { TextGrowth } from '../../components/Text.js';
 import { usePins } from '../../hooks/useMapData.js';
 import { useUnitSystem } from '../../hooks/useMembers.js';
 import { t } from '../../i18n/i18n.js';
@@ -61,10 +62,12 @@ const MapScreen = ({ route }) => {
       onViewChange={onViewChange}
     >
       <MapNotices map={map} brief={panelOpen} />
-      <View style={styles.corner}>
-        {!panelOpen && <RepeatLastButton style={theme.shadow} />}
-        {!panelOpen && legend.length > 0 && <Legend entries={legend} />}
-      </View>
+      <TextGrowth value={theme.growth.overMap}>
+        <View style={styles.corner}>
+          {!panelOpen && <RepeatLastButton style={theme.shadow} />}
+          {!panelOpen && legend.length > 0 && <Legend entries={legend} />}
+        </View>
+      </TextGrowth>
     </MapView>
   );
 

@@ -1,24 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { isManager } from '../../../rules/roles.js';
-import Icon from '../../components/Icon.js';
-import Text from '../../components/Text.js';
-import Touchable from '../../components/Touchable.js';
+import ToolButton from '../../components/map/ToolButton.js';
 import { useMe } from '../../hooks/useMembers.js';
 import { t } from '../../i18n/i18n.js';
 import theme from '../../themes/theme.js';
 
-const Tool = ({ name, icon, active, onPress }) => (
-  <Touchable
+const Tool = ({ name, ...props }) => (
+  <ToolButton
+    title={t(`map_tool_${name}`)}
     aria-label={t(`map_tool_${name}_name`)}
-    style={[styles.tool, active && styles.active]}
-    onPress={onPress}
-  >
-    <Icon name={icon} color={active ? 'page' : 'text'} />
-    <Text variant='tab' color={active ? 'page' : 'text'} maxFontSizeMultiplier={1.4}>
-      {t(`map_tool_${name}`)}
-    </Text>
-  </Touchable>
+    style={styles.tool}
+    {...props}
+  />
 );
 
 /** The Map's tools. Drawing and importing are for managers. */
@@ -39,6 +33,7 @@ const MapToolbar = ({ selecting, onSelect, onLayers, style }) => {
         name='select'
         icon='checkbox-multiple-marked-outline'
         active={selecting}
+        aria-pressed={selecting}
         onPress={onSelect}
       />
       <Tool name='layers' icon='layers-outline' onPress={onLayers} />
@@ -53,8 +48,7 @@ const styles = StyleSheet.create({
     borderRadius: theme.radius,
     backgroundColor: theme.colors.page,
   },
-  tool: { flexGrow: 1, alignItems: 'center', padding: theme.space.xs, borderRadius: theme.radius },
-  active: { backgroundColor: theme.colors.text },
+  tool: { flexGrow: 1, minWidth: 54, paddingHorizontal: 2 },
 });
 
 export default MapToolbar;

@@ -2,9 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { dotted, iconOf, kindLabel, sizeLabel } from '../../components/assetLook.js';
 import Icon from '../../components/Icon.js';
 import IconButton from '../../components/IconButton.js';
+import ListRow from '../../components/ListRow.js';
 import SyncBadge from '../../components/SyncBadge.js';
-import Text from '../../components/Text.js';
-import Touchable from '../../components/Touchable.js';
 import { formatArea } from '../../i18n/format.js';
 import { t } from '../../i18n/i18n.js';
 import mapColors from '../../themes/mapColors.js';
@@ -12,60 +11,48 @@ import theme from '../../themes/theme.js';
 
 const INDENT = 14;
 
+const Branch = ({ row: { node, depth, open }, onToggle }) => (
+  <View style={[styles.branch, { marginLeft: depth * INDENT }]}>
+    {node.children.length > 0 ? (
+      <IconButton
+        icon={open ? 'chevron-down' : 'chevron-right'}
+        label={t(open ? 'asset_collapse' : 'asset_expand', { name: node.name })}
+        aria-expanded={open}
+        onPress={onToggle}
+      />
+    ) : (
+      <Icon name={iconOf(node)} color={mapColors.types[node.featureType] ?? 'muted'} />
+    )}
+  </View>
+);
+
 /** One row of the asset tree. A farm, grower or region shows the total of its fields. */
-const TreeRow = ({
-  row: { node, depth, open },
-  unitSystem,
-  syncState,
-  onToggle,
-  onOpen,
-  onMenu,
-}) => {
-  const { name, level, featureType, children, fieldCount, fieldHa } = node;
-  const holdsFields = level !== 'field' && fieldCount > 0;
+const TreeRow = ({ row, unitSystem, syncState, onToggle, onOpen, onMenu }) => {
+  const { node } = row;
+  const { name, level, fieldCount, fieldHa } = node;
+  const fields = level !== 'field' && fieldCount > 0 && t('count_field', { count: fieldCount });
   const size = fieldHa ? formatArea(fieldHa, unitSystem) : sizeLabel(node, unitSystem);
   return (
-    <View style={[styles.row, { paddingLeft: depth * INDENT }]}>
-      {children.length > 0 ? (
+    <ListRow
+      flush
+      title={name}
+      detail={dotted(kindLabel(node), fields, size)}
+      leading={<Branch row={row} onToggle={onToggle} />}
+      trailing={
         <IconButton
-          icon={open ? 'chevron-down' : 'chevron-right'}
-          label={t(open ? 'asset_collapse' : 'asset_expand', { name })}
-          aria-expanded={open}
-          onPress={onToggle}
+          icon='dots-vertical'
+          color='muted'
+          label={t('asset_actions', { name })}
+          onPress={onMenu}
         />
-      ) : (
-        <View style={styles.leaf}>
-          <Icon name={iconOf(node)} color={mapColors.types[featureType] ?? 'muted'} />
-        </View>
-      )}
-      <Touchable style={styles.words} onPress={onOpen}>
-        <Text variant='strong' numberOfLines={2}>
-          {name}
-        </Text>
-        <Text variant='small' color='muted'>
-          {dotted(kindLabel(node), holdsFields && t('count_field', { count: fieldCount }), size)}
-        </Text>
-        <SyncBadge state={syncState} />
-      </Touchable>
-      <IconButton
-        icon='dots-vertical'
-        color='muted'
-        label={t('asset_actions', { name })}
-        onPress={onMenu}
-      />
-    </View>
+      }
+      onPress={onOpen}
+    >
+      <SyncBadge state={syncState} />
+    </ListRow>
   );
 };
 
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderBottomWidth: 1,
-    borderColor: theme.colors.divider,
-  },
-  leaf: { width: theme.touch, alignItems: 'center' },
-  words: { flex: 1, gap: 2, paddingVertical: theme.space.sm },
-});
+const styles = StyleSheet.create({ branch: { width: theme.touch, alignItems: 'center' } });
 
 export default TreeRow;

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Platform, Share, StyleSheet } from 'react-native';
 import { createInvite } from '../../api/accounts.js';
@@ -11,6 +12,7 @@ import { useApi } from '../../hooks/useApi.js';
 import { useInviteAction } from '../../hooks/useInvites.js';
 import { formatDate } from '../../i18n/format.js';
 import { t } from '../../i18n/i18n.js';
+import theme from '../../themes/theme.js';
 import RoleOptions from './RoleOptions.js';
 
 /** Makes an invite code and shows it, for the one time that it can be shown. */
@@ -23,6 +25,7 @@ const InviteSheet = ({ onClose }) => {
     isPending,
     error,
   } = useInviteAction(createInvite, { meta: { shownInPlace: true } });
+  const copy = useMutation({ mutationFn: (text) => navigator.clipboard.writeText(text) });
 
   if (!invite) {
     return (
@@ -36,8 +39,7 @@ const InviteSheet = ({ onClose }) => {
       </Sheet>
     );
   }
-  const send = () =>
-    Share.share({ message: t('invite_message', { code: invite.code, server: baseUrl }) });
+  const message = t('invite_message', { code: invite.code, server: baseUrl });
   return (
     <Sheet
       title={t('invite_code')}
@@ -45,14 +47,31 @@ const InviteSheet = ({ onClose }) => {
       footer={<Button label={t('done')} onPress={onClose} />}
     >
       <Card>
-        <Text selectable variant='figure' style={styles.code}>
+        <Text
+          selectable
+          maxFontSizeMultiplier={theme.growth.tools}
+          variant='figure'
+          style={styles.code}
+        >
           {invite.code}
         </Text>
       </Card>
       <Detail label={t('server_address')} value={baseUrl} />
       <Text color='muted'>{t('invite_shown_once', { date: formatDate(invite.expiresAt) })}</Text>
-      {Platform.OS !== 'web' && (
-        <Button kind='outline' icon='share-variant' label={t('invite_send')} onPress={send} />
+      {Platform.OS === 'web' ? (
+        <Button
+          kind='outline'
+          icon={copy.isSuccess ? 'check' : 'content-copy'}
+          label={t(copy.isSuccess ? 'invite_copied' : 'invite_copy')}
+          onPress={() => copy.mutate(message)}
+        />
+      ) : (
+        <Button
+          kind='outline'
+          icon='share-variant'
+          label={t('invite_send')}
+          onPress={() => Share.share({ message })}
+        />
       )}
     </Sheet>
   );

@@ -9,7 +9,7 @@ import Page from '../../components/Page.js';
 import ProblemBanner from '../../components/ProblemBanner.js';
 import { useInviteAction, useInvites } from '../../hooks/useInvites.js';
 import { useMembers } from '../../hooks/useMembers.js';
-import { formatDateTime } from '../../i18n/format.js';
+import { formatDate } from '../../i18n/format.js';
 import { t } from '../../i18n/i18n.js';
 import InviteSheet from './InviteSheet.js';
 import MemberSheet from './MemberSheet.js';
@@ -45,7 +45,7 @@ const MembersScreen = () => {
           key={id}
           icon='ticket-outline'
           title={t(`role_${role}`)}
-          detail={t('invite_expires', { date: formatDateTime(expiresAt) })}
+          detail={t('invite_expires', { date: formatDate(expiresAt) })}
           trailing={
             <Button kind='text' label={t('invite_withdraw')} onPress={() => revoke.mutate(id)} />
           }

@@ -27,18 +27,18 @@ const OrganisationSettingsScreen = () => {
       leave();
     },
   });
+  const submit = handleSubmit((input) => save.mutate(input));
   return (
     <Page
       title={t('organisation')}
-      footer={
-        <Button
-          label={t('save')}
-          busy={save.isPending}
-          onPress={handleSubmit((input) => save.mutate(input))}
-        />
-      }
+      footer={<Button label={t('save')} busy={save.isPending} onPress={submit} />}
     >
-      <Bound control={control} name='name' label={t('organisation_name')} />
+      <Bound
+        control={control}
+        name='name'
+        label={t('organisation_name')}
+        onSubmitEditing={submit}
+      />
       <Bound as={UnitSystemChips} control={control} name='unitSystem' />
     </Page>
   );

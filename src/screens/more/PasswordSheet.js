@@ -35,6 +35,7 @@ const PasswordSheet = ({ onClose }) => {
     >
       <Bound
         secret
+        autoFocus
         control={control}
         name='password'
         label={t('current_password')}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { isAdmin, isManager } from '../../../rules/roles.js';
+import { dotted } from '../../components/assetLook.js';
 import Button from '../../components/Button.js';
 import Dropdown from '../../components/Dropdown.js';
 import ListRow from '../../components/ListRow.js';
@@ -85,8 +86,7 @@ const SettingsScreen = ({ navigation }) => {
             flush
             initials={me.displayName}
             title={me.displayName}
-            detail={user.email}
-            note={t(`role_${me.role}`)}
+            detail={dotted(t(`role_${me.role}`), user.email)}
           />
           <ListRow
             flush

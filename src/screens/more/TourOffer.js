@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import Button from '../../components/Button.js';
 import IconButton from '../../components/IconButton.js';
+import { TextGrowth } from '../../components/Text.js';
 import { t } from '../../i18n/i18n.js';
 import { settingsChanged } from '../../redux/settings.js';
 import theme from '../../themes/theme.js';
@@ -20,13 +21,15 @@ const TourOffer = () => {
   };
   return (
     <View style={styles.strip}>
-      <Button
-        kind='quiet'
-        icon='help-circle-outline'
-        label={t('tour_offer')}
-        onPress={start}
-        style={styles.offer}
-      />
+      <TextGrowth value={theme.growth.tools}>
+        <Button
+          kind='quiet'
+          icon='help-circle-outline'
+          label={t('tour_offer')}
+          onPress={start}
+          style={styles.offer}
+        />
+      </TextGrowth>
       <IconButton icon='close' label={t('tour_skip')} onPress={dismiss} />
     </View>
   );

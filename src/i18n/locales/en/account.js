@@ -78,6 +78,8 @@ export default {
   make_invite: 'Make invite code',
   invite_shown_once:
     'Pass this code on now: it cannot be shown again. It works once, until %{date}.',
+  invite_copy: 'Copy invitation',
+  invite_copied: 'Copied',
   invite_send: 'Send',
   invite_message:
     'Join us in Farm Data. Choose “I have an invite code”. Server: %{server} Code: %{code}',

@@ -23,6 +23,7 @@ export default {
   asset_and_more: '%{names} and %{count} more',
   asset_level: 'Level',
   asset_none: 'There is nothing to choose from yet.',
+  asset_none_add: 'There is none yet. Add the first one by its name.',
   asset_rename: 'Rename',
   asset_actions: 'Actions for %{name}',
   asset_add_child: 'Add child',

@@ -1,4 +1,14 @@
 export default {
+  symbol_seeds: 'seeds',
+  symbol_plants: 'plants',
+  symbol_bins: 'bins',
+  symbol_boxes: 'boxes',
+  symbol_bales: 'bales',
+  symbol_count: 'count',
+  symbol_weeks: 'weeks',
+  symbol_months: 'months',
+  symbol_years: 'years',
+
   unit_mm: { one: 'millimetre', other: 'millimetres' },
   unit_cm: { one: 'centimetre', other: 'centimetres' },
   unit_m: { one: 'metre', other: 'metres' },

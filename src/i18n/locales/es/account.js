@@ -80,6 +80,8 @@ export default {
   make_invite: 'Crear código',
   invite_shown_once:
     'Comparte este código ahora: no se puede volver a mostrar. Sirve una vez, hasta el %{date}.',
+  invite_copy: 'Copiar invitación',
+  invite_copied: 'Copiada',
   invite_send: 'Enviar',
   invite_message:
     'Únete en Farm Data. Elige «Tengo un código de invitación». Servidor: %{server} Código: %{code}',

@@ -22,6 +22,7 @@ export default {
   asset_and_more: '%{names} y %{count} más',
   asset_level: 'Nivel',
   asset_none: 'Aún no hay nada que elegir.',
+  asset_none_add: 'Aún no hay ninguna. Añade la primera con su nombre.',
   asset_rename: 'Renombrar',
   asset_actions: 'Acciones de %{name}',
   asset_add_child: 'Añadir dentro',

@@ -1,4 +1,14 @@
 export default {
+  symbol_seeds: 'semillas',
+  symbol_plants: 'plantas',
+  symbol_bins: 'cajones',
+  symbol_boxes: 'cajas',
+  symbol_bales: 'pacas',
+  symbol_count: 'unidades',
+  symbol_weeks: 'semanas',
+  symbol_months: 'meses',
+  symbol_years: 'años',
+
   unit_mm: { one: 'milímetro', other: 'milímetros' },
   unit_cm: { one: 'centímetro', other: 'centímetros' },
   unit_m: { one: 'metro', other: 'metros' },
