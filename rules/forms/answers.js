@@ -48,7 +48,8 @@ export const isObject = (value) =>
 const isString = (value) => typeof value === 'string';
 const isStrings = (value) => Array.isArray(value) && value.every(isString);
 const isFigure = (answer) =>
-  isObject(answer) && [answer.unit, answer.text].every((part) => isString(part ?? ''));
+  isObject(answer) &&
+  [answer.unit, answer.text, answer.whole?.unit].every((part) => isString(part ?? ''));
 
 const SHAPES = {
   number: isFigure,
@@ -81,9 +82,14 @@ export const flawOf = (field, answer) => {
   return field.type === 'number' && !Number.isFinite(answer.value) ? 'number' : 'invalid';
 };
 
-/** A sound answer as it is stored: text trimmed, and a number with its unit and nothing else. */
+/**
+ * A sound answer as it is stored: text trimmed, and a number with its unit. One field's share of a
+ * total also keeps the `whole` that was typed.
+ */
 export const tidyAnswer = (field, answer) => {
   if (field.type === 'text') return answer.trim();
   if (field.type !== 'number') return answer;
-  return { value: answer.value, unit: answer.unit || field.unit || null };
+  const figure = ({ value, unit }) => ({ value, unit: unit || field.unit || null });
+  const { whole } = answer;
+  return whole ? { ...figure(answer), whole: figure(whole) } : figure(answer);
 };

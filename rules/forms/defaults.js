@@ -21,8 +21,10 @@ const keptRows = (fields, rows) =>
 const keptAnswer = (field, answer) => {
   if (!canKeep(field) || !isGiven(answer)) return null;
   if (field.type === 'group') return keptRows(field.fields, answer);
+  // A truck's tare is what was typed, and not one field's share of it.
+  const typed = answer.whole ?? answer;
   // The answer may come from an earlier version, whose options or units differed.
-  return flawOf(field, answer) ? null : answer;
+  return flawOf(field, typed) ? null : typed;
 };
 
 /** All of an earlier record's answers that may be repeated on these fields. */

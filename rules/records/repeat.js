@@ -1,4 +1,6 @@
 import { keptAnswers, startingAnswers } from '../forms/defaults.js';
+import { allFields } from '../forms/fields.js';
+import { isReference } from '../seasons/repeats.js';
 import { isTreatedArea } from './areas.js';
 import { addsUp, totalsOf } from './totals.js';
 
@@ -8,12 +10,16 @@ const belongsToThatJob = (field) =>
   (field.type === 'date' && Boolean(field.meaning)) ||
   field.meaning === 'sampleId';
 
-const repeatable = (fields, totals) =>
+// A harvest's tickets and moisture readings belong to its own loads.
+const loadDetails = (fields) =>
+  fields.some(({ meaning }) => meaning === 'harvestedAmount')
+    ? fields.filter((field) => (field.meaning ? field.meaning === 'moisture' : isReference(field)))
+    : [];
+
+const repeatable = (fields, own) =>
   fields
-    .filter((field) => !belongsToThatJob(field) && !totals.includes(field))
-    .map((field) =>
-      field.fields ? { ...field, fields: repeatable(field.fields, totals) } : field,
-    );
+    .filter((field) => !belongsToThatJob(field) && !own.includes(field))
+    .map((field) => (field.fields ? { ...field, fields: repeatable(field.fields, own) } : field));
 
 /**
  * The answers that repeat an earlier job. Its evidence, times, treated area and totals are left
@@ -26,7 +32,7 @@ export const repeatedAnswers = (version, earlier, context) => {
   );
   const values = {
     ...startingAnswers(fields, context),
-    ...keptAnswers(repeatable(fields, totals), earlier),
+    ...keptAnswers(repeatable(fields, [...totals, ...loadDetails(allFields(fields))]), earlier),
   };
   for (const { key, fields: children } of fields) {
     if (children && values[key]) {

@@ -81,7 +81,7 @@ export const shareAnswers = (version, typed, places, choices) => {
     const range = rangeOf(place, places);
     const share = ({ field, answer }) =>
       isShared({ field, answer })
-        ? { value: partOf(field, answer.value, range), unit: answer.unit }
+        ? { value: partOf(field, answer.value, range), unit: answer.unit, whole: answer }
         : answer;
     return { areaHa: place.areaHa, values: mapAnswers(fields, values, share) };
   });

@@ -16,7 +16,7 @@ const withLoadsSummed = (places) => {
     Number.isFinite(answer?.value) ? convert(answer.value, answer.unit, first.answer?.unit) : null,
   );
   if (!first || amounts.includes(null)) return places;
-  const answer = { ...first.answer, value: withoutNoise(amounts.reduce((a, b) => a + b)) };
+  const answer = { unit: first.answer.unit, value: withoutNoise(amounts.reduce((a, b) => a + b)) };
   return places.flatMap((place) => {
     if (place === first) return { ...place, answer };
     return loads.includes(place) ? [] : place;

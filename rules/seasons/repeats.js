@@ -22,8 +22,8 @@ export const alikeLoads = (works) => {
   return [...groups.values()].filter((group) => group.some(({ work }) => work !== group[0].work));
 };
 
-// A ticket, lot or delivery note. What is kept from the last record, such as the buyer, names no load.
-const isReference = ({ type, multiline, keepLast, meaning }) =>
+/** Whether a field may name a load, as a ticket or lot does. What is kept, such as the buyer, does not. */
+export const isReference = ({ type, multiline, keepLast, meaning }) =>
   type === 'text' && !multiline && !keepLast && meaning !== 'crop';
 
 const scopesOf = ({ fields, values }, place) => {

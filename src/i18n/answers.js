@@ -18,8 +18,15 @@ const describeNumber = (answer, field, { unitSystem, withOriginal }) => {
       ? rounded(answer)
       : formatQuantity(answer.value, answer.unit, AS_TYPED);
   const shown = unitSystem && answer.unit ? inSystem(answer, unitSystem) : answer;
-  if (shown.unit === answer.unit) return own;
-  return withOriginal ? `${rounded(shown)} (${own})` : rounded(shown);
+  const converted = shown.unit !== answer.unit;
+  const { value, unit } = answer.whole ?? {};
+  const original = joined([
+    converted && own,
+    Number.isFinite(value) &&
+      t('record_share_of', { whole: formatQuantity(value, unit, AS_TYPED) }),
+  ]);
+  const text = converted ? rounded(shown) : own;
+  return withOriginal && original ? `${text} (${original})` : text;
 };
 
 /** Latitude and longitude to about a metre, and the accuracy if GPS gave one. */

@@ -146,17 +146,15 @@ test('what cannot be shared rightly is refused', async () => {
   });
 });
 
-test('Repeat last does not carry one job’s weight into the next', async () => {
-  const { workspace, places, publish } = await setUp();
-  const form = await publish([field('buyer', 'text'), number('weight', 't', HARVESTED)]);
-  const values = { buyer: 'Mill', weight: q(12, 't') };
-  const [{ id }] = await submitRecords(workspace, {
-    templateVersionId: form.id,
-    ...places[0],
-    values,
-  });
-  const { input } = await openForm(workspace, { repeatRecordId: id });
-  assert.deepEqual(input.values, { buyer: 'Mill' });
+test('the next harvest starts with the truck’s whole tare, and none of the last load', async () => {
+  const { workspace, forms, places } = await setUp();
+  const load = { gross: q(30, 't'), tare: q(10, 't'), moisture: q(15, '%'), ticket: 'T-1' };
+  const values = { crop, date, final: false, loads: [load] };
+  const job = { templateVersionId: forms.grain.id, batch: places, values };
+  const [{ id }] = await submitRecords(workspace, job);
+  for (const params of [{ repeatRecordId: id }, { templateId: forms.grain.templateId }]) {
+    assert.deepEqual((await openForm(workspace, params)).input.values.loads, [{ tare: load.tare }]);
+  }
 });
 
 test('a sum is blank while a row that asks for its figure lacks it', async () => {

@@ -93,6 +93,7 @@ export default {
   record_edit_waiting: 'You began changes to this record and have not saved them.',
   record_form: 'Form',
   record_given_back: 'Sent back for its author, after the server was restored from a backup.',
+  record_share_of: 'share of %{whole}',
   record_history: 'Edit history',
   record_missing: 'This record has been deleted, or has not reached this device.',
   record_new: 'New record',

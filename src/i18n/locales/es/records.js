@@ -93,6 +93,7 @@ export default {
   record_edit_waiting: 'Empezó a cambiar este registro y no ha guardado los cambios.',
   record_form: 'Formulario',
   record_given_back: 'Reenviado en nombre de su autor, tras restaurar el servidor desde una copia.',
+  record_share_of: 'parte de %{whole}',
   record_history: 'Historial de cambios',
   record_missing: 'Este registro se ha eliminado o no ha llegado a este dispositivo.',
   record_new: 'Nuevo registro',
