@@ -2,6 +2,8 @@ import moment from 'moment';
 import FieldFrame, { inputStyle } from './FieldFrame.js';
 
 const LOCAL_MINUTE = 'YYYY-MM-DDTHH:mm';
+// The input cannot wrap, so large text on a narrow screen would push the minutes out of sight.
+const FITS = { fontSize: `min(${inputStyle.fontSize}, 6vw)` };
 
 /** The browser's own date input, with the same values as on a phone. */
 const DateField = ({ value, onChange, withTime, clearable = true, ...frame }) => (
@@ -15,7 +17,13 @@ const DateField = ({ value, onChange, withTime, clearable = true, ...frame }) =>
         if (typed) onChange(withTime ? moment(typed, LOCAL_MINUTE).toISOString() : typed);
         else if (clearable) onChange(null);
       }}
-      style={{ ...inputStyle, padding: '0 14px', border: 0, background: 'none' }}
+      style={{
+        ...inputStyle,
+        padding: '0 14px',
+        border: 0,
+        background: 'none',
+        ...(withTime && FITS),
+      }}
     />
   </FieldFrame>
 );

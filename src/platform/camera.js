@@ -2,6 +2,7 @@ import { PermissionsAndroid, Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import Problem from '../../rules/problem.js';
 import { LONGEST_SIDE, QUALITY } from '../../rules/records/photos.js';
+import { afterSheets } from './presenting.js';
 
 const OPTIONS = {
   mediaType: 'photo',
@@ -25,9 +26,11 @@ export const takePhoto = async () => {
     const answer = await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.CAMERA);
     if (answer !== PermissionsAndroid.RESULTS.GRANTED) throw new Problem('camera_denied');
   }
-  return sourcesOf(await launchCamera({ ...OPTIONS, presentationStyle: 'fullScreen' }));
+  return sourcesOf(
+    await afterSheets(() => launchCamera({ ...OPTIONS, presentationStyle: 'fullScreen' })),
+  );
 };
 
 /** Opens the system's photo picker, which needs no permission. */
 export const choosePhotos = async () =>
-  sourcesOf(await launchImageLibrary({ ...OPTIONS, selectionLimit: 10 }));
+  sourcesOf(await afterSheets(() => launchImageLibrary({ ...OPTIONS, selectionLimit: 10 })));

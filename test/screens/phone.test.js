@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { DeviceEventEmitter, PermissionsAndroid, Platform, TextInput } from 'react-native';
 import ActionSheet from '../../src/components/ActionSheet.js';
 import Button from '../../src/components/Button.js';
+import Dropdown from '../../src/components/Dropdown.js';
 import { showNotice } from '../../src/components/notices.js';
 import Page from '../../src/components/Page.js';
 import Sheet from '../../src/components/Sheet.js';
@@ -142,6 +143,17 @@ describe('the keyboard', () => {
     expect(scrollRef.current.scrollTo).toHaveBeenCalledWith({ y: 432 });
     focus.mockRestore();
   });
+});
+
+test("iOS's wheel changes a setting only once it is put away", async () => {
+  const onChange = jest.fn();
+  const options = ['device', 'en', 'es'].map((value) => ({ value, label: value }));
+  render(<Dropdown label='Language' value='device' {...{ options, onChange }} />);
+  fireEvent.press(screen.getByLabelText('Language'));
+  for (const value of ['en', 'es'])
+    fireEvent(screen.getByTestId('ios_picker'), 'valueChange', value);
+  fireEvent.press(screen.getByText('Done'));
+  await waitFor(() => expect(onChange.mock.calls).toEqual([['es']]));
 });
 
 test('a token that a new phone cannot decrypt counts as none', async () => {

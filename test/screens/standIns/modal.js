@@ -1,6 +1,6 @@
 // React Native's Modal under the rules of iOS, where a screen presents one thing at a time and a
 // dismissal ends only on a later turn. Breaking one freezes a real phone, and here fails the test.
-import { createContext, useContext, useLayoutEffect, useState } from 'react';
+import { createContext, useContext, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { Platform, View } from 'react-native';
 
 const nextTurn = () =>
@@ -38,14 +38,15 @@ beforeEach(() => {
 });
 afterEach(() => expect(faults).toEqual([]));
 
-const Modal = ({ visible = true, children, ...props }) => {
+const Modal = ({ visible = true, onDismiss, children, ...props }) => {
   const presenter = useContext(Presenter);
   const [modal] = useState({ name: props['aria-label'] });
+  const dismissed = useEffectEvent(() => onDismiss?.());
   useLayoutEffect(() => {
     if (!visible || Platform.OS !== 'ios') return undefined;
     const dismiss = present(presenter, modal);
     return () => {
-      dismiss();
+      dismiss().then(dismissed);
     };
   }, [visible, presenter, modal]);
   return (
