@@ -102,4 +102,6 @@ test('a manager assigns work, logs a long day on it, finishes and reopens it, an
   await expect(page.getByRole('group', { name: 'Open and done work' })).toContainText(
     'In progress1',
   );
+  await button(page, 'Check').first().click();
+  await expect(row(page, 'Test Admin')).toContainText('Over 16 hours');
 });

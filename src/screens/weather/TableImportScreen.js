@@ -80,7 +80,8 @@ const TableImportScreen = ({ navigation, route }) => {
   }
   if (!file) {
     return (
-      <Page title={title} footer={<Button {...choose} />}>
+      // The preview takes over this page's scroll view, whose ref a browser sets only once.
+      <Page title={title} scrollRef={scroll} footer={<Button {...choose} />}>
         <ProblemBanner error={open.error} />
         <EmptyState icon='file-delimited-outline' message={t(target.lead)} />
       </Page>
