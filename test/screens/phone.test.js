@@ -150,8 +150,8 @@ test("iOS's wheel changes a setting only once it is put away", async () => {
   const options = ['device', 'en', 'es'].map((value) => ({ value, label: value }));
   render(<Dropdown label='Language' value='device' {...{ options, onChange }} />);
   fireEvent.press(screen.getByLabelText('Language'));
-  for (const value of ['en', 'es'])
-    fireEvent(screen.getByTestId('ios_picker'), 'valueChange', value);
+  for (const at of [1, 2])
+    fireEvent(screen.getByTestId('ios_picker'), 'valueChange', options[at].value, at);
   fireEvent.press(screen.getByText('Done'));
   await waitFor(() => expect(onChange.mock.calls).toEqual([['es']]));
 });
