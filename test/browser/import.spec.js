@@ -1,7 +1,9 @@
 import { listAssets } from '../../src/models/assets.js';
+import { findRow } from '../../src/models/rows.js';
 import { createAsset } from '../../src/services/assets.js';
 import { openDevice } from '../support/people.js';
 import {
+  bowTie,
   feature,
   geojson,
   square,
@@ -11,7 +13,9 @@ import {
   UTM_15_PRJ,
   zip,
 } from '../support/shapeFiles.js';
-import { button, expect, input, shown, signIn, test } from './harness.js';
+import { press, sheet } from './editorSteps.js';
+import { button, expect, expectAccessible, input, shown, signIn, test } from './harness.js';
+import { tapMap } from './mapTouch.js';
 
 const openImport = (page) => button(page, 'Import file').first().click();
 
@@ -40,10 +44,12 @@ test('acceptance 4: three assets are created and one is skipped, then repaired a
   await openImport(page);
   await chooseFile(page, 'fields.geojson', THREE_AND_A_BROKEN);
   await expect(shown(page, '4 features in fields.geojson')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Import 3 shapes').click();
   await expect(shown(page, '3 assets created')).toBeVisible();
   await expect(shown(page, '1 skipped')).toBeVisible();
   await expect(page.getByRole('button', { name: /Tangled.*crosses itself/ })).toBeVisible();
+  await expectAccessible(page);
   await expectOnServer(device, ['Home', 'Middle', 'North', 'South']);
 
   await button(page, 'Repair 1 shape').click();
@@ -97,7 +103,36 @@ test('a bad file names its cause, and metres wait for their coordinate system', 
   await button(page, 'Show on map').click();
   await expect(shown(page, '1 polygon · 4 ha')).toBeVisible();
   await button(page, 'Import 1 shape').click();
-  await expect(shown(page, /Choose the farm or grower/)).toBeVisible();
+  await expect(shown(page, /Choose the farm or grower/)).toBeInViewport();
   await chooseFile(page, 'field.zip', zip({ ...parts, 'field.prj': UTM_15_PRJ }), 'Other file');
   await expect(shown(page, 'Converted from WGS 1984 UTM Zone 15N.')).toBeVisible();
+});
+
+test('a skipped shape mended in the editor keeps its farm and properties, and joins the import', async ({
+  page,
+  admin,
+}) => {
+  const ring = bowTie(0, 0);
+  await signIn(page, admin);
+  await openImport(page);
+  await chooseFile(
+    page,
+    'a.json',
+    geojson([feature({ Field: 'A1', Farm: 'East', crop: 'Rye' }, [ring])]),
+  );
+  await button(page, 'Import').click();
+  await page.getByRole('button', { name: /A1.*crosses itself/ }).click();
+  await expect(shown(page, /crosses or touches itself/)).toBeVisible();
+  await tapMap(page, ring[1]);
+  await press(page, /^Delete/);
+  await press(page, 'Save');
+  await button(sheet(page), 'Save').tap();
+  const device = await openDevice(admin);
+  await expectOnServer(device, ['A1', 'East']);
+  const [{ id }, farm] = await listAssets(device.db);
+  expect(await findRow(device.db, 'assets', id)).toMatchObject({
+    parentId: farm.id,
+    properties: { crop: 'Rye' },
+    importId: expect.any(String),
+  });
 });

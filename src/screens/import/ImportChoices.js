@@ -1,3 +1,5 @@
+import { useState } from 'react';
+import { View } from 'react-native';
 import { KINDS_OF_TYPE } from '../../../rules/geometry/validity.js';
 import { parentLevels } from '../../../rules/hierarchy.js';
 import { KINDS } from '../../../rules/shapeFiles/shapes.js';
@@ -30,8 +32,11 @@ const levelsAbove = (drafts, { farm, grower }) => {
 };
 
 /** The form of an import. `onChange` is given the choices that changed. */
-const ImportChoices = ({ file, drafts, choices, matched, parentError, onChange }) => {
+const ImportChoices = ({ file, drafts, choices, matched, parentError, parentRef, onChange }) => {
   const { keys, types } = choices;
+  const namesOwners = Boolean(keys.grower || keys.farm);
+  // Growers and farms that were found in the file come before the parent, which they stand in for.
+  const [ownersFirst] = useState(namesOwners);
   const kinds = KINDS.filter((kind) =>
     [file.shapes, file.skipped].some((list) => list.some((shape) => shape.kind === kind)),
   );
@@ -51,6 +56,12 @@ const ImportChoices = ({ file, drafts, choices, matched, parentError, onChange }
       onChange={(key) => onChange({ keys: { ...keys, [role]: key } })}
     />
   );
+  const owners = columns.length > 0 && (
+    <>
+      {columnField('grower', t('none'))}
+      {columnField('farm', t('none'))}
+    </>
+  );
   return (
     <>
       {matched > 0 && (
@@ -63,15 +74,19 @@ const ImportChoices = ({ file, drafts, choices, matched, parentError, onChange }
         />
       )}
       {columnField('name', t('import_numbered'))}
-      <AssetPicker
-        creatable
-        clearable
-        label={t('import_parent')}
-        levels={levelsAbove(drafts, keys)}
-        error={parentError || undefined}
-        value={choices.parentId}
-        onChange={(parentId) => onChange({ parentId })}
-      />
+      {ownersFirst && owners}
+      <View ref={parentRef} collapsable={false}>
+        <AssetPicker
+          creatable
+          clearable
+          label={t('import_parent')}
+          hint={namesOwners ? t('import_parent_hint') : undefined}
+          levels={levelsAbove(drafts, keys)}
+          error={parentError || undefined}
+          value={choices.parentId}
+          onChange={(parentId) => onChange({ parentId })}
+        />
+      </View>
       {kinds.map((kind) => (
         <Chips
           key={kind}
@@ -89,12 +104,7 @@ const ImportChoices = ({ file, drafts, choices, matched, parentError, onChange }
           onChange={(intoFields) => onChange({ intoFields })}
         />
       )}
-      {columns.length > 0 && (
-        <Section title={t('import_hierarchy')}>
-          {columnField('grower', t('none'))}
-          {columnField('farm', t('none'))}
-        </Section>
-      )}
+      {!ownersFirst && owners && <Section title={t('import_hierarchy')}>{owners}</Section>}
     </>
   );
 };

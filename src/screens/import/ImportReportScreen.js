@@ -56,7 +56,7 @@ const ImportReportScreen = ({ navigation }) => {
     report?.created || report?.updated
       ? { label: t('undo'), onPress: askToUndo, busy: undo.isPending, disabled: job.busy }
       : undefined;
-  const header = <Header title={t('import_report')} action={action} />;
+  const header = <Header narrow title={t('import_report')} action={action} />;
   if (!report) {
     return (
       <Screen header={header}>
@@ -118,7 +118,7 @@ const ImportReportScreen = ({ navigation }) => {
 };
 
 const styles = StyleSheet.create({
-  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: theme.contentWidth },
+  column: { ...theme.column, flex: 1 },
   top: { gap: theme.space.lg, padding: theme.space.lg, paddingBottom: theme.space.sm },
 });
 

@@ -46,33 +46,38 @@ const ImportScreen = ({ route }) => {
     );
   }
 
-  const needsSystem = job.error ? job.error.code?.startsWith('import_system') : source?.system;
-  const footer = job.busy ? (
+  const progress = job.busy && (
     <JobProgress job={job} label={t('import_reading', { name: source.picked.name })} />
-  ) : (
-    <Button
-      kind={needsSystem ? 'outline' : 'main'}
-      icon='file-outline'
-      label={t('import_choose_file')}
-      onPress={choose}
-    />
+  );
+  const refusal = job.error && (
+    <>
+      <Text variant='strong'>{source.picked.name}</Text>
+      <ProblemBanner error={job.error} />
+    </>
+  );
+  if (job.error ? job.error.code?.startsWith('import_system') : source?.system) {
+    return (
+      <SystemForm
+        progress={progress}
+        onChoose={(system) => read({ ...source, system })}
+        onOtherFile={choose}
+      >
+        {refusal}
+      </SystemForm>
+    );
+  }
+  const footer = progress || (
+    <Button icon='file-outline' label={t('import_choose_file')} onPress={choose} />
   );
   return (
     <Page title={t('import_title')} footer={footer}>
-      {job.error && <Text variant='strong'>{source.picked.name}</Text>}
-      <ProblemBanner error={job.error} />
-      {needsSystem ? (
-        <SystemForm busy={job.busy} onChoose={(system) => read({ ...source, system })} />
-      ) : (
-        <>
-          <EmptyState icon='map-plus' message={t('import_intro')}>
-            <Text variant='small' color='muted' style={styles.centred}>
-              {t('import_limits', { size: LIMITS.fileMb, features: formatNumber(LIMITS.features) })}
-            </Text>
-          </EmptyState>
-          {!job.busy && <LastImport />}
-        </>
-      )}
+      {refusal}
+      <EmptyState icon='map-plus' message={t('import_intro')}>
+        <Text variant='small' color='muted' style={styles.centred}>
+          {t('import_limits', { size: LIMITS.fileMb, features: formatNumber(LIMITS.features) })}
+        </Text>
+      </EmptyState>
+      {!job.busy && <LastImport />}
     </Page>
   );
 };

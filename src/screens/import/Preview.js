@@ -1,20 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { canSitUnder } from '../../../rules/hierarchy.js';
 import { draftsOf, startingChoices } from '../../../rules/shapeFiles/drafts.js';
 import Button from '../../components/Button.js';
+import scrollTo from '../../components/fields/scrollTo.js';
 import Header from '../../components/Header.js';
 import ProblemBanner from '../../components/ProblemBanner.js';
-import Screen from '../../components/Screen.js';
 import { useAssets } from '../../hooks/useAssets.js';
 import { useJob, useMatches } from '../../hooks/useImports.js';
 import { useRow, useWorkspace } from '../../hooks/useWorkspace.js';
 import { t } from '../../i18n/i18n.js';
 import { importShapes } from '../../services/import/importShapes.js';
-import theme from '../../themes/theme.js';
 import ImportChoices from './ImportChoices.js';
 import JobProgress from './JobProgress.js';
+import PreviewLayout from './PreviewLayout.js';
 import PreviewMap from './PreviewMap.js';
 import PreviewSummary from './PreviewSummary.js';
 import ReadingNotes from './ReadingNotes.js';
@@ -25,9 +24,9 @@ const FARMS = ['farm'];
 const Preview = ({ file, parent, onOtherFile, ...reading }) => {
   const navigation = useNavigation();
   const workspace = useWorkspace();
-  const { width, height } = useWindowDimensions();
   const job = useJob();
   const scroll = useRef(null);
+  const parentRef = useRef(null);
   const [chosen, setChosen] = useState(() => startingChoices(file, parent));
   const [tried, setTried] = useState(false);
 
@@ -54,7 +53,7 @@ const Preview = ({ file, parent, onOtherFile, ...reading }) => {
 
   const start = async () => {
     setTried(true);
-    if (homeless.length) return scroll.current?.scrollTo({ y: 0 });
+    if (homeless.length) return scrollTo(scroll, parentRef.current);
     const report = await job.run((pace) => importShapes(workspace, { file, choices, ...pace }));
     return report && navigation.replace('ImportReport');
   };
@@ -78,49 +77,26 @@ const Preview = ({ file, parent, onOtherFile, ...reading }) => {
     </>
   );
   const action = { label: t('import_other_file'), onPress: onOtherFile, disabled: job.busy };
-  const beside = width > height;
   return (
-    <Screen header={<Header title={t('import_title')} action={action} />} footer={footer}>
-      <View style={[styles.fill, beside && styles.row]}>
-        <View
-          style={beside ? styles.fill : { height: height * (width < theme.wideFrom ? 0.22 : 0.34) }}
-        >
-          <PreviewMap shapes={file.shapes} drafts={drafts} />
-        </View>
-        <ScrollView
-          ref={scroll}
-          keyboardShouldPersistTaps='handled'
-          style={beside ? styles.side : styles.fill}
-          contentContainerStyle={[styles.column, job.busy && styles.waiting]}
-        >
-          <PreviewSummary
-            {...{ file, drafts, choices }}
-            onChange={(ids) => setChosen({ ...chosen, unticked: ids })}
-          />
-          <ReadingNotes file={file} {...reading} />
-          <ImportChoices
-            {...{ file, drafts, choices, parentError }}
-            matched={matches.size}
-            onChange={(change) => setChosen({ ...chosen, ...change })}
-          />
-        </ScrollView>
-      </View>
-    </Screen>
+    <PreviewLayout
+      header={<Header title={t('import_title')} action={action} />}
+      map={<PreviewMap shapes={file.shapes} drafts={drafts} />}
+      footer={footer}
+      scrollRef={scroll}
+      locked={job.busy}
+    >
+      <PreviewSummary
+        {...{ file, drafts, choices }}
+        onChange={(ids) => setChosen({ ...chosen, unticked: ids })}
+      />
+      <ReadingNotes file={file} {...reading} />
+      <ImportChoices
+        {...{ file, drafts, choices, parentError, parentRef }}
+        matched={matches.size}
+        onChange={(change) => setChosen({ ...chosen, ...change })}
+      />
+    </PreviewLayout>
   );
 };
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  row: { flexDirection: 'row' },
-  side: { flexGrow: 0, width: theme.panelWidth },
-  column: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: theme.contentWidth,
-    gap: theme.space.lg,
-    padding: theme.space.lg,
-  },
-  waiting: { pointerEvents: 'none' },
-});
 
 export default Preview;

@@ -3,7 +3,8 @@ import { growBox } from '../../../rules/geometry/plane.js';
 import { totalsOf } from '../../../rules/shapeFiles/read.js';
 import MapView from '../../components/map/MapView.js';
 
-const MOST_NAMED = 300;
+// More names than this hide the shapes.
+const MOST_NAMED = 12;
 const MARGIN_M = 10;
 
 /** The `drafts` that are ticked among a file's `shapes`, over what is already on the map. */

@@ -8,6 +8,7 @@ import Card from '../../components/Card.js';
 import Icon from '../../components/Icon.js';
 import Text from '../../components/Text.js';
 import Touchable from '../../components/Touchable.js';
+import useLargeText from '../../hooks/useLargeText.js';
 import { useUnitSystem } from '../../hooks/useMembers.js';
 import { t } from '../../i18n/i18n.js';
 import theme from '../../themes/theme.js';
@@ -16,11 +17,13 @@ import TickSheet from './TickSheet.js';
 /** What is in the file and what is ticked. A tap opens the list in which shapes are unticked. */
 const PreviewSummary = ({ file, drafts, choices, onChange }) => {
   const unitSystem = useUnitSystem();
+  const stacked = useLargeText();
   const [ticking, setTicking] = useState(false);
   const totals = useMemo(() => totalsOf(drafts), [drafts]);
   const counts = KINDS.filter((kind) => totals[kind]).map((kind) =>
     t(`import_count_${kind}`, { count: totals[kind] }),
   );
+  const size = sizeLabel(totals, unitSystem);
   const { keys, types, unticked } = choices;
   const all = useMemo(
     () => ticking && draftsOf(file.shapes, file.name, { keys, types, unticked: [] }),
@@ -29,11 +32,12 @@ const PreviewSummary = ({ file, drafts, choices, onChange }) => {
   return (
     <>
       <Touchable onPress={() => setTicking(true)}>
-        <Card style={styles.card}>
-          <View style={styles.words}>
+        <Card style={[styles.card, !stacked && styles.row]}>
+          <View style={[styles.words, !stacked && styles.fill]}>
             <Text variant='heading'>
-              {dotted(...counts, sizeLabel(totals, unitSystem)) || t('import_nothing_ticked')}
+              {dotted(...counts, counts.length === 1 && size) || t('import_nothing_ticked')}
             </Text>
+            {counts.length > 1 && Boolean(size) && <Text variant='strong'>{size}</Text>}
             <Text variant='small' color='muted'>
               {t('import_features', { count: file.features, name: file.name })}
             </Text>
@@ -43,7 +47,7 @@ const PreviewSummary = ({ file, drafts, choices, onChange }) => {
               </Text>
             )}
           </View>
-          <View style={styles.action}>
+          <View style={[styles.action, stacked && styles.row]}>
             <Icon name='format-list-checks' />
             <Text variant='smallStrong'>{t('import_choose')}</Text>
           </View>
@@ -62,8 +66,10 @@ const PreviewSummary = ({ file, drafts, choices, onChange }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: theme.space.md },
-  words: { flex: 1, gap: 2 },
+  card: { padding: theme.space.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: theme.space.sm },
+  fill: { flex: 1 },
+  words: { gap: 2 },
   action: { alignItems: 'center' },
 });
 

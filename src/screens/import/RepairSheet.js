@@ -75,7 +75,7 @@ const RepairSheet = ({ importId, repairs, failed, onClose }) => {
 };
 
 const styles = StyleSheet.create({
-  top: { gap: theme.space.sm, padding: theme.space.lg, paddingBottom: 0 },
+  top: { gap: theme.space.sm, padding: theme.space.lg, paddingBottom: theme.space.sm },
 });
 
 export default RepairSheet;

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import Button from '../../components/Button.js';
 import Chips from '../../components/Chips.js';
+import Page from '../../components/Page.js';
 import SelectField from '../../components/SelectField.js';
 import TextField from '../../components/TextField.js';
 import { t } from '../../i18n/i18n.js';
@@ -17,14 +18,26 @@ const zoneOptions = () =>
     ];
   });
 
-/** Asks which coordinate system a file is in. `onChoose` is given its EPSG code. */
-const SystemForm = ({ busy, onChoose }) => {
+/**
+ * The page that asks which coordinate system a file is in, below its `children`. `onChoose` is given
+ * the EPSG code, and `progress` takes the main button's place.
+ */
+const SystemForm = ({ progress, onChoose, onOtherFile, children }) => {
   const [way, setWay] = useState('utm');
   const [zone, setZone] = useState(null);
   const [typed, setTyped] = useState('');
   const code = { utm: zone, epsg: typed.replace(/^\D+/, '').trim(), degrees: DEGREES }[way];
+  const action = {
+    label: t('import_other_file'),
+    onPress: onOtherFile,
+    disabled: Boolean(progress),
+  };
+  const footer = progress || (
+    <Button label={t('import_system_use')} disabled={!code} onPress={() => onChoose(code)} />
+  );
   return (
-    <>
+    <Page title={t('import_title')} action={action} footer={footer}>
+      {children}
       <Chips
         label={t('import_system')}
         hint={t('import_system_hint')}
@@ -49,12 +62,7 @@ const SystemForm = ({ busy, onChoose }) => {
           onChange={setTyped}
         />
       )}
-      <Button
-        label={t('import_system_use')}
-        disabled={!code || busy}
-        onPress={() => onChoose(code)}
-      />
-    </>
+    </Page>
   );
 };
 

@@ -56,6 +56,7 @@ export default {
   import_folder_level: 'Folder, level %{folder}',
   import_hierarchy: 'Growers and farms in the file',
   import_parent: 'Parent',
+  import_parent_hint: 'Optional. It holds the growers and farms, and any shape that names none.',
   import_parent_needed: 'Choose the farm or grower that the fields belong to.',
   import_parent_needed_some: {
     one: '1 field names no farm or grower. Choose one for it.',
@@ -65,8 +66,9 @@ export default {
   import_type_line: 'Lines become',
   import_type_point: 'Points become',
   import_leave_out: 'Leave out',
-  import_into_fields: 'Put each under the field that it lies in',
-  import_into_fields_hint: 'For zones, trials, lines and points. The rest go under the parent.',
+  import_into_fields: 'Put each under its field',
+  import_into_fields_hint:
+    'Zones, trials, lines and points that lie in no field go under the parent.',
   import_matches: {
     one: '1 shape is already on the map',
     other: '%{count} shapes are already on the map',

@@ -1,9 +1,9 @@
 export default {
   import_title: 'Importar formas',
   import_intro:
-    'Traiga lindes, zonas, líneas y puntos de un archivo GeoJSON, KML o KMZ, o de un shapefile en zip.',
+    'Trae límites, zonas, líneas y puntos de un archivo GeoJSON, KML o KMZ, o de un shapefile en zip.',
   import_limits:
-    'Hasta %{size} MB y %{features} elementos. Verá una vista previa antes de guardar nada.',
+    'Hasta %{size} MB y %{features} elementos. Verás una vista previa antes de guardar nada.',
   import_choose_file: 'Elegir archivo',
   import_other_file: 'Otro archivo',
   import_reading: 'Leyendo %{name}',
@@ -14,10 +14,10 @@ export default {
   import_system_epsg: 'Código EPSG',
   import_system_degrees: 'Grados',
   import_system_hint:
-    'Quien hizo el archivo sabe cuál es. Compruebe el lugar en el mapa antes de importar.',
+    'Quien hizo el archivo sabe cuál es. Comprueba el lugar en el mapa antes de importar.',
   import_system_use: 'Ver en el mapa',
   import_system_change: 'Cambiar',
-  import_system_chosen: 'Situado en EPSG:%{name}, como eligió. Compruebe el lugar en el mapa.',
+  import_system_chosen: 'Situado en EPSG:%{name}, como elegiste. Comprueba el lugar en el mapa.',
   import_zone_north: 'Zona %{zone} norte',
   import_zone_south: 'Zona %{zone} sur',
   import_zone_span: 'Longitud de %{west}° a %{east}°',
@@ -55,18 +55,20 @@ export default {
   import_folder_level: 'Carpeta, nivel %{folder}',
   import_hierarchy: 'Productores y fincas del archivo',
   import_parent: 'Pertenece a',
-  import_parent_needed: 'Elija la finca o el productor al que pertenecen los campos.',
+  import_parent_hint:
+    'Opcional. Contiene los productores, las fincas y las formas que no indiquen ninguno.',
+  import_parent_needed: 'Elige la finca o el productor al que pertenecen los campos.',
   import_parent_needed_some: {
-    one: '1 campo no indica finca ni productor. Elija uno.',
-    other: '%{count} campos no indican finca ni productor. Elija uno.',
+    one: '1 campo no indica finca ni productor. Elige uno.',
+    other: '%{count} campos no indican finca ni productor. Elige uno.',
   },
   import_type_polygon: 'Los polígonos serán',
   import_type_line: 'Las líneas serán',
   import_type_point: 'Los puntos serán',
   import_leave_out: 'No importar',
-  import_into_fields: 'Poner cada uno en el campo donde está',
+  import_into_fields: 'Poner cada uno en su campo',
   import_into_fields_hint:
-    'Para zonas, ensayos, líneas y puntos. El resto va al lugar elegido arriba.',
+    'Las zonas, ensayos, líneas y puntos que no estén en un campo van al lugar elegido arriba.',
   import_matches: {
     one: '1 forma ya está en el mapa',
     other: '%{count} formas ya están en el mapa',
@@ -77,7 +79,7 @@ export default {
   import_match_skip_hint: 'Se quedan como están.',
   import_match_update_hint:
     'Toman la forma, el nombre y las propiedades del archivo, y conservan sus registros.',
-  import_match_add_hint: 'Tendrá dos de cada una.',
+  import_match_add_hint: 'Tendrás dos de cada una.',
   import_choose: 'Elegir',
   import_ticked: '%{ticked} de %{count} marcadas',
   import_tick_all: 'Marcar todas',
@@ -106,11 +108,11 @@ export default {
   import_repairing: 'Reparando',
   import_repairs: 'Formas reparadas',
   import_repairs_hint:
-    'Cada bucle del contorno cuenta como campo, y los solapes cuentan una vez. Desmarque las que tengan una superficie dudosa.',
+    'Cada bucle del contorno cuenta como campo, y los solapes cuentan una vez. Desmarca las que tengan una superficie dudosa.',
   import_repair_areas: 'Antes %{before}, después %{after}',
   import_repairs_failed: {
-    one: '1 forma no se puede reparar. Ábrala en el editor.',
-    other: '%{count} formas no se pueden reparar. Ábralas en el editor.',
+    one: '1 forma no se puede reparar. Ábrela en el editor.',
+    other: '%{count} formas no se pueden reparar. Ábrelas en el editor.',
   },
   import_undo: 'Deshacer importación',
   import_undo_title: '¿Deshacer esta importación?',
@@ -126,43 +128,43 @@ export default {
     other: 'Importación deshecha. %{count} activos editados después se quedan como están.',
   },
   problem_import_too_large:
-    'El archivo supera los %{limit} MB. Divídalo o exporte menos elementos.',
-  problem_import_too_many: 'El archivo tiene más de %{limit} elementos. Divídalo o exporte menos.',
+    'El archivo supera los %{limit} MB. Divídelo o exporta menos elementos.',
+  problem_import_too_many: 'El archivo tiene más de %{limit} elementos. Divídelo o exporta menos.',
   problem_import_unpacks_large:
-    'El zip ocupa más de %{limit} MB al descomprimirse. Exporte menos elementos.',
+    'El zip ocupa más de %{limit} MB al descomprimirse. Exporta menos elementos.',
   problem_import_too_deep: 'El archivo tiene más de %{limit} niveles anidados y no se puede leer.',
-  problem_import_empty_file: 'El archivo está vacío. Descárguelo o expórtelo de nuevo.',
+  problem_import_empty_file: 'El archivo está vacío. Descárgalo o expórtalo de nuevo.',
   problem_import_cut_short:
-    'El archivo está cortado: le falta el final. Descárguelo o expórtelo de nuevo.',
-  problem_import_bad_json: 'El archivo no es JSON válido (%{reason}). Expórtelo de nuevo.',
+    'El archivo está cortado: le falta el final. Descárgalo o expórtalo de nuevo.',
+  problem_import_bad_json: 'El archivo no es JSON válido (%{reason}). Expórtalo de nuevo.',
   problem_import_not_geojson:
-    'El archivo es JSON, pero no contiene elementos GeoJSON. Expórtelo como GeoJSON.',
+    'El archivo es JSON, pero no contiene elementos GeoJSON. Expórtalo como GeoJSON.',
   problem_import_wrong_kind:
-    'Este archivo es %{kind} y no se puede importar. Expórtelo como GeoJSON, KML, KMZ o shapefile en zip.',
+    'Este archivo es %{kind} y no se puede importar. Expórtalo como GeoJSON, KML, KMZ o shapefile en zip.',
   problem_import_unknown_kind: 'Este archivo no es GeoJSON, KML, KMZ ni un shapefile en zip.',
   problem_import_bare_shapefile:
-    'Esto es solo una parte de un shapefile. Comprima juntos sus archivos .shp, .dbf y .prj, y elija el zip.',
+    'Esto es solo una parte de un shapefile. Comprime juntos sus archivos .shp, .dbf y .prj, y elige el zip.',
   problem_import_bad_archive:
-    'El zip está dañado, cortado o protegido con contraseña. Descárguelo o comprímalo de nuevo.',
+    'El zip está dañado, cortado o protegido con contraseña. Descárgalo o comprímelo de nuevo.',
   problem_import_archive_method:
-    'El archivo comprimido tiene contraseña o un tipo de compresión poco común. Descomprímelo y vuelve a comprimirlo sin opciones.',
+    'El zip tiene contraseña o un tipo de compresión poco común. Descomprímelo y vuelve a comprimirlo sin opciones.',
   problem_import_nested_archive:
-    'El zip solo contiene otros zip. Descomprímalo y elija uno de ellos.',
+    'El zip solo contiene otros zip. Descomprímelo y elige uno de ellos.',
   problem_import_nothing_in_archive: 'El zip no contiene ningún archivo .shp, .kml ni .geojson.',
   problem_import_bad_shapefile:
-    'El shapefile %{name} está dañado o cortado, o su .dbf es de otro. Expórtelo de nuevo.',
+    'El shapefile %{name} está dañado o cortado, o su .dbf es de otro. Expórtalo de nuevo.',
   problem_import_unknown_encoding:
-    'No se conoce la codificación %{name}. Exporte el archivo en UTF-8.',
+    'No se conoce la codificación %{name}. Exporta el archivo en UTF-8.',
   problem_import_no_features: 'El archivo no contiene elementos.',
   problem_import_only_links:
-    'El archivo solo enlaza formas guardadas en otro lugar. Ábralo en Google Earth y guárdelas como KML o KMZ.',
+    'El archivo solo enlaza formas guardadas en otro lugar. Ábrelo en Google Earth y guárdalas como KML o KMZ.',
   problem_import_swapped:
-    'El archivo da la latitud antes que la longitud. Expórtelo con la longitud primero.',
+    'El archivo da la latitud antes que la longitud. Expórtalo con la longitud primero.',
   problem_import_system_missing:
     'Las coordenadas (%{sample}) no son grados y el archivo no indica su sistema de coordenadas: no tiene .prj ni crs.',
   problem_import_system_wrong:
     'Las coordenadas del archivo (%{sample}) no encajan en el sistema de coordenadas %{name}.',
   problem_import_system_unknown:
-    'La aplicación no puede convertir el sistema de coordenadas %{name}. Indique su código EPSG o exporte el archivo en WGS 84.',
+    'La aplicación no puede convertir el sistema de coordenadas %{name}. Indica su código EPSG o exporta el archivo en WGS 84.',
   problem_import_gone: 'Esta importación se deshizo o ya hay otra posterior.',
 };
