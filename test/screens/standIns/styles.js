@@ -9,7 +9,9 @@ const refuseWebStyles = () => {
   const { create } = StyleSheet;
   StyleSheet.create = (styles) => {
     const ours = !new Error().stack.split('\n')[2].includes('node_modules');
-    for (const [key, value] of ours ? Object.values(styles).flatMap(Object.entries) : []) {
+    for (const [key, value] of ours
+      ? Object.values(styles).flatMap((style) => Object.entries(style ?? {}))
+      : []) {
       if (!(key in attributes) || BROWSER_VALUE.test(value)) {
         throw new Error(`A phone has no style ${key}: ${value}`);
       }
