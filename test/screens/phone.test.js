@@ -10,6 +10,7 @@ import Page from '../../src/components/Page.js';
 import Sheet from '../../src/components/Sheet.js';
 import Toasts from '../../src/components/Toasts.js';
 import { t } from '../../src/i18n/i18n.js';
+import watchConnection from '../../src/platform/connection.js';
 import { pickFile } from '../../src/platform/documents.js';
 import tokenStore from '../../src/platform/keychain.js';
 import { followLocation, locationState, requestLocation } from '../../src/services/location.js';
@@ -17,6 +18,7 @@ import { setAppState } from './standIns/appState.js';
 import { offerFile } from './standIns/documentPicker.js';
 import { denyLocation, isWatching, loseFix, setFix } from './standIns/geolocation.js';
 import { loseKey } from './standIns/keychain.js';
+import { setConnected } from './standIns/netinfo.js';
 
 const [HERE, THERE] = [
   [-93.6, 42],
@@ -154,6 +156,16 @@ test("iOS's wheel changes a setting only once it is put away", async () => {
     fireEvent(screen.getByTestId('ios_picker'), 'valueChange', options[at].value, at);
   fireEvent.press(screen.getByText('Done'));
   await waitFor(() => expect(onChange.mock.calls).toEqual([['es']]));
+});
+
+test('a signal that came back in the background is noticed on return', () => {
+  const onChange = jest.fn();
+  setConnected(false);
+  const stop = watchConnection(onChange);
+  setConnected(true, { unheard: true });
+  setAppState('active');
+  stop();
+  expect(onChange.mock.calls).toEqual([[false], [true]]);
 });
 
 test('a token that a new phone cannot decrypt counts as none', async () => {

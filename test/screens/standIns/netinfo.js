@@ -1,14 +1,17 @@
 const listeners = new Set();
 let state = { isConnected: true };
 
-/** Turns airplane mode off or on. */
-export const setConnected = (isConnected) => {
+const report = () => listeners.forEach((listener) => listener(state));
+
+/** Turns airplane mode off or on. In the background that goes `unheard`. */
+export const setConnected = (isConnected, { unheard } = {}) => {
   state = { isConnected };
-  listeners.forEach((listener) => listener(state));
+  if (!unheard) report();
 };
 
 export default {
   configure: () => {},
+  refresh: async () => report(),
   addEventListener: (listener) => {
     listeners.add(listener);
     listener(state);
