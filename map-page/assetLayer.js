@@ -1,3 +1,4 @@
+import { positionAt } from '../rules/mercator.js';
 import colors from '../src/themes/mapColors.js';
 import createAssetStore from './assetStore.js';
 import { createLabeller, roomIn } from './labels.js';
@@ -65,7 +66,7 @@ const nameSpot = (entry, frame) => {
 
 /** The organisation's shapes, coloured by type or as `scene.fieldLooks` says, with their names. */
 const createAssetLayer = (map, scene, ask) => {
-  const layer = { names: [], count: 0 };
+  const layer = { names: [], labels: [], count: 0 };
   let looks = new Map();
 
   const inFrame = (frame) => {
@@ -80,11 +81,13 @@ const createAssetLayer = (map, scene, ask) => {
 
   function* paintNames(context, entries, frame) {
     const write = createLabeller(context);
-    const names = [];
+    const [names, labels] = [[], []];
     const hasRoom = ({ figure, extent }) =>
       figure?.paths.length &&
       (extent ? extent * frame.scale > NAME_FROM : frame.zoom > POINTS_FROM_ZOOM + 1);
-    for (const entry of entries.filter(hasRoom)) {
+    // Warnings take their room first.
+    const isWarned = ({ id }) => Number(Boolean(looks.get(id)?.warning));
+    for (const entry of entries.filter(hasRoom).sort((a, b) => isWarned(b) - isWarned(a))) {
       const { note, warning } = looks.get(entry.id) ?? {};
       const spot = nameSpot(entry, frame);
       const lines = [
@@ -94,11 +97,23 @@ const createAssetLayer = (map, scene, ask) => {
       ].filter(Boolean);
       // A warning may spill over its field's edge: it must never be cut short.
       const room = warning ? 260 : spot.room;
-      if (lines.length && write(lines, { ...spot, room }))
-        names.push(...lines.map(({ text }) => text));
+      // A crop that is too long for its field does not take the name with it.
+      const lastResort = note && !warning && !scene.hideNames && [lines[0]];
+      const box =
+        lines.length > 0 &&
+        (write(lines, { ...spot, room }) || (lastResort && write(lastResort, spot)));
+      if (box) {
+        names.push(...box.lines.map(({ text }) => text));
+        const { scale, left, top } = frame;
+        labels.push({
+          ...box,
+          position: positionAt((box.x + left) / scale, (box.y + top) / scale),
+        });
+      }
       yield;
     }
-    layer.names = names;
+    Object.assign(layer, { names, labels });
+    map.fire('labelled');
   }
 
   const surface = createSurface(map, {

@@ -1,8 +1,11 @@
 import { metresPerPixelAt } from '../rules/mercator.js';
 
 export const MAX_ZOOM = 22;
-// The buttons stand at the right, and banners at the top.
-const FIT = { paddingTopLeft: [24, 76], paddingBottomRight: [72, 40], animate: false };
+// The buttons stand at the right, banners at the top and the legend at the foot.
+const fitIn = ({ clientHeight }) => {
+  const room = Math.min(76, clientHeight / 6);
+  return { paddingTopLeft: [24, room], paddingBottomRight: [72, room], animate: false };
+};
 // A block of trial plots needs a closer look than a well, which needs its surroundings.
 const [SHAPE_ZOOM, POINT_ZOOM] = [20, 18];
 const FIELD_ZOOM = 16;
@@ -32,7 +35,7 @@ const createCamera = (map, scene, send) => {
 
   const show = ({ bbox, center, zoom = Math.max(map.getZoom(), FIELD_ZOOM) }) => {
     const maxZoom = bbox && bbox[0] === bbox[2] && bbox[1] === bbox[3] ? POINT_ZOOM : SHAPE_ZOOM;
-    if (bbox) map.fitBounds(toLeafletBounds(bbox), { ...FIT, maxZoom });
+    if (bbox) map.fitBounds(toLeafletBounds(bbox), { ...fitIn(container), maxZoom });
     else map.setView([center[1], center[0]], zoom, { animate: false });
   };
 
@@ -52,10 +55,16 @@ const createCamera = (map, scene, send) => {
     if (!hasSize()) return;
     const { x, y } = map.getSize();
     const turned = x !== container.clientWidth && y !== container.clientHeight;
+    // Any further out, the world would be narrower than the map.
+    map.options.minZoom = Math.max(1, Math.log2(container.clientWidth / 256));
     map.invalidateSize({ animate: false, pan: turned || Boolean(scene.crosshair) });
     if (asked) show(asked);
     else if (touched && !turned && !scene.crosshair) {
-      map.panInside(touched, { padding: [32, 32], animate: false });
+      map.panInside(touched, {
+        paddingTopLeft: [32, 32],
+        paddingBottomRight: [96, 32],
+        animate: false,
+      });
     }
     touched = null;
   }).observe(container);

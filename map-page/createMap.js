@@ -46,7 +46,7 @@ const createMap = (container, worldText, send) => {
 
   const ground = createGround(map, worldText);
   const assets = createAssetLayer(map, scene, ask);
-  const [sketch, marks] = [createSketchLayer(map, scene), createMarkLayer(map, scene)];
+  const [sketch, marks] = [createSketchLayer(map, scene), createMarkLayer(map, scene, assets)];
   const layers = [
     assets,
     sketch,

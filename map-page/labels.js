@@ -44,9 +44,22 @@ const shortened = (context, text, room) => {
   return count >= 6 ? `${letters.slice(0, count).join('').trimEnd()}…` : null;
 };
 
+const collide = (a, b) =>
+  Math.abs(a.x - b.x) < a.across + b.across && Math.abs(a.y - b.y) < a.down + b.down;
+
+/** The `y` at which a box is clear of `labels`: its own, or just under or over the one that it covers. */
+export const clearOf = (labels, box) => {
+  const coveredAt = (y) => labels.find((label) => collide(label, { ...box, y }));
+  const covered = coveredAt(box.y);
+  if (!covered) return box.y;
+  const apart = covered.down + box.down + 0.5;
+  const places = [covered.y + apart, covered.y - apart];
+  return places.find((y) => !coveredAt(y)) ?? places[0];
+};
+
 /**
  * Gives `write(lines, { x, y, room })`, which draws `{ text, color }` lines around a point unless
- * they lack room or would cover earlier ones, and says whether it did.
+ * they lack room or would cover earlier ones, and gives the box that it took, or false.
  */
 export const createLabeller = (context, size = 13) => {
   const taken = [];
@@ -56,10 +69,9 @@ export const createLabeller = (context, size = 13) => {
     if (texts.includes(null)) return false;
     const across = Math.max(...texts.map((text) => context.measureText(text).width)) / 2 + 3;
     const down = (lines.length * LINE) / 2;
-    const collides = (other) =>
-      Math.abs(other.x - x) < other.across + across && Math.abs(other.y - y) < other.down + down;
-    if (taken.some(collides)) return false;
-    taken.push({ x, y, across, down });
+    const box = { x, y, across, down, lines };
+    if (taken.some((other) => collide(other, box))) return false;
+    taken.push(box);
     Object.assign(context, { strokeStyle: colors.page, lineWidth: 3.5 });
     texts.forEach((text, i) => {
       const lineY = y - down + (i + 0.5) * LINE;
@@ -67,6 +79,6 @@ export const createLabeller = (context, size = 13) => {
       context.strokeText(text, x, lineY);
       context.fillText(text, x, lineY);
     });
-    return true;
+    return box;
   };
 };

@@ -1,5 +1,5 @@
 import colors from '../src/themes/mapColors.js';
-import { createLabeller, setFont } from './labels.js';
+import { clearOf, createLabeller, setFont } from './labels.js';
 import { disc, figureOf, fill, isIn, pixelOf, stroke, traceFigure } from './paths.js';
 import createSurface, { frameOf } from './surface.js';
 
@@ -16,7 +16,8 @@ const MARKER_STYLES = {
   muted: { radius: 11, ground: colors.divider, edge: colors.noCrop },
   active: { radius: 17, ground: colors.action, edge: colors.chosen, width: 4 },
   problem: { radius: 14, ground: colors.action, label: '!' },
-  cluster: { radius: 15, ground: colors.text },
+  // Small and hard to hit by chance, since most taps near one are meant for its field.
+  cluster: { radius: 11, reach: 16, ground: colors.page, edge: colors.action },
   pin: { radius: 10, ground: colors.action, lift: 20 },
 };
 
@@ -54,10 +55,27 @@ const paintMarker = (context, marker, [x, y]) => {
   context.fillText(label, x, y + 0.5);
 };
 
-/** What a screen lays over the map: `scene.shapes` and `scene.markers`. */
-const createMarkLayer = (map, scene) => {
+/** What a screen lays over the map: `scene.shapes` and `scene.markers`. `assets` is the layer below. */
+const createMarkLayer = (map, scene, assets) => {
   let shapes = [];
   let held = null;
+
+  // A cluster stands for an area, so it may step aside from a name.
+  const placed = (frame) => {
+    const taken = assets.labels.map((label) => {
+      const [x, y] = pixelOf(label.position, frame);
+      return { ...label, x, y };
+    });
+    return (scene.markers ?? []).flatMap((marker) => {
+      const [x, y] = pixelOf(held?.id === marker.id ? held.position : marker.position, frame);
+      if (!isIn(frame, x, y, 30)) return [];
+      if (marker.style !== 'cluster') return { marker, x, y };
+      const { radius } = styleOf(marker);
+      const box = { x, y, across: radius, down: radius };
+      taken.push({ ...box, y: clearOf(taken, box) });
+      return { marker, x, y: taken.at(-1).y };
+    });
+  };
 
   const paintShapes = (context, frame) => {
     for (const { figure, style } of shapes) {
@@ -79,12 +97,14 @@ const createMarkLayer = (map, scene) => {
     paint: (context, frame) => {
       paintShapes(context, frame);
       setFont(context, 12);
-      for (const marker of scene.markers ?? []) {
-        const pixel = pixelOf(held?.id === marker.id ? held.position : marker.position, frame);
-        if (isIn(frame, ...pixel, 30)) paintMarker(context, marker, pixel);
-      }
+      for (const { marker, x, y } of placed(frame)) paintMarker(context, marker, [x, y]);
     },
   });
+
+  map.on(
+    'labelled',
+    () => scene.markers?.some(({ style }) => style === 'cluster') && surface.redraw(),
+  );
 
   return {
     ...surface,
@@ -99,13 +119,12 @@ const createMarkLayer = (map, scene) => {
       surface.redraw();
     },
     /** The marker nearest a finger: `{ target, position, draggable }`, or null. */
-    find: ({ x, y }) => {
-      const frame = frameOf(map);
+    find: (finger) => {
       let [found, nearest] = [null, REACH];
-      for (const marker of scene.markers ?? []) {
-        const [markerX, markerY] = pixelOf(marker.position, frame);
-        const distance = Math.hypot(markerX - x, markerY - (styleOf(marker).lift ?? 0) / 2 - y);
-        if (distance <= nearest && marker.style !== 'problem')
+      for (const { marker, x, y } of placed(frameOf(map))) {
+        const { lift = 0, reach = REACH } = styleOf(marker);
+        const distance = Math.hypot(x - finger.x, y - lift / 2 - finger.y);
+        if (distance <= Math.min(nearest, reach) && marker.style !== 'problem')
           [found, nearest] = [marker, distance];
       }
       return found && { ...found, target: { kind: 'marker', id: found.id } };

@@ -26,7 +26,7 @@ const styles = StyleSheet.create({
     columnGap: theme.space.md,
   },
   // The label wraps first. Once it is down to this width, the value takes a line of its own.
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: theme.withText(80) },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: theme.withText(64) },
   value: { flexShrink: 1, maxWidth: '100%', textAlign: 'right' },
 });
 

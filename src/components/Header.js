@@ -2,6 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useBackButton from '../hooks/useBackButton.js';
 import { t } from '../i18n/i18n.js';
 import theme from '../themes/theme.js';
 import Button from './Button.js';
@@ -17,6 +18,7 @@ import Text, { TextGrowth } from './Text.js';
 const Header = ({ title, home, narrow, action, right, onBack, children }) => {
   const navigation = useContext(NavigationContext);
   const { top, left, right: rightInset } = useSafeAreaInsets();
+  useBackButton(onBack);
   const goBack = onBack ?? (!home && navigation?.canGoBack() && (() => navigation.goBack()));
   return (
     <View
@@ -64,7 +66,7 @@ const styles = StyleSheet.create({
   },
   column: theme.column,
   title: { flex: 1, minWidth: 0 },
-  action: { maxWidth: '45%' },
+  action: { maxWidth: '35%' },
   indent: { marginLeft: theme.space.md },
 });
 

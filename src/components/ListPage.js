@@ -6,6 +6,7 @@ import Header from './Header.js';
 import IconButton from './IconButton.js';
 import Screen from './Screen.js';
 import SearchBox from './SearchBox.js';
+import { TextGrowth } from './Text.js';
 
 /**
  * A page around a List. `search` is `{ label, value, onChange }`, `filter` is `{ active, onPress }`,
@@ -29,7 +30,9 @@ const ListPage = ({ search, filter, add, footer, children, ...header }) => (
   >
     <View style={styles.column}>
       {children}
-      {add && <Button icon='plus' {...add} style={styles.add} />}
+      <TextGrowth value={theme.growth.overMap}>
+        {add && <Button icon='plus' {...add} style={styles.add} />}
+      </TextGrowth>
     </View>
   </Screen>
 );

@@ -41,6 +41,8 @@ const NumberField = ({
   return (
     <TextField
       keyboardType={signed ? SIGNED_KEYS : 'decimal-pad'}
+      // The decimal pad on iOS has no key that closes it, and this gives it a Done bar.
+      returnKeyType={Platform.OS === 'ios' ? 'done' : undefined}
       autoCorrect={false}
       selectTextOnFocus
       suffix={(typeof unit === 'string' ? formatUnit(unit) : unit) || undefined}

@@ -5,6 +5,7 @@ import theme from '../themes/theme.js';
 /** `progress` runs from 0 to 1; leave it out when the total is unknown. */
 const ProgressBar = ({ label, progress }) => (
   <View
+    accessible
     role='progressbar'
     aria-label={label}
     aria-valuemin={0}

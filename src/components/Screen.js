@@ -3,6 +3,7 @@ import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useKeyboardRoom from '../hooks/useKeyboardRoom.js';
 import theme from '../themes/theme.js';
+import { TextGrowth } from './Text.js';
 
 /** The frame of every screen: a `header`, a body clear of the keyboard and safe areas, and a `footer`. */
 const Screen = ({ header, footer, children }) => {
@@ -20,7 +21,9 @@ const Screen = ({ header, footer, children }) => {
         <View style={styles.body}>{children}</View>
         {footer && (
           <View style={[styles.footer, cramped && styles.hidden]}>
-            <View style={styles.footerColumn}>{footer}</View>
+            <View style={styles.footerColumn}>
+              <TextGrowth value={theme.growth.overMap}>{footer}</TextGrowth>
+            </View>
           </View>
         )}
       </View>

@@ -8,7 +8,7 @@ import theme from '../themes/theme.js';
 import FormScroll from './FormScroll.js';
 import IconButton from './IconButton.js';
 import Scrim from './Scrim.js';
-import Text from './Text.js';
+import Text, { TextGrowth } from './Text.js';
 import Toasts from './Toasts.js';
 
 const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
@@ -47,19 +47,31 @@ const Sheet = ({ title, onClose, footer, flush, tall, scrollRef, children }) => 
           <Scrim onPress={onClose} />
           <View style={[styles.sheet, frame, tall && styles.tall]}>
             <View style={styles.top}>
-              <Text role='heading' aria-level={2} variant='heading' style={styles.fill}>
+              <Text
+                role='heading'
+                aria-level={2}
+                variant='heading'
+                maxFontSizeMultiplier={theme.growth.overMap}
+                style={styles.fill}
+              >
                 {title}
               </Text>
               <IconButton icon='close' label={t('close')} onPress={onClose} />
             </View>
-            {tall ? (
-              <View style={styles.fill}>{children}</View>
-            ) : (
-              <FormScroll ref={scrollRef} contentContainerStyle={!flush && styles.padded}>
-                {children}
-              </FormScroll>
+            <TextGrowth value={null}>
+              {tall ? (
+                <View style={styles.fill}>{children}</View>
+              ) : (
+                <FormScroll ref={scrollRef} contentContainerStyle={!flush && styles.padded}>
+                  {children}
+                </FormScroll>
+              )}
+            </TextGrowth>
+            {footer && (
+              <View style={[styles.footer, cramped && styles.hidden]}>
+                <TextGrowth value={theme.growth.overMap}>{footer}</TextGrowth>
+              </View>
             )}
-            {footer && <View style={[styles.footer, cramped && styles.hidden]}>{footer}</View>}
           </View>
         </View>
         <Toasts />

@@ -11,7 +11,7 @@ const toast = (icon, backgroundColor) => {
     isVisible && (
       <View role='alert' style={[styles.toast, { backgroundColor }]}>
         <Icon name={icon} color='page' />
-        <Text color='page' style={styles.message}>
+        <Text color='page' maxFontSizeMultiplier={theme.growth.bar} style={styles.message}>
           {text1}
         </Text>
         {action && (
@@ -23,7 +23,7 @@ const toast = (icon, backgroundColor) => {
               action.onPress();
             }}
           >
-            <Text variant='strong' color='band'>
+            <Text variant='strong' color='band' maxFontSizeMultiplier={theme.growth.bar}>
               {action.label}
             </Text>
           </Pressable>

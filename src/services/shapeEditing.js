@@ -15,6 +15,8 @@ import { readShapeDraft } from '../models/shapeDrafts.js';
 // A polygon with this share of its area in one field is taken to belong to that field.
 const MOSTLY = 0.9;
 const SAME_FARM_M = 2000;
+/** Clipping an outline of more points would hold up the next tap, so it waits for Save. */
+export const MOST_LIVE_POINTS = 300;
 
 const currentAsset = async (db, id) => {
   const asset = id && (await findRow(db, 'assets', id));
@@ -71,16 +73,20 @@ const fieldHolding = (db, geometry, overlaps) => {
   return fieldAt(db, points[Math.floor(points.length / 2)].slice(0, 2));
 };
 
-const fieldOverlaps = async (db, geometry, ownIds) => {
+const fieldOverlaps = async (db, geometry, isWanted) => {
   const near = kindOf(geometry) === 'polygon' ? await assetsInBox(db, boxOf(geometry)) : [];
-  const fields = near.filter(({ id, level }) => level === 'field' && !ownIds.includes(id));
+  const fields = near.filter((asset) => asset.level === 'field' && isWanted(asset));
   return findOverlaps(geometry, fields);
 };
 
 /** The fields that a polygon being drawn overlaps, if it is valid and is, or looks like, a boundary. */
 export const boundaryOverlaps = async (db, { id, geometry, featureType }) => {
   if ((featureType ?? 'boundary') !== 'boundary' || findFault(geometry)) return [];
-  const overlaps = await fieldOverlaps(db, geometry, [id]);
+  const overlaps = await fieldOverlaps(
+    db,
+    geometry,
+    (field) => field.id !== id && pathsOf(field.geometry).flat().length <= MOST_LIVE_POINTS,
+  );
   const type = featureType ?? likelyType('polygon', await fieldHolding(db, geometry, overlaps));
   return type === 'boundary' ? overlaps : [];
 };
@@ -90,7 +96,7 @@ export const boundaryOverlaps = async (db, { id, geometry, featureType }) => {
  * `ownIds`, and its likely `parents`: the one given, the field that it lies in, the nearest farm.
  */
 export const surveyShape = async ({ db }, { geometry, ownIds, parentId }) => {
-  const overlaps = await fieldOverlaps(db, geometry, ownIds);
+  const overlaps = await fieldOverlaps(db, geometry, ({ id }) => !ownIds.includes(id));
   const parents = [
     await currentAsset(db, parentId),
     await fieldHolding(db, geometry, overlaps),

@@ -20,5 +20,6 @@ export default {
     other: '#566873',
   },
   ramp: ['#FFF3B0', '#FDC156', '#F0802B', '#C93A2A', '#7A1240'],
-  crops: ['#D9A000', '#2E8B46', '#1F78B4', '#B5519C', '#D2601A', '#12978F', '#6A4FC2', '#7A4E2B'],
+  // The first are those least like a zone, or the chosen field.
+  crops: ['#2E8B46', '#1F78B4', '#B5519C', '#12978F', '#D9A000', '#D2601A', '#6A4FC2', '#7A4E2B'],
 };

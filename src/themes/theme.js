@@ -30,7 +30,7 @@ const theme = {
   },
   /** A width or height that grows with the user's text size, for a box that holds text. */
   withText: (points) => (WEB ? scalable(points) : points * Math.min(PixelRatio.getFontScale(), 2)),
-  /** The most that text grows in a bar of tools, in a header or the tabs, and over the map. */
+  /** The most that text grows in a bar of tools, in a header or the tabs, and on what stays put over a map or a page. */
   growth: { tools: 1.2, bar: 1.3, overMap: 1.5 },
   space: { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 },
   radius: 6,

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import useBackButton from '../../hooks/useBackButton.js';
 import useLandscape from '../../hooks/useLandscape.js';
 import useWide from '../../hooks/useWide.js';
 import theme from '../../themes/theme.js';
@@ -15,6 +16,7 @@ const MapPanel = ({ map, open = true, summary, children, ...heading }) => {
   const [wide, landscape] = [useWide(), useLandscape()];
   const beside = wide || landscape;
   const [room, setRoom] = useState(height);
+  useBackButton(open && heading.onClose);
   // A sheet's keys come here too, from outside this view.
   const closeOnEscape = ({ key, target, currentTarget }) =>
     key === 'Escape' && currentTarget.contains(target) && heading.onClose?.();

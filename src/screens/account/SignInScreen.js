@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { BackHandler, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import {
@@ -14,9 +14,11 @@ import {
 import Banner from '../../components/Banner.js';
 import Bound from '../../components/Bound.js';
 import Button from '../../components/Button.js';
+import FormScroll from '../../components/FormScroll.js';
 import ProblemBanner from '../../components/ProblemBanner.js';
 import Screen from '../../components/Screen.js';
 import Text from '../../components/Text.js';
+import useBackButton from '../../hooks/useBackButton.js';
 import { t } from '../../i18n/i18n.js';
 import { CAN_CHOOSE_SERVER } from '../../platform/server.js';
 import { signedIn } from '../../redux/account.js';
@@ -69,17 +71,11 @@ const SignInScreen = () => {
     entry.reset();
   };
 
-  useEffect(() => {
-    if (returning || Platform.OS !== 'android') return undefined;
-    return BackHandler.addEventListener('hardwareBackPress', () => {
-      setMode('signIn');
-      return true;
-    }).remove;
-  }, [returning]);
+  useBackButton(!returning && (() => switchTo('signIn')));
 
   return (
     <Screen>
-      <ScrollView keyboardShouldPersistTaps='handled'>
+      <FormScroll>
         <View style={[styles.sky, { paddingTop: top }]}>
           <Landscape />
         </View>
@@ -145,7 +141,7 @@ const SignInScreen = () => {
               ))}
           </View>
         </View>
-      </ScrollView>
+      </FormScroll>
     </Screen>
   );
 };

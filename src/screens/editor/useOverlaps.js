@@ -2,10 +2,7 @@ import { useMemo } from 'react';
 import { countPoints, geometryOf } from '../../../rules/edits/outline.js';
 import { holdsFields } from '../../../rules/edits/details.js';
 import { useLocalQuery } from '../../hooks/useWorkspace.js';
-import { boundaryOverlaps } from '../../services/shapeEditing.js';
-
-// Clipping a longer outline would hold up the next tap, so that one is checked only on Save.
-const MOST_POINTS = 300;
+import { boundaryOverlaps, MOST_LIVE_POINTS } from '../../services/shapeEditing.js';
 
 /**
  * The fields that a changed boundary overlaps, or undefined for none. They are looked for after each
@@ -18,7 +15,7 @@ const useOverlaps = ({ id, asset, step: { shape, tool }, details, shapeChanged, 
     !farOut &&
     !holdsFields(asset) &&
     (tool === 'draw' || tool === 'move') &&
-    countPoints(shape) <= MOST_POINTS;
+    countPoints(shape) <= MOST_LIVE_POINTS;
   const { kind, paths } = shape;
   const geometry = useMemo(
     () => (wanted && kind === 'polygon' ? geometryOf({ kind, paths }) : null),

@@ -43,7 +43,7 @@ const MapHeader = ({ onFind, ...tools }) => {
 
 const styles = StyleSheet.create({
   below: { marginHorizontal: theme.space.sm, marginBottom: theme.space.sm },
-  beside: { margin: theme.space.xs },
+  beside: { width: 372, margin: theme.space.xs },
 });
 
 export default MapHeader;

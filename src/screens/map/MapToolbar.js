@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     borderRadius: theme.radius,
     backgroundColor: theme.colors.page,
   },
-  tool: { flexGrow: 1, minWidth: 54, paddingHorizontal: 2 },
+  tool: { flexGrow: 1, paddingHorizontal: 1 },
 });
 
 export default MapToolbar;
