@@ -80,7 +80,7 @@ export const guessColumns = (columns) => {
   const [best] = columns
     .map((column) => ({ key: column.key, score: nameScore(column) }))
     .filter(({ score }) => score > 0)
-    .sort((a, b) => b.score - a.score || (a.key < b.key ? -1 : 1));
+    .sort((a, b) => b.score - a.score);
   return { name: best?.key ?? null, grower: keyLike(GROWER), farm: keyLike(FARM) };
 };
 

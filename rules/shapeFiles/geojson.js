@@ -25,8 +25,9 @@ const systemOf = (crs) => {
 
 const featureOf = (item) => {
   if (isGeometry(item)) return { geometry: item, properties: {} };
-  const entries = typeof item?.properties === 'object' ? Object.entries(item.properties ?? {}) : [];
-  const properties = plainProperties(entries);
+  const given = (typeof item?.properties === 'object' && item.properties) || {};
+  // `Object.entries` is several times slower.
+  const properties = plainProperties(Object.keys(given).map((key) => [key, given[key]]));
   if (['string', 'number'].includes(typeof item?.id)) properties.id ??= item.id;
   return { geometry: item?.geometry, properties };
 };

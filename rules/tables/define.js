@@ -31,26 +31,36 @@ const STORAGE = { boolean: 'flag', string: 'plain', number: 'plain', enum: 'plai
 const storageOf = ({ def }) =>
   def.innerType ? storageOf(def.innerType) : (STORAGE[def.type] ?? 'json');
 
-// Rows that are saved together share most of their values, and each value is checked once.
-const parseRows = ({ schema, columns, lists }, count, valueAt) => {
-  const parseRow = (i) =>
-    schema.parse(Object.fromEntries(columns.map((column) => [column, valueAt(i, column)])));
-  const first = parseRow(0);
-  const rows = Array.from({ length: count }, () => ({ ...first }));
-  for (const column of columns) {
-    const values = rows.map((_, i) => valueAt(i, column));
-    const distinct = [...new Set(values)];
-    if (distinct.length === 1) continue;
-    lists[column] ??= z.array(schema.shape[column]);
-    const { data, error } = lists[column].safeParse(distinct);
-    // A row's own error names the field.
-    if (error) return rows.map((_, i) => parseRow(i));
-    const outcomes =
-      distinct.length < count && new Map(distinct.map((value, i) => [value, data[i]]));
-    for (let i = 0; i < count; i += 1)
-      rows[i][column] = outcomes ? outcomes.get(values[i]) : data[i];
-  }
-  return rows;
+// Each text is checked once, however many rows hold it. Gives undefined if a value is refused.
+const parseList = (listSchema, values) => {
+  const distinct = typeof values[0] === 'string' ? [...new Set(values)] : values;
+  const { data } = listSchema.safeParse(distinct);
+  if (!data || distinct.length === values.length) return data;
+  const outcomes = new Map(distinct.map((value, i) => [value, data[i]]));
+  return values.map((value) => outcomes.get(value));
+};
+
+// Rows that are saved together share most of their values, so they are checked a column at a time.
+const rowsParser = (schema) => {
+  const lists = {};
+  return (given, shared) => {
+    const parseRow = (row) => schema.parse({ ...row, ...shared });
+    const first = parseRow(given[0]);
+    const rows = given.map(() => ({ ...first }));
+    for (const column of Object.keys(schema.shape)) {
+      const usual = given[0][column];
+      if (column in shared || given.every((row) => row[column] === usual)) continue;
+      lists[column] ??= z.array(schema.shape[column]);
+      const values = parseList(
+        lists[column],
+        given.map((row) => row[column]),
+      );
+      // A row's own error names the field.
+      if (!values) return given.map(parseRow);
+      for (let i = 0; i < rows.length; i += 1) rows[i][column] = values[i];
+    }
+    return rows;
+  };
 };
 
 /**
@@ -82,12 +92,11 @@ export const defineTable = ({
   const columns = Object.keys(shape);
   const stored = (kind) => columns.filter((column) => storageOf(shape[column]) === kind);
   const schema = z.object(shape);
-  const lists = {};
   return {
     name,
     schema,
-    /** What `schema.parse` gives or throws for each of `count` rows of `valueAt(row, column)`. */
-    parseRows: (count, valueAt) => parseRows({ schema, columns, lists }, count, valueAt),
+    /** `(rows, shared)`: what `schema.parse` gives or throws for each row with `shared` laid over it. */
+    parseRows: rowsParser(schema),
     columns,
     jsonColumns: stored('json'),
     flagColumns: stored('flag'),

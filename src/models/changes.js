@@ -29,16 +29,19 @@ export const withChanges = (tx, { orgId, deviceId, now }) => {
     const stored = named.length ? await findRows(tx, table, named) : [];
     const storedById = new Map(stored.map((row) => [row.id, row]));
     const updatedAt = await nextStamp(tx, now(), stored);
-    const stamp = { orgId, deviceId, updatedAt };
     const ids = patches.map(({ id }) => id ?? newId());
-    const before = ids.map((id) => storedById.get(id));
-    const rows = TABLES[table].parseRows(patches.length, (i, column) => {
-      if (column === 'id') return ids[i];
-      if (column in stamp) return stamp[column];
-      return column in patches[i] ? patches[i][column] : before[i]?.[column];
-    });
+    const stamp = { orgId, deviceId, updatedAt };
+    const { parseRows } = TABLES[table];
+    // Rows that are all new, as in an import, need no merging, and their ids no checking.
+    const rows = named.length
+      ? parseRows(
+          patches.map((patch, i) => ({ ...storedById.get(patch.id), ...patch, id: ids[i] })),
+          stamp,
+        )
+      : parseRows(patches, { ...stamp, id: ids[0] });
+    for (let i = 0; i < ids.length; i += 1) rows[i].id = ids[i];
     await writeRows(tx, table, rows);
-    const bases = ids.map((id, i) => [id, before[i]?.updatedAt ?? null]);
+    const bases = ids.map((id) => [id, storedById.get(id)?.updatedAt ?? null]);
     await markPending(tx, table, bases);
     return rows;
   };

@@ -8,16 +8,19 @@ const LONGEST_STRETCH_MS = 60;
  */
 const pacedStep = ({ onProgress, signal } = {}) => {
   let rested = 0;
-  return async (done) => {
-    if (onProgress && Math.abs(Date.now() - rested) >= LONGEST_STRETCH_MS) {
-      onProgress(done);
-      await new Promise((resolve) => {
-        setTimeout(resolve);
-      });
-      rested = Date.now();
-    }
+  const checkSignal = () => {
     if (signal?.aborted) throw new Problem('cancelled');
   };
+  const rest = async (done) => {
+    onProgress(done);
+    await new Promise((resolve) => {
+      setTimeout(resolve);
+    });
+    rested = Date.now();
+    checkSignal();
+  };
+  return (done) =>
+    onProgress && Math.abs(Date.now() - rested) >= LONGEST_STRETCH_MS ? rest(done) : checkSignal();
 };
 
 export default pacedStep;

@@ -47,10 +47,16 @@ export const openParents = async (tx, parentId, importId) => {
     return made.at(-1);
   };
   const chosenFor = (level) => chain.findLast((asset) => canSitUnder(level, asset.level));
-  const holderOf = (draft) => {
+  const resolve = (draft) => {
     const grower = draft.grower && findOrMake('grower', draft.grower, chosenFor('grower'));
     const farm = draft.farm && findOrMake('farm', draft.farm, grower || chosenFor('farm'));
     return farm || grower || chain.at(-1) || null;
+  };
+  const holders = new Map();
+  const holderOf = (draft) => {
+    const names = `${draft.grower}\n${draft.farm}`;
+    if (!holders.has(names)) holders.set(names, resolve(draft));
+    return holders.get(names);
   };
   let saved = 0;
   return {
