@@ -12,45 +12,28 @@ import {
   times,
   totalOf,
 } from '../forms/build.js';
-import {
-  calculated,
-  choice,
-  crop,
-  date,
-  equipment,
-  group,
-  neededWhen,
-  note,
-  number,
-  percent,
-  photo,
-  REQUIRED,
-  section,
-  text,
-  today,
-  yesNo,
-} from './kit.js';
+import * as k from './kit.js';
 
 /** A service, and a sprayer's output against its target. */
 export const calibration = ({ units, usual }) => {
   const perArea = units('L/ha', 'gal/ac');
   const gap = over(minus(answerOf('output'), answerOf('target')), answerOf('target'));
   return [
-    equipment('machine', 'Machine', REQUIRED),
-    number('hours', 'Hour meter', { unit: 'h' }),
-    note('workDone', 'Work done'),
-    section('calibrationHeading', 'Sprayer calibration'),
-    number('flow', 'Flow from one nozzle', units('L/min', 'gal/min')),
-    number('speed', 'Speed', usual('km/h', 'mph', 1, 25)),
-    number('spacing', 'Nozzle spacing', units('cm', 'in')),
-    number('target', 'Target rate', perArea),
-    calculated(
+    k.equipment('machine', 'Machine', k.REQUIRED),
+    k.number('hours', 'Hour meter', { unit: 'h' }),
+    k.note('workDone', 'Work done'),
+    k.section('calibrationHeading', 'Sprayer calibration'),
+    k.number('flow', 'Flow from one nozzle', units('L/min', 'gal/min')),
+    k.number('speed', 'Speed', usual('km/h', 'mph', 1, 25)),
+    k.number('spacing', 'Nozzle spacing', units('cm', 'in')),
+    k.number('target', 'Target rate', perArea),
+    k.calculated(
       'output',
       'Output',
       over(answerOf('flow'), times(answerOf('speed'), answerOf('spacing'))),
       perArea,
     ),
-    calculated('deviation', 'Off target by', gap, {
+    k.calculated('deviation', 'Off target by', gap, {
       unit: '%',
       decimals: 1,
       checks: [
@@ -70,36 +53,36 @@ export const acreage = ({ area }) => {
   const daysLate = greatest(minus(answerOf('planted'), answerOf('finalDate')), amount(0, 'd'));
   const whole = all(compare(totalOf('sum', 'share'), 'eq', amount(100, '%')));
   return [
-    text('farmNumber', 'Farm number', { required: true, keepLast: true }),
-    text('tract', 'Tract', { required: true, keepLast: true }),
-    text('fieldNumber', 'Field number', REQUIRED),
-    crop(REQUIRED),
-    text('cropType', 'Crop type'),
-    choice('use', 'Intended use', 'Grain, Silage, Forage, Seed, Fresh, Processing', {
+    k.text('farmNumber', 'Farm number', { required: true, keepLast: true }),
+    k.text('tract', 'Tract', { required: true, keepLast: true }),
+    k.text('fieldNumber', 'Field number', k.REQUIRED),
+    k.crop(k.REQUIRED),
+    k.text('cropType', 'Crop type'),
+    k.choice('use', 'Intended use', 'Grain, Silage, Forage, Seed, Fresh, Processing', {
       required: true,
       allowOther: true,
     }),
-    yesNo('irrigated', 'Irrigated', REQUIRED),
-    choice('status', 'Status', 'Initial, Failed, Prevented, Subsequent, Double crop', {
+    k.yesNo('irrigated', 'Irrigated', k.REQUIRED),
+    k.choice('status', 'Status', 'Initial, Failed, Prevented, Subsequent, Double crop', {
       required: true,
       default: 'Initial',
     }),
     area('Reported area', { help: 'Use one record for each planting date and practice.' }),
-    date('planted', 'Planting date', { showWhen: all(planted) }),
-    text('cause', 'Why planting was prevented', neededWhen(all(oneOf('status', 'Prevented')))),
+    k.date('planted', 'Planting date', { showWhen: all(planted) }),
+    k.text('cause', 'Why planting was prevented', k.neededWhen(all(oneOf('status', 'Prevented')))),
     {
-      ...group('shares', 'Shares', 'Shareholder', [
-        text('holder', 'Name', REQUIRED),
-        percent('share', 'Share', REQUIRED),
+      ...k.group('shares', 'Shares', 'Shareholder', [
+        k.text('holder', 'Name', k.REQUIRED),
+        k.percent('share', 'Share', k.REQUIRED),
       ]),
       checks: [{ ...whole, message: 'The shares must add up to 100%.' }],
     },
-    section('policyHeading', 'Policy'),
-    text('county', 'County', { keepLast: true }),
-    text('policy', 'Policy number', { keepLast: true }),
-    text('unit', 'Unit number'),
-    date('finalDate', 'Final planting date', { showWhen: all(planted), keepLast: true }),
-    calculated(
+    k.section('policyHeading', 'Policy'),
+    k.text('county', 'County', k.KEPT),
+    k.text('policy', 'Policy number', k.KEPT),
+    k.text('unit', 'Unit number'),
+    k.date('finalDate', 'Final planting date', { showWhen: all(planted), keepLast: true }),
+    k.calculated(
       'guarantee',
       'Guarantee after late planting',
       minus(amount(100, '%'), times(over(daysLate, amount(1, 'd')), amount(1, '%'))),
@@ -114,29 +97,29 @@ export const acreage = ({ area }) => {
 
 /** A notice of crop damage. */
 export const loss = ({ area }) => [
-  choice('cause', 'Cause', 'Hail, Drought, Flood, Wind, Frost, Disease, Insects, Wildlife', {
+  k.choice('cause', 'Cause', 'Hail, Drought, Flood, Wind, Frost, Disease, Insects, Wildlife', {
     required: true,
     allowOther: true,
   }),
-  today('date', 'Date of the damage', { meaning: 'workDate' }),
+  k.today('date', 'Date of the damage', { meaning: 'workDate' }),
   area('Area damaged'),
-  photo('photos', 'Photos of the damage', REQUIRED),
-  yesNo('notified', 'Agent notified'),
+  k.photo('photos', 'Photos of the damage', k.REQUIRED),
+  k.yesNo('notified', 'Agent notified'),
 ];
 
 /** A conservation practice. */
 export const conservation = ({ area }) => {
   const showWhen = all(oneOf('practice', 'Cover crop'));
   return [
-    choice(
+    k.choice(
       'practice',
       'Practice',
       'Cover crop, No-till, Reduced tillage, Buffer strip, Grassed waterway',
       { required: true, allowOther: true },
     ),
     area('Area', { required: false }),
-    text('species', 'Cover species', { showWhen }),
-    date('terminated', 'Termination date', { showWhen }),
-    percent('residue', 'Residue cover'),
+    k.text('species', 'Cover species', { showWhen }),
+    k.date('terminated', 'Termination date', { showWhen }),
+    k.percent('residue', 'Residue cover'),
   ];
 };

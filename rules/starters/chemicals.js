@@ -10,27 +10,9 @@ import {
   times,
   totalOf,
 } from '../forms/build.js';
-import {
-  calculated,
-  choice,
-  crop,
-  date,
-  equipment,
-  group,
-  me,
-  neededWhen,
-  now,
-  number,
-  REQUIRED,
-  section,
-  text,
-  today,
-  versus,
-  whenYes,
-  yesNo,
-} from './kit.js';
+import * as k from './kit.js';
+import { PRODUCT_LOT, totalProduct } from './shared.js';
 
-const DETAIL = { meaning: 'productDetail' };
 const PESTICIDES = ['Herbicide', 'Insecticide', 'Fungicide', 'Other pesticide'];
 
 const productFields = ({ units, usual }) => {
@@ -38,55 +20,52 @@ const productFields = ({ units, usual }) => {
   const amounts = units('L, kg', 'gal, lb');
   const inLoad = (key) => times(over(answerOf(key), answerOf('carrier')), answerOf('rate'));
   return [
-    text('product', 'Product name', { required: true, meaning: 'product' }),
-    number('rate', 'Rate', {
+    k.text('product', 'Product name', { required: true, meaning: 'product' }),
+    k.number('rate', 'Rate', {
       ...rates,
       required: true,
       meaning: 'rate',
       checks: [
-        versus('rate', 'lte', 'labelRate', {
+        k.versus('rate', 'lte', 'labelRate', {
           warn: true,
           message: 'This is above the label’s highest rate.',
         }),
       ],
     }),
-    calculated('total', 'Total product', times(answerOf('rate'), answerOf('area')), {
-      ...amounts,
-      meaning: 'productAmount',
-    }),
-    calculated('perTank', 'Product in a full tank', inLoad('tank'), amounts),
-    calculated('inLastLoad', 'Product in the last load', inLoad('lastLoad'), amounts),
-    number('rei', 'Re-entry interval', {
+    totalProduct(amounts),
+    k.calculated('perTank', 'Product in a full tank', inLoad('tank'), amounts),
+    k.calculated('inLastLoad', 'Product in the last load', inLoad('lastLoad'), amounts),
+    k.number('rei', 'Re-entry interval', {
       unit: 'h',
       units: ['d'],
       warnMax: 720,
       meaning: 'reentryInterval',
     }),
-    number('phi', 'Pre-harvest interval', {
+    k.number('phi', 'Pre-harvest interval', {
       unit: 'd',
       warnMax: 365,
       meaning: 'preHarvestInterval',
     }),
-    choice('kind', 'Kind', `${PESTICIDES.join(', ')}, Adjuvant, Nutrient`, DETAIL),
-    text('registration', 'Registration number', {
-      ...DETAIL,
+    k.choice('kind', 'Kind', `${PESTICIDES.join(', ')}, Adjuvant, Nutrient`, k.DETAIL),
+    k.text('registration', 'Registration number', {
+      ...k.DETAIL,
       requiredWhen: all(oneOf('kind', ...PESTICIDES)),
     }),
-    text('actives', 'Active ingredients', DETAIL),
-    text('lot', 'Product lot', { meaning: 'productLot' }),
-    number('labelRate', 'Label’s highest rate', { ...rates, ...DETAIL }),
-    number('labelWind', 'Label’s highest wind speed', {
+    k.text('actives', 'Active ingredients', k.DETAIL),
+    PRODUCT_LOT,
+    k.number('labelRate', 'Label’s highest rate', { ...rates, ...k.DETAIL }),
+    k.number('labelWind', 'Label’s highest wind speed', {
       ...usual('km/h, m/s', 'mph', 0, 30),
-      ...DETAIL,
+      ...k.DETAIL,
       checks: [
-        versus('wind', 'lte', 'labelWind', {
+        k.versus('wind', 'lte', 'labelWind', {
           warn: true,
           message: 'The wind was above this product’s limit.',
         }),
       ],
     }),
-    yesNo('restricted', 'Restricted use', DETAIL),
-    text('certificate', 'Applicator’s certificate number', neededWhen(whenYes('restricted'))),
+    k.yesNo('restricted', 'Restricted use', k.DETAIL),
+    k.text('certificate', 'Applicator’s certificate number', k.neededWhen(k.whenYes('restricted'))),
   ];
 };
 
@@ -96,52 +75,52 @@ export const spray = (kit) => {
   const volume = units('L', 'gal');
   const fullLoads = times(minus(answerOf('loads'), amount(1)), answerOf('tank'));
   return [
-    now('start', 'Start', { meaning: 'workDate' }),
-    now('end', 'End', { meaning: 'workEnd', checks: [versus('end', 'gte', 'start')] }),
+    k.now('start', 'Start', { meaning: 'workDate' }),
+    k.now('end', 'End', { meaning: 'workEnd', checks: [k.versus('end', 'gte', 'start')] }),
     area('Area treated', { meaning: 'area' }),
-    text('target', 'Target', REQUIRED),
-    group('products', 'Products', 'Product', productFields(kit)),
-    calculated('reentry', 'Re-entry from', plus(answerOf('end'), totalOf('max', 'rei')), {
+    k.text('target', 'Target', k.REQUIRED),
+    k.group('products', 'Products', 'Product', productFields(kit)),
+    k.calculated('reentry', 'Re-entry from', plus(answerOf('end'), totalOf('max', 'rei')), {
       result: 'dateTime',
     }),
-    calculated(
+    k.calculated(
       'earliestHarvest',
       'Earliest harvest after this spray',
       plus(answerOf('end'), totalOf('max', 'phi')),
       { result: 'date' },
     ),
-    section('tankHeading', 'Sprayer'),
-    me('applicator', 'Applicator', REQUIRED),
-    equipment('sprayer', 'Sprayer', { keepLast: true }),
-    number('carrier', 'Carrier rate', { ...usual('L/ha', 'gal/ac', 2, 100), keepLast: true }),
-    number('tank', 'Tank size', { ...volume, keepLast: true }),
-    calculated('mix', 'Total spray mix', times(answerOf('carrier'), answerOf('area')), volume),
-    calculated(
+    k.section('tankHeading', 'Sprayer'),
+    k.me('applicator', 'Applicator', k.REQUIRED),
+    k.equipment('sprayer', 'Sprayer', k.KEPT),
+    k.number('carrier', 'Carrier rate', { ...usual('L/ha', 'gal/ac', 2, 100), keepLast: true }),
+    k.number('tank', 'Tank size', { ...volume, keepLast: true }),
+    k.calculated('mix', 'Total spray mix', times(answerOf('carrier'), answerOf('area')), volume),
+    k.calculated(
       'tankArea',
       'Area from a full tank',
       over(answerOf('tank'), answerOf('carrier')),
       units('ha', 'ac'),
     ),
-    calculated('loads', 'Number of loads', roundUp(over(answerOf('mix'), answerOf('tank'))), {
+    k.calculated('loads', 'Number of loads', roundUp(over(answerOf('mix'), answerOf('tank'))), {
       decimals: 0,
     }),
-    calculated('lastLoad', 'Last load', minus(answerOf('mix'), fullLoads), volume),
-    section('conditionsHeading', 'Crop and conditions'),
-    crop({ meaning: 'crop' }),
-    text('stage', 'Growth stage'),
-    number('wind', 'Wind speed', usual('km/h, m/s', 'mph', 0, 30)),
-    choice('windFrom', 'Wind from', 'N, NE, E, SE, S, SW, W, NW'),
+    k.calculated('lastLoad', 'Last load', minus(answerOf('mix'), fullLoads), volume),
+    k.section('conditionsHeading', 'Crop and conditions'),
+    k.crop({ meaning: 'crop' }),
+    k.text('stage', 'Growth stage'),
+    k.number('wind', 'Wind speed', usual('km/h, m/s', 'mph', 0, 30)),
+    k.choice('windFrom', 'Wind from', 'N, NE, E, SE, S, SW, W, NW'),
     { key: 'temperature', type: 'number', label: 'Temperature', ...units('°C', '°F') },
   ];
 };
 
 /** Product in or out of the store. It has no meanings, since nothing reaches a field. */
 export const stock = ({ units }) => [
-  text('product', 'Product name', REQUIRED),
-  text('lot', 'Product lot'),
-  choice('movement', 'Movement', 'In, Out', REQUIRED),
-  number('quantity', 'Quantity', { ...REQUIRED, ...units('L, kg', 'gal, lb') }),
-  today('date', 'Date'),
-  text('store', 'Store', { keepLast: true }),
-  date('expiry', 'Expiry date'),
+  k.text('product', 'Product name', k.REQUIRED),
+  k.text('lot', 'Product lot'),
+  k.choice('movement', 'Movement', 'In, Out', k.REQUIRED),
+  k.number('quantity', 'Quantity', { ...k.REQUIRED, ...units('L, kg', 'gal, lb') }),
+  k.today('date', 'Date'),
+  k.text('store', 'Store', k.KEPT),
+  k.date('expiry', 'Expiry date'),
 ];

@@ -1,10 +1,8 @@
 import {
-  all,
   amount,
   answerOf,
   firstOf,
   greatest,
-  is,
   lookUp,
   minus,
   over,
@@ -12,20 +10,8 @@ import {
   totalOf,
 } from '../forms/build.js';
 import { GRAINS } from '../seasons/grains.js';
-import {
-  calculated,
-  crop,
-  group,
-  number,
-  percent,
-  REQUIRED,
-  section,
-  text,
-  today,
-  versus,
-  whenYes,
-  yesNo,
-} from './kit.js';
+import * as k from './kit.js';
+import { HARVEST_DATE, HARVEST_LOT } from './shared.js';
 
 const WHOLE = amount(100, '%');
 
@@ -35,7 +21,7 @@ const byGrain = (constant, unit, exceptions) => {
 };
 
 const lastOfCrop = (settings) =>
-  yesNo('final', 'Final harvest of this crop', {
+  k.yesNo('final', 'Final harvest of this crop', {
     required: true,
     meaning: 'finalHarvest',
     help: 'Yes closes the season on this field.',
@@ -50,13 +36,13 @@ const insuredLoad = () => {
     times(above(byGrain('moisture', '%', { Corn: 15 })), amount(1.2)),
     times(above(amount(30, '%')), firstOf(lookUp('crop', { Corn: 0.8 }), amount(0))),
   );
-  return calculated(
+  return k.calculated(
     'insured',
     'Insurance bushels',
     over(times(answerOf('net'), kept), answerOf('bushel')),
     {
       unit: 'bu',
-      showWhen: whenYes('forInsurance'),
+      showWhen: k.whenYes('forInsurance'),
     },
   );
 };
@@ -68,84 +54,84 @@ const loadFields = ({ pick, units, usual }) => {
     minus(WHOLE, answerOf('reference')),
   );
   return [
-    number('gross', 'Gross weight', {
+    k.number('gross', 'Gross weight', {
       ...weight,
       required: true,
-      checks: [versus('gross', 'gt', 'tare')],
+      checks: [k.versus('gross', 'gt', 'tare')],
     }),
-    number('tare', 'Tare weight', { ...weight, required: true, keepLast: true }),
-    percent('moisture', 'Moisture', {
+    k.number('tare', 'Tare weight', { ...weight, required: true, keepLast: true }),
+    k.percent('moisture', 'Moisture', {
       required: true,
       warnMin: 5,
       warnMax: 40,
       meaning: 'moisture',
     }),
-    calculated('net', 'Net weight', minus(answerOf('gross'), answerOf('tare')), {
+    k.calculated('net', 'Net weight', minus(answerOf('gross'), answerOf('tare')), {
       unit: weight.unit,
       meaning: 'harvestedAmount',
     }),
     pick(
-      calculated('standard', 'At reference moisture', standard, { unit: 't', decimals: 3 }),
-      calculated('standard', 'At reference moisture', over(standard, answerOf('bushel')), {
+      k.calculated('standard', 'At reference moisture', standard, { unit: 't', decimals: 3 }),
+      k.calculated('standard', 'At reference moisture', over(standard, answerOf('bushel')), {
         unit: 'bu',
       }),
     ),
     ...pick([], [insuredLoad()]),
-    text('ticket', 'Ticket'),
-    number(
+    k.text('ticket', 'Ticket'),
+    k.number(
       'testWeight',
       'Test weight',
       pick({ unit: 'kg/hL', warnMin: 32, warnMax: 85 }, usual('lb/bu', 'lb/bu', 25, 66)),
     ),
-    text('destination', 'Destination', { keepLast: true }),
+    k.text('destination', 'Destination', k.KEPT),
   ];
 };
 
 const bushelFields = () => [
-  number('ownBushel', 'Other weight of a bushel', {
+  k.number('ownBushel', 'Other weight of a bushel', {
     unit: 'lb/bu',
     min: 1,
     help: 'The crop’s standard weight, never a load’s test weight.',
   }),
-  calculated(
+  k.calculated(
     'bushel',
     'Weight of a bushel',
     firstOf(answerOf('ownBushel'), byGrain('pounds', 'lb/bu')),
     { unit: 'lb/bu', meaning: 'bushelWeight' },
   ),
-  yesNo('forInsurance', 'Work out insurance bushels', { keepLast: true }),
-  calculated('totalInsured', 'Total insurance bushels', totalOf('sum', 'insured'), {
+  k.yesNo('forInsurance', 'Work out insurance bushels', k.KEPT),
+  k.calculated('totalInsured', 'Total insurance bushels', totalOf('sum', 'insured'), {
     unit: 'bu',
-    showWhen: all(is('forInsurance', 'yes')),
+    showWhen: k.whenYes('forInsurance'),
   }),
 ];
 
 /** Weighed loads, each brought to the reference moisture before they are added. */
 export const grain = (kit) => [
-  crop({ required: true, keepLast: true, meaning: 'crop' }),
-  today('date', 'Harvest date', { meaning: 'harvestDate' }),
+  k.crop({ required: true, keepLast: true, meaning: 'crop' }),
+  HARVEST_DATE,
   kit.area('Area harvested', { meaning: 'area' }),
-  text('lot', 'Harvest lot', { meaning: 'harvestLot' }),
-  group('loads', 'Loads', 'Load', loadFields(kit)),
-  calculated(
+  HARVEST_LOT,
+  k.group('loads', 'Loads', 'Load', loadFields(kit)),
+  k.calculated(
     'total',
     'Total at reference moisture',
     totalOf('sum', 'standard'),
     kit.units('t', 'bu'),
   ),
-  calculated(
+  k.calculated(
     'yield',
     'Yield',
     over(answerOf('total'), answerOf('area')),
     kit.units('t/ha', 'bu/ac'),
   ),
   lastOfCrop(),
-  section('standardHeading', 'Standards'),
-  percent('ownReference', 'Other reference moisture', {
+  k.section('standardHeading', 'Standards'),
+  k.percent('ownReference', 'Other reference moisture', {
     max: 99,
     help: 'Leave blank for the crop’s usual figure.',
   }),
-  calculated(
+  k.calculated(
     'reference',
     'Reference moisture',
     firstOf(answerOf('ownReference'), byGrain('moisture', '%')),
@@ -156,20 +142,20 @@ export const grain = (kit) => [
 
 /** One picking of fruit or vegetables, and where it went. */
 export const produce = ({ units }) => [
-  text('commodity', 'Commodity', { required: true, keepLast: true, meaning: 'crop' }),
-  text('variety', 'Variety', { meaning: 'variety' }),
-  number('quantity', 'Quantity', {
+  k.text('commodity', 'Commodity', { required: true, keepLast: true, meaning: 'crop' }),
+  k.text('variety', 'Variety', { meaning: 'variety' }),
+  k.number('quantity', 'Quantity', {
     required: true,
     meaning: 'harvestedAmount',
     ...units('kg, t, bins, boxes', 'lb, cwt, ton, bins, boxes'),
   }),
-  today('date', 'Harvest date', { meaning: 'harvestDate' }),
-  text('lot', 'Harvest lot', { meaning: 'harvestLot' }),
-  text('recipient', 'Recipient', { required: true, keepLast: true }),
-  text('document', 'Reference document', {
-    ...REQUIRED,
+  HARVEST_DATE,
+  HARVEST_LOT,
+  k.text('recipient', 'Recipient', { required: true, keepLast: true }),
+  k.text('document', 'Reference document', {
+    ...k.REQUIRED,
     help: 'Its type and number, such as a delivery note.',
   }),
-  text('crew', 'Crew', { keepLast: true }),
+  k.text('crew', 'Crew', k.KEPT),
   lastOfCrop({ default: false }),
 ];

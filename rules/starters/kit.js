@@ -25,6 +25,8 @@ export const signature = field('signature');
 export const section = field('section');
 
 export const REQUIRED = { required: true };
+export const KEPT = { keepLast: true };
+export const DETAIL = { meaning: 'productDetail' };
 
 /** A single choice from options written with commas between them. */
 export const choice = (key, label, options, settings) =>

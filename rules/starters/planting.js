@@ -1,19 +1,6 @@
 import { all, amount, answerOf, any, compare, noneOf, oneOf, times } from '../forms/build.js';
-import {
-  calculated,
-  choice,
-  count,
-  crop,
-  equipment,
-  me,
-  neededWhen,
-  number,
-  section,
-  text,
-  today,
-  whenYes,
-  yesNo,
-} from './kit.js';
+import * as k from './kit.js';
+import { crew } from './shared.js';
 
 const usualRate = (name, [low, high], unit, message) =>
   [
@@ -30,15 +17,15 @@ export const planting = ({ pick, units, usual, area }) => {
   const perArea = pick('seeds/ha', 'seeds/ac');
   const transplanted = all(oneOf('method', 'Transplants'));
   return [
-    crop({ required: true, keepLast: true, meaning: 'crop' }),
-    text('variety', 'Variety', { required: true, meaning: 'variety' }),
-    today('date', 'Planting date', { meaning: 'plantingDate' }),
+    k.crop({ required: true, keepLast: true, meaning: 'crop' }),
+    k.text('variety', 'Variety', { required: true, meaning: 'variety' }),
+    k.today('date', 'Planting date', { meaning: 'plantingDate' }),
     area('Area planted', { meaning: 'area' }),
-    section('seedHeading', 'Seed'),
-    choice('method', 'Planted as', 'Seed, Transplants', { default: 'Seed' }),
-    text('seedLot', 'Seed lot', { meaning: 'seedLot' }),
-    text('treatment', 'Seed treatment'),
-    number('population', 'Seeding rate', {
+    k.section('seedHeading', 'Seed'),
+    k.choice('method', 'Planted as', 'Seed, Transplants', { default: 'Seed' }),
+    k.text('seedLot', 'Seed lot', { meaning: 'seedLot' }),
+    k.text('treatment', 'Seed treatment'),
+    k.number('population', 'Seeding rate', {
       ...units('seeds/ha, seeds/m², kg/ha, t/ha', 'seeds/ac, lb/ac, cwt/ac'),
       meaning: 'seedRate',
       checks: [
@@ -56,18 +43,20 @@ export const planting = ({ pick, units, usual, area }) => {
         ),
       ],
     }),
-    calculated('seedUsed', 'Seed used', times(answerOf('population'), answerOf('area')), {
+    k.calculated('seedUsed', 'Seed used', times(answerOf('population'), answerOf('area')), {
       ...units('seeds, kg', 'seeds, lb'),
       decimals: 0,
     }),
-    text('nursery', 'Nursery', { showWhen: transplanted }),
-    count('transplants', 'Number of transplants', { unit: 'plants', ...neededWhen(transplanted) }),
-    section('jobHeading', 'The job'),
-    number('rowWidth', 'Row width', { ...usual('cm', 'in', 7, 40), keepLast: true }),
-    number('depth', 'Planting depth', { ...usual('cm', 'in', 0.25, 4), keepLast: true }),
-    me('operator', 'Operator'),
-    equipment('planter', 'Planter', { keepLast: true }),
-    yesNo('replant', 'Replant'),
-    text('replantReason', 'Reason for replanting', neededWhen(whenYes('replant'))),
+    k.text('nursery', 'Nursery', { showWhen: transplanted }),
+    k.count('transplants', 'Number of transplants', {
+      unit: 'plants',
+      ...k.neededWhen(transplanted),
+    }),
+    k.section('jobHeading', 'The job'),
+    k.number('rowWidth', 'Row width', { ...usual('cm', 'in', 7, 40), keepLast: true }),
+    k.number('depth', 'Planting depth', { ...usual('cm', 'in', 0.25, 4), keepLast: true }),
+    ...crew('planter', 'Planter'),
+    k.yesNo('replant', 'Replant'),
+    k.text('replantReason', 'Reason for replanting', k.neededWhen(k.whenYes('replant'))),
   ];
 };
