@@ -9,25 +9,6 @@ export const saveTemplate = (workspace, template) =>
   workspace.write((tx) => tx.save('templates', template));
 
 /**
- * A function that saves a working copy on every keystroke. While one save runs, only the newest
- * copy waits behind it. `onOutcome` gets each save's error, or null.
- */
-export const workingCopySaver = (workspace, onOutcome) => {
-  let [waiting, busy] = [null, false];
-  return async (template) => {
-    waiting = template;
-    if (busy) return;
-    busy = true;
-    while (waiting) {
-      const next = waiting;
-      waiting = null;
-      await saveTemplate(workspace, next).then(() => onOutcome(null), onOutcome);
-    }
-    busy = false;
-  };
-};
-
-/**
  * Saves a working copy and publishes it as its next version, which it returns. A template with
  * faults is refused, and nothing is saved.
  */

@@ -1,38 +1,23 @@
 import { publishTemplate } from '../../src/services/templates.js';
 import { field, number, q } from '../support/formFields.js';
-import { createMember, openDevice } from '../support/people.js';
-import { EVERY_TYPE, PICTURE, seedFields, TANK_MIX } from '../support/records.js';
+import { createMember } from '../support/people.js';
+import { EVERY_TYPE, PICTURE, TANK_MIX } from '../support/records.js';
 import { at } from '../support/shapes.js';
 import { submitRecord } from '../../src/services/records.js';
-import { button, expect, input, openTab, shown, signIn, test } from './harness.js';
+import {
+  button,
+  expect,
+  expectAccessible,
+  input,
+  openTab,
+  shown,
+  signIn,
+  test,
+} from './harness.js';
 import { tapMap } from './mapTouch.js';
+import { begin, seed, submit } from './recordSteps.js';
 
 const PH = [number('pH', null, { required: true, min: 0, max: 14 })];
-
-const seed = async (admin, fields, category = 'custom') => {
-  const device = await openDevice(admin);
-  const places = await seedFields(device);
-  const version = await publishTemplate(device, { name: 'Test form', category, fields });
-  await device.sync();
-  const stored = async () => {
-    await device.sync();
-    const rows = await device.db.all('SELECT * FROM records WHERE deleted = 0 ORDER BY areaHa');
-    return rows.map((row) => ({ ...row, values: JSON.parse(row.values) }));
-  };
-  return { device, version, stored, ...places };
-};
-
-const begin = async (page, person) => {
-  await signIn(page, person);
-  await openTab(page, 'Records');
-  await button(page, 'New record').click();
-  await button(page, /Test form/).click();
-};
-
-const submit = async (page, name = 'Submit') => {
-  await button(page, name).click();
-  await expect(shown(page, /records? submitted/i)).toBeVisible();
-};
 
 const openRecord = async (page) => {
   await openTab(page, 'Records');
@@ -102,6 +87,33 @@ test('acceptance 11: a worker sees no edit controls on another’s record', asyn
   await expect(button(page, 'Delete record')).toBeHidden();
 });
 
+test('a deleted record leaves the list and the server, and Undo brings it back', async ({
+  page,
+  admin,
+}) => {
+  const { device, version, stored } = await seed(admin, PH);
+  await submitRecord(device, { templateVersionId: version.id, values: { pH: q(7) } });
+  await device.sync();
+  await signIn(page, admin);
+  const remove = async () => {
+    await openRecord(page);
+    await button(page, 'Delete record').click();
+    await button(page, 'Delete').click();
+  };
+  await remove();
+  await button(page, 'Undo').click();
+  await expect(button(page, /Test form.*pH 7/)).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Filter').click();
+  await expectAccessible(page);
+  await button(page, 'Show records').click();
+  await expect(button(page, /Test form.*Pending/)).toBeHidden();
+  expect(await stored()).toMatchObject([{ values: { pH: q(7) } }]);
+  await remove();
+  await expect(shown(page, /^No records yet/)).toBeVisible();
+  await expect.poll(stored).toEqual([]);
+});
+
 test('a draft outlives a kill and a new version; an edit is kept and found', async ({
   page,
   admin,
@@ -125,6 +137,7 @@ test('a draft outlives a kill and a new version; an edit is kept and found', asy
   await input(page, 'Notes').fill('Près du fossé');
   await button(page, 'Save changes').click();
   await expect(shown(page, '6 → 7')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Back').click();
   await page.getByRole('searchbox').fill('ditch "OR');
   await expect(shown(page, /Nothing matches/)).toBeVisible();
@@ -142,9 +155,9 @@ test('one form for two fields, then Repeat last on the field underfoot', async (
   await begin(page, admin);
   await expect(button(page, 'Field or asset: North')).toBeVisible();
   await button(page, 'Several fields').click();
-  await button(page, 'Fields: North').click();
   await page.getByRole('checkbox', { name: /South/ }).click();
   await button(page, 'Done').click();
+  await expect(button(page, 'Fields: North, South')).toBeVisible();
   await button(page, 'Change areas').click();
   await input(page, 'Area of South').fill('5');
   const row = (n) => page.getByRole('group', { name: `Product ${n}` });
@@ -158,6 +171,7 @@ test('one form for two fields, then Repeat last on the field underfoot', async (
   await expect(input(row(1), 'product')).toHaveValue('Glyphosate');
   await expect(input(row(2), 'product')).toHaveValue('');
   await submit(page, 'Submit 2');
+  await expectAccessible(page);
   await button(page, 'Done').click();
   const totals = async () =>
     (await stored()).map(({ assetId, values: { products } }) => [
@@ -185,10 +199,12 @@ test('with location refused, the place is tapped on the map; a signature is draw
   await button(page, 'Submit').click();
   await expect(button(page, 'On map')).toBeInViewport();
   await expect(shown(page, /Location is not allowed/)).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'On map').click();
   await tapMap(page, at(50, 50));
   await button(page, 'Use this place').click();
   await button(page, 'signature').click();
+  await expectAccessible(page);
   const { x, y } = await page.getByRole('img', { name: 'Signing box' }).boundingBox();
   await page.mouse.move(x + 20, y + 30);
   await page.mouse.down();

@@ -1,7 +1,16 @@
 import { submitRecord } from '../../src/services/records.js';
 import { q } from '../support/formFields.js';
 import { builderOn, openSoilTest, PH, seed, startRecord, TEXTURE } from './builderSteps.js';
-import { button, expect, input, openTab, shown, signIn, test } from './harness.js';
+import {
+  button,
+  expect,
+  expectAccessible,
+  input,
+  openTab,
+  shown,
+  signIn,
+  test,
+} from './harness.js';
 
 test('a tank-mix spray form is built from nothing and filled in', async ({ page, admin }) => {
   const { asset } = await seed(admin);
@@ -27,6 +36,7 @@ test('a tank-mix spray form is built from nothing and filled in', async ({ page,
   await add('Single choice', 'Kind', 'Products');
   await type('New choices', '• Pesticide\r\n• Adjuvant\r\n\r\n• pesticide\r\n');
   await tap('Add 2 choices');
+  await expectAccessible(page);
   await done();
   await add('Text', 'Registration', 'Products');
   await tap('Required only when…');
@@ -34,6 +44,7 @@ test('a tank-mix spray form is built from nothing and filled in', async ({ page,
   await tick('checkbox', 'Pesticide');
   await pick('Use this');
   await expect(shown(page, 'Required only when Kind is Pesticide')).toBeVisible();
+  await expectAccessible(page);
   await done();
   await done();
   await add('Number', 'Rate', 'Products');
@@ -59,11 +70,15 @@ test('a tank-mix spray form is built from nothing and filled in', async ({ page,
   await pick('End');
   await tap('Add');
   await pick('A total of rows');
+  await expectAccessible(page);
   await pick(/^Highest Re-entry/);
+  await expectAccessible(page);
   await done();
   await done();
   await expect(shown(page, 'End + highest Re-entry')).toBeVisible();
+  await expectAccessible(page);
   await publish(1);
+  await expectAccessible(page);
 
   await startRecord(page, 'Spray');
   await page.getByLabel('End', { exact: true }).fill('2026-06-01T14:00');
@@ -115,10 +130,17 @@ test('acceptance 6: old records keep their fields, and new ones use version 2', 
   await pick('Remove');
   await add('Number', 'Cores');
   await done();
+  await tap('Actions for Acidity');
+  await pick('Add a field below');
+  await pick('Yes or no');
+  await type('Label', 'Limed');
+  await done();
+  await expect(button(page, /^(Acidity|Limed|Cores) /)).toHaveText([/Acidity/, /Limed/, /Cores/]);
   await tap('Publish');
   for (const change of ['Label: pH → Acidity', 'Added · Number', 'Removed · Text']) {
     await expect(shown(page, change)).toBeVisible();
   }
+  await expectAccessible(page);
   await tap('Publish version 2');
 
   await startRecord(page, 'Soil test');

@@ -5,6 +5,8 @@ import { distanceM } from '../../rules/geometry/measure.js';
 import { planGrid } from '../../rules/rapid/grid.js';
 import { classify, pointAnswers } from '../../rules/rapid/points.js';
 import { listStarters } from '../../rules/starters/index.js';
+import { spreadOf, tellingField } from '../../rules/rapid/spread.js';
+import { number, q } from '../support/formFields.js';
 import { of } from '../support/seasonFarm.js';
 import { assertNear, cornersOf, polygonOf, rectangle, wavyRing } from '../support/shapes.js';
 
@@ -55,4 +57,18 @@ test('numbers are coloured in five ranges of one unit, and a blank is in none', 
   const answers = [of(0, 'm'), of(500, 'cm'), of(10, 'm'), undefined];
   const { classOf } = classify({ type: 'number', unit: 'm' }, answers);
   assert.deepEqual(answers.map(classOf), [0, 2, 4, -1]);
+});
+
+test('a session is summed up in the answer that varies, in one unit', () => {
+  const [depth, height] = [number('depth', 'cm'), number('height', 'cm')];
+  const records = [10, 30].map((cm) => ({ depth: q(15, 'cm'), height: q(cm, 'cm') }));
+  assert.equal(tellingField([depth, height], [...records, {}]), height);
+  assert.equal(tellingField([depth], records), undefined);
+  assert.deepEqual(spreadOf(height, [q(10, 'cm'), undefined, q(0.5, 'm')]), {
+    mean: 30,
+    low: 10,
+    high: 50,
+    unit: 'cm',
+  });
+  assert.equal(spreadOf(height, [undefined]), null);
 });

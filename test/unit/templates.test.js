@@ -3,7 +3,6 @@ import test from 'node:test';
 import * as f from '../../rules/forms/build.js';
 import { writeTemplateFile } from '../../rules/forms/building/file.js';
 import { LIMITS } from '../../rules/forms/schema.js';
-import { newId } from '../../rules/ids.js';
 import { describeProblem } from '../../src/i18n/i18n.js';
 import { findRow } from '../../src/models/rows.js';
 import { latestVersion, listPublished, listWorkingCopies } from '../../src/models/templates.js';
@@ -50,17 +49,6 @@ test('a published template is archived, not deleted, and its copy starts unpubli
   await templates.saveTemplate(workspace, { id, archived: true });
   assert.deepEqual(await listPublished(workspace.db), []);
   assert.equal((await listPublished(workspace.db, { archived: true })).length, 1);
-});
-
-test('quick typing ends with the last keystroke stored, and a failed save is told', async () => {
-  const workspace = await localWorkspace();
-  const [id, outcomes] = [newId(), []];
-  const save = templates.workingCopySaver(workspace, (error) => outcomes.push(Boolean(error)));
-  await Promise.all(['S', 'So', 'Soi', 'Soil'].map((name) => save({ ...SOIL, id, name })));
-  assert.equal((await findRow(workspace.db, 'templates', id)).name, 'Soil');
-  await workspace.db.close();
-  await save({ ...SOIL, id });
-  assert.deepEqual(outcomes, [false, false, true]);
 });
 
 test('a file imports as it was exported, without what the builder could not have made', async () => {

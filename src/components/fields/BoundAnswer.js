@@ -15,15 +15,19 @@ import YesNoAnswer from './YesNoAnswer.js';
 
 // Each type's control, given what every input takes and the field's place in its form.
 const CONTROLS = {
-  text: (input, place) => <TextAnswer input={input} {...place} />,
-  number: (input, { field, worked }) => <NumberAnswer {...input} {...{ field, worked }} />,
+  text: (input, { keyboard, ...place }) => (
+    <TextAnswer input={{ ...input, ...keyboard }} {...place} />
+  ),
+  number: (input, { field, worked, keyboard }) => (
+    <NumberAnswer {...input} {...keyboard} {...{ field, worked }} />
+  ),
   date: (input) => <DateField {...input} />,
   dateTime: (input) => <DateField withTime {...input} />,
   singleChoice: (input, { field }) => <ChoiceAnswer {...input} field={field} />,
   multiChoice: (input, { field }) => <ChoiceAnswer multiple {...input} field={field} />,
   yesNo: (input) => <YesNoAnswer {...input} />,
   photo: (input, { form }) => <PhotoField {...input} album={form.album} />,
-  location: (input) => <LocationField {...input} />,
+  location: (input, { look }) => <LocationField {...input} assetId={look.assetId} />,
   asset: (input) => <AssetPicker clearable {...input} />,
   equipment: (input) => <EquipmentAnswer {...input} />,
   person: (input) => <PersonAnswer {...input} />,
@@ -32,7 +36,8 @@ const CONTROLS = {
 };
 
 /** Binds a field that people answer to react-hook-form and the engine, and shows its control. */
-const BoundAnswer = ({ form, field, siblings, prefix, frame, worked }) => {
+const BoundAnswer = ({ frame, ...place }) => {
+  const { form, field, prefix } = place;
   const path = prefix + field.key;
   const { field: bound } = useController({ control: form.control, name: nameOf(path) });
   const onChange = (answer) => {
@@ -40,7 +45,7 @@ const BoundAnswer = ({ form, field, siblings, prefix, frame, worked }) => {
     form.changed(path, answer);
   };
   const input = { ...frame, value: bound.value ?? null, onChange };
-  return CONTROLS[field.type](input, { form, field, siblings, prefix, worked });
+  return CONTROLS[field.type](input, place);
 };
 
 export default BoundAnswer;

@@ -1,34 +1,61 @@
-import moment from 'moment';
+import { useEffect, useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { isBlank } from '../../../rules/forms/answers.js';
 import { startingAnswers } from '../../../rules/forms/defaults.js';
+import { isInput } from '../../../rules/forms/fields.js';
 import { LIMITS } from '../../../rules/forms/schema.js';
-import { useWorkspace } from '../../hooks/useWorkspace.js';
+import useFillContext from '../../hooks/useFillContext.js';
 import { rowTitle } from '../../i18n/answers.js';
 import { t } from '../../i18n/i18n.js';
 import theme from '../../themes/theme.js';
 import Button from '../Button.js';
+import { toggled } from '../choices.js';
 import FieldNote from '../FieldNote.js';
-import IconButton from '../IconButton.js';
 import { confirm } from '../notices.js';
-import Text from '../Text.js';
-import FormField from './FormField.js';
+import GroupRow from './GroupRow.js';
 import { blankAnswers, nameOf } from './names.js';
 import SectionHeading from './SectionHeading.js';
 
-/** A repeating group: a box of fields for each row. `worked` says which rows hold an answer. */
+// A row of fewer fields is hardly taller than its summary.
+const FOLDS_FROM = 4;
+
+// The next load is weighed in the same units. A product's rate says nothing of the next product's.
+const unitsIn = (fields, row) =>
+  Object.fromEntries(
+    fields
+      .filter(({ key, units, meaning }) => units && !meaning && row?.[key]?.unit)
+      .map(({ key }) => [key, { value: null, unit: row[key].unit }]),
+  );
+
+/**
+ * A repeating group: a box of fields for each row. Long rows fold away once they are done, so that a
+ * tank mix or a day's loads stay in sight together. `worked` says which rows hold an answer.
+ */
 const GroupAnswer = ({ form, field, look, frame, worked }) => {
-  const { memberId, now } = useWorkspace();
-  const { key } = field;
+  const context = useFillContext();
+  const { key, fields } = field;
   const list = useFieldArray({ control: form.control, name: nameOf(key) });
+  const folds = fields.length >= FOLDS_FROM;
+  const stateOf = (row, child) => form.fill.stateOf(`${key}.${row}.${child.key}`);
+  const isSound = ({ error, warning }) => !error && !warning;
+  const isDone = (row) => worked?.[row] && fields.every((child) => isSound(stateOf(row, child)));
+  const doneIds = () => list.fields.filter((_, row) => folds && isDone(row)).map(({ id }) => id);
+  const [folded, setFolded] = useState(() => (list.fields.length > 1 ? doneIds() : []));
+  const unfold = (row) => setFolded((ids) => ids.filter((id) => id !== list.fields[row]?.id));
+  useEffect(() => form.places.addGroup(key, unfold));
 
   const add = () => {
+    const row = list.fields.length;
     const last = form.read().values[key].at(-1);
-    const context = { now: now(), utcOffsetMin: moment().utcOffset(), memberId, last };
-    list.append(blankAnswers(field.fields, startingAnswers(field.fields, context)), {
-      shouldFocus: false,
-    });
+    const start = { ...unitsIn(fields, last), ...startingAnswers(fields, { ...context(), last }) };
+    setFolded(doneIds());
+    list.append(blankAnswers(fields, start), { shouldFocus: false });
     form.rowsChanged(key);
+    const first = fields.find(
+      (child) => isInput(child) && stateOf(row, child).shown && isBlank(start[child.key]),
+    );
+    if (first) form.places.show(`${key}.${row}.${first.key}`);
   };
   const remove = async (row) => {
     const title = t('fill_remove_row_title', { label: rowTitle(field, row) });
@@ -44,37 +71,24 @@ const GroupAnswer = ({ form, field, look, frame, worked }) => {
         frame={{ ...frame, label: frame.required ? `${frame.label} *` : frame.label }}
       />
       {list.fields.map(({ id }, row) => (
-        <View key={id} role='group' aria-label={rowTitle(field, row)} style={styles.row}>
-          <View style={styles.top}>
-            <Text variant='strong' style={styles.title}>
-              {rowTitle(field, row)}
-            </Text>
-            <IconButton
-              icon='delete-outline'
-              color='muted'
-              label={t('fill_remove_named', { label: rowTitle(field, row) })}
-              onPress={() => remove(row)}
-            />
-          </View>
-          <View style={styles.fields}>
-            {field.fields.map((child) => (
-              <FormField
-                key={child.key}
-                {...{ form, look }}
-                field={child}
-                siblings={field.fields}
-                prefix={`${key}.${row}.`}
-              />
-            ))}
-          </View>
-        </View>
+        <GroupRow
+          key={id}
+          {...{ form, field, row, look }}
+          folded={folded.includes(id)}
+          onFold={folds && (() => setFolded(toggled(folded, id)))}
+          onRemove={() => remove(row)}
+        />
       ))}
       <FieldNote error={frame.error} warning={frame.warning} />
       {list.fields.length < LIMITS.rows && (
         <Button
           kind='quiet'
           icon='plus'
-          label={t('fill_add_named', { label: rowTitle(field, list.fields.length) })}
+          label={
+            field.itemLabel
+              ? t('fill_add_named', { label: rowTitle(field, list.fields.length) })
+              : t('fill_add_to', { label: field.label })
+          }
           onPress={add}
         />
       )}
@@ -82,22 +96,6 @@ const GroupAnswer = ({ form, field, look, frame, worked }) => {
   );
 };
 
-const styles = StyleSheet.create({
-  group: { gap: theme.space.md },
-  row: {
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderColor: theme.colors.band,
-    borderRadius: theme.radius,
-  },
-  top: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: theme.space.md,
-    backgroundColor: theme.colors.tint,
-  },
-  title: { flex: 1 },
-  fields: { gap: theme.space.md, padding: theme.space.md },
-});
+const styles = StyleSheet.create({ group: { gap: theme.space.md } });
 
 export default GroupAnswer;

@@ -16,7 +16,7 @@ import PositionSheet from './PositionSheet.js';
 export const locationOf = ({ position: [lon, lat], accuracyM }) => ({ lat, lon, accuracyM });
 
 /** A position from GPS, or from a tap on the map, which is the only way when location is refused. */
-const LocationField = ({ value, onChange, ...frame }) => {
+const LocationField = ({ value, onChange, assetId, ...frame }) => {
   const unitSystem = useUnitSystem();
   const { status, request } = useLocation();
   const [step, setStep] = useState(null);
@@ -73,7 +73,7 @@ const LocationField = ({ value, onChange, ...frame }) => {
       {step === 'map' && (
         <PositionSheet
           title={frame.label}
-          value={value}
+          {...{ value, assetId }}
           onPlaced={accept}
           onClose={() => setStep(null)}
         />

@@ -31,6 +31,7 @@ const PhotoField = ({ album, value, onChange, ...frame }) => {
   };
   const add = async (pick) => {
     setProblem(null);
+    album.beforePick();
     const pictures = await pick().catch(setProblem);
     setStoring(() => pick);
     await album.track(store(pictures ?? []));

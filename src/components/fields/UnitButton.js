@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { formatUnit } from '../../i18n/format.js';
 import { t } from '../../i18n/i18n.js';
 import theme from '../../themes/theme.js';
 import Icon from '../Icon.js';
@@ -14,17 +15,17 @@ const UnitButton = ({ label, units, value, onChange }) => {
   return (
     <>
       <Touchable
-        aria-label={`${title}: ${value}`}
+        aria-label={`${title}: ${formatUnit(value)}`}
         style={styles.button}
         onPress={() => setOpen(true)}
       >
-        <Text>{value}</Text>
+        <Text>{formatUnit(value)}</Text>
         <Icon name='chevron-down' color='muted' />
       </Touchable>
       {open && (
         <OptionSheet
           {...{ title, value, onChange }}
-          options={units.map((unit) => ({ value: unit, label: unit }))}
+          options={units.map((unit) => ({ value: unit, label: formatUnit(unit) }))}
           onClose={() => setOpen(false)}
         />
       )}

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { startFill } from '../../../rules/forms/fill.js';
 import createAlbum from './album.js';
 import { blankAnswers, nameOf } from './names.js';
-import scrollTo from './scrollTo.js';
+import createPlaces from './places.js';
 
 const copyOf = (values) => JSON.parse(JSON.stringify(values));
 
@@ -29,10 +29,13 @@ const createForm = ({ fields, values = {}, record, photos }) => {
     reValidateMode: 'onSubmit',
     shouldFocusError: false,
   });
-  const album = createAlbum(photos);
-  const views = new Map();
+  const album = createAlbum(photos, () => caller.onPause?.());
+  const places = createPlaces(() => caller.scrollRef);
+  const watchers = new Set();
+  const tell = () => watchers.forEach((watcher) => watcher());
   const changed = (path, answer) => {
     fill.set(path, answer);
+    tell();
     caller.onChange?.(path);
   };
 
@@ -42,7 +45,16 @@ const createForm = ({ fields, values = {}, record, photos }) => {
     album,
     formControl,
     control,
-    views,
+    places,
+    /** Calls back after any answer or result may have changed. Returns a function that stops it. */
+    watch: (watcher) => {
+      watchers.add(watcher);
+      return () => watchers.delete(watcher);
+    },
+    setRecord: (latest) => {
+      fill.setRecord(latest);
+      tell();
+    },
     follow: (latest) => {
       caller = latest;
     },
@@ -55,6 +67,12 @@ const createForm = ({ fields, values = {}, record, photos }) => {
       setValue(nameOf(path), answer);
       changed(path, answer);
     },
+    /** Offers an answer that the user did not give, and so does not report as a change. */
+    propose: (path, answer) => {
+      setValue(nameOf(path), answer);
+      fill.set(path, answer);
+      tell();
+    },
     /** The answers as typed, and the photos that the form has seen. */
     read: () => ({ values: copyOf(getValues('answers')), photos: album.all() }),
     /** Resolves to whether the form may be submitted. If not, shows why, at the first error. */
@@ -65,7 +83,7 @@ const createForm = ({ fields, values = {}, record, photos }) => {
         () => {
           valid = true;
         },
-        () => scrollTo(caller.scrollRef, views.get(errors()[0].path)),
+        () => places.show(errors()[0].path),
       )();
       return valid;
     },
@@ -75,16 +93,16 @@ const createForm = ({ fields, values = {}, record, photos }) => {
 /**
  * The state of one filling of a form, for FormFields. react-hook-form holds what was typed, and the
  * engine what follows from it; neither renders the caller again. `fields`, `values` and `photos` are
- * read once. `onChange(path)` is called after each answer.
+ * read once. `onChange(path)` is called after each answer, and `onPause()` before the camera opens.
  */
-const useAnswers = ({ scrollRef, onChange, ...start }) => {
+const useAnswers = ({ scrollRef, onChange, onPause, ...start }) => {
   const [form] = useState(() => createForm(start));
-  useLayoutEffect(() => form.follow({ scrollRef, onChange }));
+  useLayoutEffect(() => form.follow({ scrollRef, onChange, onPause }));
   useForm({ formControl: form.formControl });
 
   const { areaHa, capturedAt, utcOffsetMin } = start.record ?? {};
   useEffect(() => {
-    form.fill.setRecord({ areaHa, capturedAt, utcOffsetMin });
+    form.setRecord({ areaHa, capturedAt, utcOffsetMin });
   }, [form, areaHa, capturedAt, utcOffsetMin]);
   return form;
 };

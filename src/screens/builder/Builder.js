@@ -20,25 +20,26 @@ const PAGES = {
   BuilderPublish: PublishPage,
 };
 
+const Panes = () => (
+  <View style={styles.panes}>
+    <View style={styles.pane}>
+      <ScreenStack screens={PAGES} />
+    </View>
+    {useWide() && (
+      <View style={[styles.pane, styles.side]}>
+        <PreviewPage beside />
+      </View>
+    )}
+  </View>
+);
+// One element for good, so that a keystroke does not draw the whole stack again.
+const PANES = <Panes />;
+
 /** The builder's own stack of pages, with the preview beside it where there is room. */
 const Builder = ({ id, stored }) => {
   const draft = useNewDraft(id, stored);
-  const wide = useWide();
   useLeaveGuard(Boolean(draft.saveError));
-  return (
-    <DraftContext.Provider value={draft}>
-      <View style={styles.panes}>
-        <View style={styles.pane}>
-          <ScreenStack screens={PAGES} />
-        </View>
-        {wide && (
-          <View style={[styles.pane, styles.side]}>
-            <PreviewPage beside />
-          </View>
-        )}
-      </View>
-    </DraftContext.Provider>
-  );
+  return <DraftContext.Provider value={draft}>{PANES}</DraftContext.Provider>;
 };
 
 const styles = StyleSheet.create({

@@ -1,15 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import Touchable from '../../components/Touchable.js';
 import theme from '../../themes/theme.js';
+import MoveButtons from './MoveButtons.js';
 
-/** A row of a SortableList: its drag `handle`, a tappable body, and `trailing` buttons. */
-const HandleRow = ({ handle, trailing, tinted, onPress, children }) => (
+/**
+ * A row of a SortableList: its drag `handle`, a tappable body, and a `trailing` button. With
+ * `movingAmong`, the number of rows, up and down buttons take that button's place.
+ */
+const HandleRow = ({ handle, trailing, tinted, onPress, children, movingAmong, ...move }) => (
   <View style={[styles.row, tinted && styles.tinted]}>
     {handle}
     <Touchable style={styles.body} onPress={onPress}>
       {children}
     </Touchable>
-    {trailing}
+    {movingAmong ? <MoveButtons {...move} count={movingAmong} /> : trailing}
   </View>
 );
 

@@ -6,11 +6,11 @@ import { t } from '../../i18n/i18n.js';
 import PreviewForm from './PreviewForm.js';
 import { useDraft } from './useDraft.js';
 
-const PAUSE_MS = 250;
+const PAUSE_MS = 400;
 
 /** The template as it will be filled in. It follows each edit after a pause, and keeps what was tried. */
 const PreviewPage = ({ beside }) => {
-  const { name, fields } = useDraft();
+  const { name, fields, editedKey } = useDraft();
   const scrollRef = useRef(null);
   const [tried] = useState({ values: {}, checked: false });
   const [shown, setShown] = useState({ fields, edition: 0 });
@@ -24,7 +24,12 @@ const PreviewPage = ({ beside }) => {
     <Page title={t('builder_preview')} scrollRef={scrollRef} onBack={beside ? false : undefined}>
       {Boolean(name.trim()) && <Text variant='heading'>{name}</Text>}
       {shown.fields.length ? (
-        <PreviewForm key={shown.edition} fields={shown.fields} {...{ tried, scrollRef }} />
+        <PreviewForm
+          key={shown.edition}
+          fields={shown.fields}
+          nearKey={beside ? editedKey : undefined}
+          {...{ tried, scrollRef }}
+        />
       ) : (
         <EmptyState icon='eye-outline' message={t('builder_preview_empty')} />
       )}

@@ -1,5 +1,6 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
+import useDrawnCount from '../../hooks/useDrawnCount.js';
 import SortableRow from './SortableRow.js';
 
 /** Where a row lands: past each neighbour that it has half covered. */
@@ -13,44 +14,54 @@ const landingIndex = (heights, from, distance) => {
   return index;
 };
 
-/** Rows of any height that are reordered by dragging the handle given to `renderItem(item, handle, index)`. */
-const SortableList = ({ items, keyOf, renderItem, onReorder, scrollRef }) => {
-  const heights = useRef(new Map());
-  const [from, setFrom] = useState(null);
-  const [gap, setGap] = useState(0);
-  const [to, setTo] = useState(null);
-  const target = (index, distance) =>
-    landingIndex(
-      items.map((item) => heights.current.get(keyOf(item))),
-      index,
-      distance,
-    );
-  const asideBy = (index) => {
-    if (!gap) return 0;
-    if (index > from && index <= to) return -gap;
-    return index < from && index >= to ? gap : 0;
-  };
+const asideBy = (drag, index) => {
+  if (!drag) return 0;
+  const { from, to, gap } = drag;
+  if (index > from && index <= to) return -gap;
+  return index < from && index >= to ? gap : 0;
+};
+
+/**
+ * Rows of any height that are reordered by dragging. Each of `rows` is the props of a `Row`, with an
+ * `id`; a Row also gets its drag `handle`, its `index`, and `onReorder`. A row is drawn again only
+ * when its props change.
+ */
+const SortableList = ({ rows, Row, onReorder, scrollRef }) => {
+  const [drag, setDrag] = useState(null);
+  const latest = useRef(onReorder);
+  useEffect(() => {
+    latest.current = onReorder;
+  });
+  const [list] = useState(() => {
+    const views = [];
+    let heights = null;
+    return {
+      note: (index, view) => {
+        views[index] = view;
+      },
+      reorder: (from, to) => latest.current(from, to),
+      move: (from, distance) => {
+        heights ??= views.map((view) => view?.getBoundingClientRect().height);
+        const next = { from, to: landingIndex(heights, from, distance), gap: heights[from] };
+        setDrag((now) => (now?.to === next.to ? now : next));
+      },
+      drop: (from, distance) => {
+        const to = landingIndex(heights, from, distance);
+        heights = null;
+        setDrag(null);
+        if (to !== from) latest.current(from, to);
+      },
+    };
+  });
   return (
     <View>
-      {items.map((item, index) => (
+      {rows.slice(0, useDrawnCount(rows.length)).map(({ id, ...row }, index) => (
         <SortableRow
-          key={keyOf(item)}
-          scrollRef={scrollRef}
-          lifted={index === from}
-          aside={asideBy(index)}
-          render={(handle) => renderItem(item, handle, index)}
-          onHeight={(height) => height && heights.current.set(keyOf(item), height)}
-          onMove={(distance) => {
-            setFrom(index);
-            setGap(heights.current.get(keyOf(item)));
-            setTo(target(index, distance));
-          }}
-          onDrop={(distance) => {
-            const landed = target(index, distance);
-            setFrom(null);
-            setGap(0);
-            if (landed !== index) onReorder(index, landed);
-          }}
+          key={id}
+          {...{ list, index, scrollRef, Row }}
+          {...row}
+          lifted={index === drag?.from}
+          aside={asideBy(drag, index)}
         />
       ))}
     </View>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Icon from '../../components/Icon.js';
@@ -5,8 +6,11 @@ import theme from '../../themes/theme.js';
 import useDrag from './useDrag.js';
 
 /** One row of a SortableList. It stands `aside` by some distance to make way for a dragged one. */
-const SortableRow = ({ scrollRef, lifted, aside, onHeight, onMove, onDrop, render }) => {
-  const { gesture, shift } = useDrag(scrollRef, { onMove, onDrop });
+const SortableRow = ({ list, index, scrollRef, lifted, aside, Row, ...row }) => {
+  const { gesture, shift } = useDrag(scrollRef, {
+    onMove: (distance) => list.move(index, distance),
+    onDrop: (distance) => list.drop(index, distance),
+  });
   // Hidden from screen readers, which reorder by the buttons.
   const handle = (
     <GestureDetector gesture={gesture}>
@@ -17,13 +21,13 @@ const SortableRow = ({ scrollRef, lifted, aside, onHeight, onMove, onDrop, rende
   );
   return (
     <Animated.View
-      onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
+      ref={(view) => list.note(index, view)}
       style={[
         lifted && styles.lifted,
         { transform: [{ translateY: shift }, { translateY: aside }] },
       ]}
     >
-      {render(handle)}
+      <Row {...row} {...{ handle, index }} onReorder={list.reorder} />
     </Animated.View>
   );
 };
@@ -39,4 +43,9 @@ const styles = StyleSheet.create({
   lifted: { ...theme.shadow, zIndex: 1, backgroundColor: theme.colors.page },
 });
 
-export default SortableRow;
+// A list of sentences is made afresh each time, and counts as unchanged while it reads the same.
+const isSame = (a, b) => a === b || (Array.isArray(a) && JSON.stringify(a) === JSON.stringify(b));
+
+export default memo(SortableRow, (before, now) =>
+  Object.keys(now).every((name) => isSame(before[name], now[name])),
+);

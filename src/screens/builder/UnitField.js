@@ -11,6 +11,7 @@ import PickerField from '../../components/PickerField.js';
 import SearchBox from '../../components/SearchBox.js';
 import Sheet from '../../components/Sheet.js';
 import { useUnitSystem } from '../../hooks/useMembers.js';
+import { formatUnit } from '../../i18n/format.js';
 import { t } from '../../i18n/i18n.js';
 import theme from '../../themes/theme.js';
 import { nameOfUnit } from './words.js';
@@ -44,7 +45,7 @@ const UnitField = ({ value, onChange, multiple, ...field }) => {
     <>
       <PickerField
         {...field}
-        text={chosen.join(', ')}
+        text={chosen.map(formatUnit).join(', ')}
         placeholder={t('none')}
         onPress={open}
         onClear={() => onChange(multiple ? [] : null)}
@@ -69,7 +70,7 @@ const UnitField = ({ value, onChange, multiple, ...field }) => {
             renderItem={({ item }) => (
               <OptionRow
                 role={multiple ? 'checkbox' : 'radio'}
-                label={item}
+                label={formatUnit(item)}
                 detail={nameOfUnit(item) || t('builder_own_unit')}
                 checked={isChosen(value, item, multiple)}
                 onPress={() => choose(item)}

@@ -6,10 +6,11 @@ import { fieldSchema, isWithinLimits, LIMITS } from '../../../rules/forms/schema
 import { advance, redo, startHistory, undo } from '../../../rules/edits/history.js';
 import Problem from '../../../rules/problem.js';
 import { showProblem } from '../../components/notices.js';
+import useAutosave from '../../hooks/useAutosave.js';
 import { useWorkspace } from '../../hooks/useWorkspace.js';
 import { titleOf } from '../../i18n/formSentences.js';
 import { t } from '../../i18n/i18n.js';
-import { workingCopySaver } from '../../services/templates.js';
+import { saveTemplate } from '../../services/templates.js';
 
 export const DraftContext = createContext(null);
 
@@ -30,23 +31,24 @@ const isStorable = (fields, before) =>
 export const useNewDraft = (id, stored) => {
   const workspace = useWorkspace();
   const [history, setHistory] = useState(() => startHistory(contentOf(stored ?? {})));
-  const [saveError, setSaveError] = useState(null);
+  const [editedKey, setEditedKey] = useState(null);
   const latest = useRef(history);
   const seen = useRef(stored?.updatedAt);
+  const [autosave, saveError] = useAutosave(() => {
+    const { name, ...rest } = latest.current.present;
+    return saveTemplate(workspace, { id, name: name.trim() || t('builder_untitled'), ...rest });
+  });
 
   const actions = useMemo(() => {
-    const saver = workingCopySaver(workspace, setSaveError);
-    const save = () => {
-      const { name, ...rest } = latest.current.present;
-      saver({ id, name: name.trim() || t('builder_untitled'), ...rest });
-    };
     const show = (next, tag) => {
       latest.current = { ...next, tag };
       setHistory(next);
     };
     const step = (move, tag) => {
       show(move(latest.current), tag);
-      save();
+      autosave.changed();
+      // Only typing waits for the autosave's rest.
+      if (!tag) autosave.flush();
     };
     // Successive edits with one tag, as from typing in one box, are undone together.
     const edit = (patch, tag) =>
@@ -63,7 +65,7 @@ export const useNewDraft = (id, stored) => {
       return storable;
     };
     return {
-      save,
+      save: autosave.changed,
       edit,
       editFields,
       editField: (key, change, tag) =>
@@ -72,7 +74,7 @@ export const useNewDraft = (id, stored) => {
       redo: () => step(redo),
       receive: (row) => show(advance(latest.current, contentOf(row))),
     };
-  }, [workspace, id]);
+  }, [autosave]);
 
   useEffect(() => {
     if (!stored || stored.updatedAt === seen.current) return;
@@ -93,10 +95,12 @@ export const useNewDraft = (id, stored) => {
       ...history.present,
       ...derived,
       ...actions,
+      editedKey,
+      setEditedKey,
       saveError,
       canUndo: history.past.length > 0,
       canRedo: history.future.length > 0,
     }),
-    [id, history, derived, actions, saveError],
+    [id, history, derived, actions, editedKey, saveError],
   );
 };

@@ -8,13 +8,14 @@ import { useDraft } from './useDraft.js';
  * undo together. If an undo takes the field away, the pages close.
  */
 const useDraftField = (key) => {
-  const { fieldOf, editField } = useDraft();
+  const { fieldOf, editField, setEditedKey } = useDraft();
   const navigation = useNavigation();
   const field = fieldOf(key);
   const gone = !field;
   useEffect(() => {
     if (gone && navigation.isFocused()) navigation.popToTop();
   }, [gone, navigation]);
+  useEffect(() => setEditedKey(key), [key, setEditedKey]);
   const set = (settings, tag) => editField(key, (now) => withSettings(now, settings), tag);
   return { field, set, type: (name) => (value) => set({ [name]: value }, `${key}.${name}`) };
 };

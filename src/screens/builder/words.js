@@ -5,6 +5,7 @@ import {
   describeFormula,
   sentence,
 } from '../../i18n/formSentences.js';
+import { formatUnit } from '../../i18n/format.js';
 import { t } from '../../i18n/i18n.js';
 import { describeRange } from '../../i18n/violations.js';
 
@@ -16,7 +17,7 @@ export const describeFault = ({ code, chain, other = '', option = '', value = ''
 export const summaryOf = (field) =>
   [
     t(`field_type_${field.type}`),
-    unitsOf(field).join(', '),
+    unitsOf(field).map(formatUnit).join(', '),
     field.options && t('builder_choice_count', { count: field.options.length }),
     (field.min ?? field.max) !== undefined && describeRange(field.min, field.max),
     field.required && t('builder_required'),
@@ -24,7 +25,12 @@ export const summaryOf = (field) =>
     .filter(Boolean)
     .join(' · ');
 
-const CONDITION_ICONS = { showWhen: 'eye-outline', requiredWhen: 'asterisk' };
+/** The icon of each kind of rule. */
+export const RULE_ICONS = {
+  showWhen: 'eye-outline',
+  requiredWhen: 'asterisk',
+  checks: 'shield-check-outline',
+};
 
 /** The condition or check at a `place` in a field, as an `icon` and a sentence. */
 export const describeRule = (rule, place, fieldOf) => {
@@ -32,16 +38,16 @@ export const describeRule = (rule, place, fieldOf) => {
   if (setting !== 'checks') {
     const condition = describeCondition(rule, fieldOf);
     const text = sentence(`builder_rule_${setting}`, { condition });
-    return { place, icon: CONDITION_ICONS[setting], text };
+    return { place, icon: RULE_ICONS[setting], text };
   }
   const condition = describeCondition(rule, fieldOf, rule.warn ? 'should' : 'must');
   const text = capitalised(condition);
-  return { place, icon: rule.warn ? 'alert-outline' : 'shield-check-outline', text };
+  return { place, icon: rule.warn ? 'alert-outline' : RULE_ICONS.checks, text };
 };
 
 /** Each of a field's conditions and checks in words. */
 export const rulesOf = (field, fieldOf) => [
-  ...Object.keys(CONDITION_ICONS)
+  ...['showWhen', 'requiredWhen']
     .filter((setting) => field[setting])
     .map((setting) => describeRule(field[setting], [setting], fieldOf)),
   ...(field.checks ?? []).map((check, i) => describeRule(check, ['checks', i], fieldOf)),

@@ -7,19 +7,24 @@ import Text from '../../components/Text.js';
 import { useUnitSystem } from '../../hooks/useMembers.js';
 import { describeAnswer } from '../../i18n/answers.js';
 import { t } from '../../i18n/i18n.js';
+import { describeRecord } from '../../i18n/summaries.js';
 import theme from '../../themes/theme.js';
-import { summaryOf } from '../records/RecordRow.js';
 
 const PAGE = 30;
+
+const markOf = ({ record, skipped }) => {
+  if (record) return { icon: 'check', iconColor: 'success' };
+  return { icon: skipped ? 'debug-step-over' : 'map-marker-outline', iconColor: 'muted' };
+};
 
 /** The choice of what colours the points, its legend, and the points with their answers. */
 const PointList = ({ points, fields, colouring, onPress }) => {
   const [limit, setLimit] = useState(PAGE);
   const unitSystem = useUnitSystem();
-  const { options, key, setKey, field, legend } = colouring;
+  const { options, key, setKey, field, legend, spread } = colouring;
   const detailOf = ({ record, skipped }) => {
     if (!record) return t(skipped ? 'rapid_skipped' : 'rapid_to_do');
-    return summaryOf({ version: { fields }, values: record.values }, unitSystem);
+    return describeRecord(fields, record.values, unitSystem);
   };
   return (
     <>
@@ -32,19 +37,23 @@ const PointList = ({ points, fields, colouring, onPress }) => {
           onChange={setKey}
         />
       )}
-      <View style={styles.legend}>
-        {legend.map(({ label, color }) => (
-          <View key={color + label} style={styles.entry}>
-            <View style={[styles.swatch, { backgroundColor: color }]} />
-            <Text variant='small'>{label}</Text>
-          </View>
-        ))}
-      </View>
+      {spread && <Text variant='strong'>{spread}</Text>}
+      {legend.length > 0 && (
+        <View style={styles.legend}>
+          {legend.map(({ label, color }) => (
+            <View key={color + label} style={styles.entry}>
+              <View style={[styles.swatch, { backgroundColor: color }]} />
+              <Text variant='small'>{label}</Text>
+            </View>
+          ))}
+        </View>
+      )}
       <View>
         {points.slice(0, limit).map((point) => (
           <ListRow
             flush
             key={point.id}
+            {...markOf(point)}
             title={t('rapid_point', { number: point.number })}
             detail={detailOf(point)}
             figure={field && describeAnswer(field, point.record?.values[key])}

@@ -1,35 +1,42 @@
-import { useMemo, useRef } from 'react';
+import { useRef, useState } from 'react';
 import Button from '../../components/Button.js';
 import confirmHarvest from '../../components/confirmHarvest.js';
 import FormFields from '../../components/fields/FormFields.js';
 import useAnswers from '../../components/fields/useAnswers.js';
-import { confirm, showNotice } from '../../components/notices.js';
+import { confirmDiscard, showNotice } from '../../components/notices.js';
 import ProblemBanner from '../../components/ProblemBanner.js';
 import Sheet from '../../components/Sheet.js';
+import useAutosave from '../../hooks/useAutosave.js';
 import { useAction } from '../../hooks/useWorkspace.js';
 import { t } from '../../i18n/i18n.js';
 import { savePoint } from '../../services/rapid.js';
 
 /**
- * A point's compact form. `entry` is `{ point, recordId, values, photos, kept, changed }`, and each
- * answer goes back through `onChange`, so that an interrupted form comes back as it was.
+ * A point's compact form. `entry` is `{ point, recordId, values, photos, kept, changed }`. It is given
+ * to `keep` as it is typed, so that an interrupted form comes back as it was.
  */
-const PointSheet = ({ session, version, areaHa, entry, onChange, onClose }) => {
+const PointSheet = ({ session, version, areaHa, entry, keep, onClose }) => {
   const { point, recordId, values, photos } = entry;
   const scrollRef = useRef(null);
-  const kept = useMemo(() => new Set(entry.kept), [entry.kept]);
+  const [kept, setKept] = useState(() => new Set(entry.kept));
+  const progress = useRef({ kept: entry.kept, changed: entry.changed });
   const form = useAnswers({
     fields: version.fields,
     values,
     photos,
     scrollRef,
     record: { areaHa, capturedAt: entry.openedAt, utcOffsetMin: entry.utcOffsetMin },
+    onPause: () => autosave.flush(),
     onChange: (path) => {
       const [key] = path.split('.');
-      const still = kept.has(key) ? entry.kept.filter((other) => other !== key) : entry.kept;
-      onChange({ ...entry, ...form.read(), kept: still, changed: true });
+      const still = progress.current.kept.filter((other) => other !== key);
+      progress.current = { kept: still, changed: true };
+      if (kept.has(key)) setKept(new Set(still));
+      autosave.changed();
     },
   });
+  const [autosave] = useAutosave(() => keep({ ...entry, ...form.read(), ...progress.current }));
+  const close = () => autosave.finish(onClose);
   const saving = useAction(
     async (workspace) => {
       if (!(await form.check())) return;
@@ -38,13 +45,12 @@ const PointSheet = ({ session, version, areaHa, entry, onChange, onClose }) => {
       if (!(await confirmHarvest(workspace, [record]))) return;
       await savePoint(workspace, { ...input, session, point, recordId });
       showNotice(t('rapid_saved', { number: point.number }));
-      onClose();
+      await close();
     },
     { meta: { shownInPlace: true } },
   );
   const leave = async () => {
-    const question = { title: t('leave_title'), message: t('leave_message'), action: t('discard') };
-    if (!entry.changed || (await confirm(question))) onClose();
+    if (!progress.current.changed || (await confirmDiscard())) await close();
   };
   const footer = (
     <>
@@ -58,7 +64,7 @@ const PointSheet = ({ session, version, areaHa, entry, onChange, onClose }) => {
       onClose={leave}
       {...{ footer, scrollRef }}
     >
-      <FormFields compact form={form} kept={kept} />
+      <FormFields compact form={form} kept={kept} assetId={session.assetId} />
     </Sheet>
   );
 };

@@ -5,6 +5,7 @@ import { isAdmin } from '../../../rules/roles.js';
 import AssetPicker from '../../components/AssetPicker.js';
 import Banner from '../../components/Banner.js';
 import Button from '../../components/Button.js';
+import { CATEGORY_ICONS } from '../../components/categoryIcons.js';
 import Chips from '../../components/Chips.js';
 import MapView from '../../components/map/MapView.js';
 import NumberField from '../../components/NumberField.js';
@@ -17,6 +18,8 @@ import { useAction, useRow } from '../../hooks/useWorkspace.js';
 import { formatQuantity } from '../../i18n/format.js';
 import { t } from '../../i18n/i18n.js';
 import { startSession } from '../../services/rapid.js';
+import theme from '../../themes/theme.js';
+import useFieldUnderfoot from '../records/fill/useFieldUnderfoot.js';
 import useGrid from './useGrid.js';
 
 const CATEGORY = { scout: 'scouting', soil: 'soil' };
@@ -27,6 +30,12 @@ const RapidStartScreen = ({ navigation, route }) => {
   const [mode, setMode] = useState('scout');
   const [picked, setPicked] = useState({});
   const [gridded, setGridded] = useState(true);
+  const [tried, setTried] = useState(false);
+  const [underfootId, setUnderfootId] = useState(null);
+  useFieldUnderfoot(!assetId, ({ id }) => {
+    setAssetId(id);
+    setUnderfootId(id);
+  });
   const asset = useRow('assets', assetId);
   const templates = useTemplates();
   const admin = isAdmin(useMe());
@@ -52,9 +61,11 @@ const RapidStartScreen = ({ navigation, route }) => {
   const suits = ({ category }) => category === CATEGORY[mode];
   const forms = [...(templates ?? [])].sort((a, b) => suits(b) - suits(a));
   const templateId = picked[mode] ?? forms.find(suits)?.id ?? null;
-  const start = () =>
+  const start = () => {
+    setTried(true);
+    if (!asset || !templateId || grid.error) return;
     starting.mutate({ assetId, templateId, mode, gridSpacingM: wanted ? grid.spacingM : null });
-  const ready = asset && templateId && !grid.error;
+  };
   const gallery = {
     label: t('starter_gallery'),
     onPress: () => navigation.navigate('StarterGallery'),
@@ -62,19 +73,16 @@ const RapidStartScreen = ({ navigation, route }) => {
   return (
     <Page
       title={t('rapid_new')}
-      footer={
-        <Button
-          label={t('rapid_start')}
-          disabled={!ready}
-          busy={starting.isPending}
-          onPress={start}
-        />
-      }
+      footer={<Button label={t('rapid_start')} busy={starting.isPending} onPress={start} />}
     >
       <Chips
         hideLabel
         label={t('rapid_mode')}
-        options={Object.keys(CATEGORY).map((value) => ({ value, label: t(`rapid_mode_${value}`) }))}
+        options={Object.keys(CATEGORY).map((value) => ({
+          value,
+          label: t(`rapid_mode_${value}`),
+          icon: CATEGORY_ICONS[CATEGORY[value]],
+        }))}
         value={mode}
         onChange={setMode}
       />
@@ -83,6 +91,8 @@ const RapidStartScreen = ({ navigation, route }) => {
         label={t('level_field')}
         levels={PLACES}
         value={assetId}
+        hint={assetId && assetId === underfootId && t('fill_asset_from_gps')}
+        error={tried && !assetId && t('rapid_field_needed')}
         onChange={setAssetId}
       />
       <SelectField
@@ -90,6 +100,7 @@ const RapidStartScreen = ({ navigation, route }) => {
         label={t('rapid_form')}
         options={forms.map(({ id, name }) => ({ value: id, label: name }))}
         value={templateId}
+        error={tried && !templateId && t('rapid_form_needed')}
         onChange={(id) => setPicked({ ...picked, [mode]: id })}
       />
       {templates?.length === 0 && (
@@ -99,7 +110,6 @@ const RapidStartScreen = ({ navigation, route }) => {
       {wanted && (
         <>
           <Chips
-            hideLabel
             label={t('rapid_presets')}
             options={grid.presets}
             value={grid.spacing}
@@ -129,6 +139,8 @@ const RapidStartScreen = ({ navigation, route }) => {
   );
 };
 
-const styles = StyleSheet.create({ preview: { height: 300 } });
+const styles = StyleSheet.create({
+  preview: { flexGrow: 1, minHeight: 300, overflow: 'hidden', borderRadius: theme.radius },
+});
 
 export default RapidStartScreen;

@@ -16,6 +16,7 @@ import { useAction } from '../../hooks/useWorkspace.js';
 import { t } from '../../i18n/i18n.js';
 import { movePoint, newPoint, setEnded } from '../../services/rapid.js';
 import ReentryBanner from '../seasons/ReentryBanner.js';
+import DeleteSessionButton from './DeleteSessionButton.js';
 import PointList from './PointList.js';
 import PointSheet from './PointSheet.js';
 import SessionControls from './SessionControls.js';
@@ -83,6 +84,9 @@ const Session = ({ session, asset, version, points, unsaved, keep }) => {
   }, [points, active, next, colouring, running, me]);
 
   const done = points.filter(({ record }) => record).length;
+  const progress = session.gridSpacingM
+    ? t('rapid_progress', { done, total: points.length })
+    : done > 0 && t('rapid_point_count', { count: done });
   const list = <PointList {...{ points, colouring }} fields={version.fields} onPress={open} />;
   const controls = (
     <>
@@ -102,8 +106,17 @@ const Session = ({ session, asset, version, points, unsaved, keep }) => {
   return (
     <Screen header={<Header title={asset.name} action={action} />}>
       <MapPanel
-        title={dotted(version.name, t('rapid_progress', { done, total: points.length }))}
-        summary={running ? controls : list}
+        title={dotted(version.name, progress)}
+        summary={
+          running ? (
+            controls
+          ) : (
+            <>
+              {!done && <DeleteSessionButton session={session} />}
+              {list}
+            </>
+          )
+        }
         map={
           <MapView
             fit={boundsOf(asset)}
@@ -118,10 +131,9 @@ const Session = ({ session, asset, version, points, unsaved, keep }) => {
       {entry && entryVersion && (
         <PointSheet
           key={entry.recordId}
-          {...{ session, entry }}
+          {...{ session, entry, keep }}
           version={entryVersion}
           areaHa={asset.areaHa}
-          onChange={change}
           onClose={() => change(null)}
         />
       )}

@@ -1,26 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { answerType } from '../../../rules/forms/fields.js';
-import { headlinesOf } from '../../../rules/records/summary.js';
 import { dotted } from '../../components/assetLook.js';
 import { CATEGORY_ICONS } from '../../components/categoryIcons.js';
 import ListRow from '../../components/ListRow.js';
 import Text from '../../components/Text.js';
 import { useUnitSystem } from '../../hooks/useMembers.js';
 import { useWorkspace } from '../../hooks/useWorkspace.js';
-import { describeAnswer } from '../../i18n/answers.js';
 import { formatDate, formatTime } from '../../i18n/format.js';
 import { t } from '../../i18n/i18n.js';
+import { describeRecord } from '../../i18n/summaries.js';
 import RecordBadges from './RecordBadges.js';
 
-/** A record’s main answers in one line. */
+/** The main answers of a row from `listRecords`, in one line. */
 export const summaryOf = ({ version, values }, unitSystem) =>
-  headlinesOf(version.fields, values)
-    .map(({ field, answer }) => {
-      const text = describeAnswer(field, answer, { unitSystem });
-      return answerType(field) === 'number' && !field.meaning ? `${field.label} ${text}` : text;
-    })
-    .join(', ');
+  describeRecord(version.fields, values, unitSystem);
 
 const placeOf = ({ assetName: name, batch }) =>
   batch ? t('record_several_assets', { name, count: batch.length - 1 }) : name;

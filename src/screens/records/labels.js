@@ -1,5 +1,8 @@
 import { rowTitle } from '../../i18n/answers.js';
 
-/** The label of a place in a form, with its row if it is in a repeating group. */
-export const labelOf = ({ field, group, row }) =>
-  group ? `${rowTitle(group, row)}: ${field.label}` : field.label;
+/** The label of a place in a form. A group's row is named by its product in `values`, or numbered. */
+export const labelOf = ({ field, group, row }, values = {}) => {
+  if (!group) return field.label;
+  const product = group.fields.find(({ meaning }) => meaning === 'product');
+  return `${values[group.key]?.[row][product?.key] ?? rowTitle(group, row)}: ${field.label}`;
+};

@@ -27,6 +27,7 @@ export default {
   builder_fields: 'Fields',
   builder_no_fields: 'Add a field for each thing to record. Your work is saved as you go.',
   builder_add_field: 'Add field',
+  builder_add_below: 'Add a field below',
   builder_add_to: 'Add to %{label}',
   builder_no_label: '(no label)',
   builder_required: 'Required',
@@ -45,6 +46,7 @@ export default {
   builder_preview: 'Preview',
   builder_preview_empty: 'Fields appear here as you add them.',
   builder_preview_hint: 'Try it on an asset of %{area}. No record is made.',
+  builder_preview_whole: 'Show the whole form',
   builder_preview_check: 'Check answers',
   builder_preview_passed: 'These answers could be submitted.',
 

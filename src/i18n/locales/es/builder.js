@@ -28,6 +28,7 @@ export default {
   builder_no_fields:
     'Añade un campo por cada dato que quieras registrar. Tu trabajo se guarda sobre la marcha.',
   builder_add_field: 'Añadir campo',
+  builder_add_below: 'Añadir un campo debajo',
   builder_add_to: 'Añadir a %{label}',
   builder_no_label: '(sin etiqueta)',
   builder_required: 'Obligatorio',
@@ -46,6 +47,7 @@ export default {
   builder_preview: 'Vista previa',
   builder_preview_empty: 'Los campos aparecen aquí a medida que los añades.',
   builder_preview_hint: 'Pruébalo en un activo de %{area}. No se crea ningún registro.',
+  builder_preview_whole: 'Ver todo el formulario',
   builder_preview_check: 'Comprobar respuestas',
   builder_preview_passed: 'Estas respuestas se podrían enviar.',
 

@@ -7,6 +7,7 @@ import Button from '../../../components/Button.js';
 import Chips from '../../../components/Chips.js';
 import SelectField from '../../../components/SelectField.js';
 import { useUnitSystem } from '../../../hooks/useMembers.js';
+import { formatUnit } from '../../../i18n/format.js';
 import { t } from '../../../i18n/i18n.js';
 import Sentence from '../Sentence.js';
 import { useDraft } from '../useDraft.js';
@@ -48,7 +49,7 @@ const CalculationSettings = ({ field, set }) => {
       ]),
     ].map((unit) => ({
       value: unit,
-      label: unit ?? t('builder_no_unit'),
+      label: formatUnit(unit) || t('builder_no_unit'),
       detail: unit && nameOfUnit(unit),
     }));
 

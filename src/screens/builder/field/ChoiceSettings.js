@@ -1,17 +1,13 @@
 import { useState } from 'react';
 import { moved, renameOption, withOptions } from '../../../../rules/forms/building/edits.js';
 import Button from '../../../components/Button.js';
-import IconButton from '../../../components/IconButton.js';
 import Section from '../../../components/Section.js';
-import Text from '../../../components/Text.js';
 import Toggle from '../../../components/Toggle.js';
-import { sentence } from '../../../i18n/formSentences.js';
 import { t } from '../../../i18n/i18n.js';
-import HandleRow from '../HandleRow.js';
-import MoveButtons from '../MoveButtons.js';
 import SortableList from '../SortableList.js';
 import { useDraft } from '../useDraft.js';
 import ChoiceEntry from './ChoiceEntry.js';
+import ChoiceRow from './ChoiceRow.js';
 import RenameChoiceSheet from './RenameChoiceSheet.js';
 
 const PAGE = 30;
@@ -27,27 +23,14 @@ const ChoiceSettings = ({ field, set, scrollRef }) => {
   const change = (edit) => editField(field.key, (now) => withOptions(now, edit(options)));
   const onReorder = (from, to) => change((list) => moved(list, from, to));
 
-  const renderItem = (label, handle, index) => (
-    <HandleRow
-      handle={handle}
-      onPress={() => setRenaming(label)}
-      trailing={
-        reordering ? (
-          <MoveButtons {...{ label, index, onReorder }} count={items.length} />
-        ) : (
-          <IconButton
-            icon='close'
-            color='muted'
-            label={sentence('builder_remove_named', { label })}
-            onPress={() => change((list) => list.filter((option) => option !== label))}
-          />
-        )
-      }
-    >
-      <Text>{label}</Text>
-    </HandleRow>
-  );
-
+  const onRemove = (label) => change((list) => list.filter((option) => option !== label));
+  const rows = items.map((label) => ({
+    id: label,
+    label,
+    movingAmong: reordering && items.length,
+    onRename: setRenaming,
+    onRemove,
+  }));
   return (
     <Section
       title={t('setting_options')}
@@ -58,7 +41,7 @@ const ChoiceSettings = ({ field, set, scrollRef }) => {
         }
       }
     >
-      <SortableList {...{ items, renderItem, onReorder, scrollRef }} keyOf={String} />
+      <SortableList Row={ChoiceRow} {...{ rows, onReorder, scrollRef }} />
       {options.length > shown && (
         <Button
           kind='text'

@@ -64,7 +64,9 @@ const FieldPage = ({ route }) => {
       {(field.type === 'number' || field.type === 'sensor') && <UnitSettings {...editor} />}
       {isChoice(field) && <ChoiceSettings {...editor} scrollRef={scrollRef} />}
       {isInput(field) && toggle('required', field.type === 'group' && t('builder_one_row'))}
-      {answerType(field) === 'number' && <RangeSettings {...editor} />}
+      {answerType(field) === 'number' && (isInput(field) || field.formula) && (
+        <RangeSettings {...editor} />
+      )}
       <RuleList field={field} />
       <Section title={t('builder_more')} />
       {text('help', { multiline: true, maxLength: LIMITS.help })}

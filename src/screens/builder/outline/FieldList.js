@@ -2,14 +2,11 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { changeList, moved } from '../../../../rules/forms/building/edits.js';
 import Button from '../../../components/Button.js';
-import IconButton from '../../../components/IconButton.js';
 import { sentence, titleOf } from '../../../i18n/formSentences.js';
 import theme from '../../../themes/theme.js';
-import MoveButtons from '../MoveButtons.js';
 import SortableList from '../SortableList.js';
+import { describeCalculation, describeFault, rulesOf } from '../words.js';
 import FieldRow from './FieldRow.js';
-
-const keyOf = ({ key }) => key;
 
 /** A template's fields, each group with its own inside it, to open and reorder. */
 const FieldList = ({
@@ -27,41 +24,35 @@ const FieldList = ({
   const listOf = (items, groupKey) => {
     const onReorder = (from, to) =>
       editFields((all) => changeList(all, groupKey, (list) => moved(list, from, to)));
-    const renderItem = (field, handle, index) => {
-      const label = titleOf(field);
-      const fault = faults.find(({ key }) => key === field.key);
-      return (
-        <>
-          <FieldRow
-            {...{ field, fault, fieldOf, labelOf, handle }}
-            onPress={() => onOpen(field.key)}
-          >
-            {reordering ? (
-              <MoveButtons {...{ label, index, onReorder }} count={items.length} />
-            ) : (
-              <IconButton
-                icon='dots-vertical'
-                label={sentence('builder_options_for', { label })}
-                onPress={() => onMenu(field.key)}
-              />
-            )}
-          </FieldRow>
-          {field.fields && (
-            <View style={styles.group}>
-              {listOf(field.fields, field.key)}
-              <Button
-                kind='text'
-                icon='plus'
-                label={sentence('builder_add_to', { label })}
-                onPress={() => onAdd({ groupKey: field.key })}
-                style={styles.add}
-              />
-            </View>
-          )}
-        </>
-      );
+    const rowOf = (field) => {
+      const { key, formula } = field;
+      const fault = faults.find((one) => one.key === key);
+      return {
+        id: key,
+        field,
+        rules: [
+          ...(formula ? [describeCalculation(formula, labelOf)] : []),
+          ...rulesOf(field, fieldOf),
+        ],
+        fault: fault && describeFault(fault),
+        movingAmong: reordering && items.length,
+        onOpen,
+        onMenu,
+        children: field.fields && (
+          <View style={styles.group}>
+            {listOf(field.fields, key)}
+            <Button
+              kind='text'
+              icon='plus'
+              label={sentence('builder_add_to', { label: titleOf(field) })}
+              onPress={() => onAdd({ groupKey: key })}
+              style={styles.add}
+            />
+          </View>
+        ),
+      };
     };
-    return <SortableList {...{ items, keyOf, renderItem, onReorder, scrollRef }} />;
+    return <SortableList rows={items.map(rowOf)} Row={FieldRow} {...{ onReorder, scrollRef }} />;
   };
   return <View style={styles.list}>{listOf(fields)}</View>;
 };

@@ -11,7 +11,7 @@ import { t } from '../../../i18n/i18n.js';
 import { useDraft } from '../useDraft.js';
 
 /** What can be done to a field as a whole. */
-const FieldMenu = ({ fieldKey: key, onClose }) => {
+const FieldMenu = ({ fieldKey: key, onAdd, onClose }) => {
   const { fields, fieldOf, editFields } = useDraft();
   const field = fieldOf(key);
   if (!field) return null;
@@ -22,6 +22,11 @@ const FieldMenu = ({ fieldKey: key, onClose }) => {
     ? fields.filter((other) => other.fields && other !== home)
     : [];
   const actions = [
+    {
+      icon: 'plus',
+      title: t('builder_add_below'),
+      onPress: () => onAdd({ groupKey: home?.key, afterKey: key }),
+    },
     {
       icon: 'content-copy',
       title: t('builder_duplicate'),

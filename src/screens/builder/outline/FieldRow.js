@@ -1,36 +1,56 @@
 import { StyleSheet, View } from 'react-native';
-import { titleOf } from '../../../i18n/formSentences.js';
 import FieldNote from '../../../components/FieldNote.js';
 import Icon from '../../../components/Icon.js';
+import IconButton from '../../../components/IconButton.js';
 import Text from '../../../components/Text.js';
+import { sentence, titleOf } from '../../../i18n/formSentences.js';
 import theme from '../../../themes/theme.js';
+import { FIELD_ICONS } from '../fieldIcons.js';
 import HandleRow from '../HandleRow.js';
-import { describeCalculation, describeFault, rulesOf, summaryOf } from '../words.js';
+import { summaryOf } from '../words.js';
 
-/** A field in the outline: its label, its settings, its rules as sentences, and any fault. */
-const FieldRow = ({ field, fault, fieldOf, labelOf, handle, onPress, children }) => {
-  const calculation = field.formula ? [describeCalculation(field.formula, labelOf)] : [];
+const Line = ({ icon, text, color }) => (
+  <View style={styles.line}>
+    <Icon name={icon} size={18} color='muted' />
+    <Text variant='small' color={color} numberOfLines={3} style={styles.words}>
+      {text}
+    </Text>
+  </View>
+);
+
+/** A field in the outline: its label, settings, `rules` and `fault`, over a group's own fields. */
+const FieldRow = ({ field, rules, fault, onOpen, onMenu, children, ...row }) => {
+  const label = titleOf(field);
+  const menu = (
+    <IconButton
+      icon='dots-vertical'
+      label={sentence('builder_options_for', { label })}
+      onPress={() => onMenu(field.key)}
+    />
+  );
   return (
-    <HandleRow {...{ handle, onPress }} trailing={children} tinted={field.type === 'section'}>
-      <Text variant='strong'>{titleOf(field)}</Text>
-      <Text variant='small' color='muted'>
-        {summaryOf(field)}
-      </Text>
-      {[...calculation, ...rulesOf(field, fieldOf)].map(({ place, icon, text }) => (
-        <View key={place.join()} style={styles.rule}>
-          <Icon name={icon} size={18} color='muted' />
-          <Text variant='small' numberOfLines={3} style={styles.words}>
-            {text}
-          </Text>
-        </View>
-      ))}
-      <FieldNote warning={fault && describeFault(fault)} />
-    </HandleRow>
+    <>
+      <HandleRow
+        {...row}
+        label={label}
+        trailing={menu}
+        tinted={field.type === 'section'}
+        onPress={() => onOpen(field.key)}
+      >
+        <Text variant='strong'>{label}</Text>
+        <Line icon={FIELD_ICONS[field.type]} text={summaryOf(field)} color='muted' />
+        {rules.map(({ place, icon, text }) => (
+          <Line key={place.join()} {...{ icon, text }} />
+        ))}
+        <FieldNote warning={fault} />
+      </HandleRow>
+      {children}
+    </>
   );
 };
 
 const styles = StyleSheet.create({
-  rule: { flexDirection: 'row', gap: theme.space.xs },
+  line: { flexDirection: 'row', gap: theme.space.xs },
   words: { flex: 1 },
 });
 

@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { changeList, newField } from '../../../../rules/forms/building/edits.js';
 import { FIELD_TYPES, LIMITS, ROW_TYPES } from '../../../../rules/forms/schema.js';
 import { CATEGORIES } from '../../../../rules/tables/templates.js';
@@ -24,6 +24,7 @@ import FieldMenu from './FieldMenu.js';
 const OutlinePage = ({ navigation }) => {
   const { name, category, fields, faults, fieldOf, labelOf, edit, editFields } = useDraft();
   const scrollRef = useRef(null);
+  const nameInput = useRef(null);
   const wide = useWide();
   const [adding, setAdding] = useState(null);
   const [menuKey, setMenuKey] = useState(null);
@@ -33,23 +34,41 @@ const OutlinePage = ({ navigation }) => {
 
   // While another page covers this one, typing there does not redraw every row here.
   const [listed, setListed] = useState({ fields, faults, fieldOf, labelOf });
-  if (useOnShow() && listed.fields !== fields) setListed({ fields, faults, fieldOf, labelOf });
+  const onShow = useOnShow();
+  if (onShow && listed.fields !== fields) setListed({ fields, faults, fieldOf, labelOf });
+
+  // A field added at the foot is in sight on coming back from its page.
+  const appended = useRef(false);
+  useEffect(() => {
+    if (!onShow || !appended.current) return;
+    appended.current = false;
+    requestAnimationFrame(() => scrollRef.current?.scrollToEnd({ animated: false }));
+  }, [onShow]);
 
   const add = (type) => {
     const field = newField(type);
     setAdding(null);
-    const append = (all) => changeList(all, adding.groupKey, (list) => [...list, field]);
-    if (editFields(append, `${field.key}.label`)) open(field.key);
+    const { groupKey, afterKey } = adding;
+    const insert = (list) =>
+      afterKey
+        ? list.flatMap((one) => (one.key === afterKey ? [one, field] : one))
+        : [...list, field];
+    if (!editFields((all) => changeList(all, groupKey, insert), `${field.key}.label`)) return;
+    appended.current = !groupKey && !afterKey;
+    open(field.key);
   };
   const review = () => {
     setNameAsked(true);
     if (name.trim()) navigation.navigate('BuilderPublish');
-    else scrollRef.current.scrollTo({ y: 0 });
+    else {
+      scrollRef.current.scrollTo({ y: 0 });
+      nameInput.current.focus();
+    }
   };
 
   return (
     <DraftPage
-      title={t('builder_title')}
+      title={name.trim() || t('builder_title')}
       scrollRef={scrollRef}
       right={
         !wide && (
@@ -74,6 +93,8 @@ const OutlinePage = ({ navigation }) => {
     >
       <TextField
         required
+        ref={nameInput}
+        autoFocus={!name && !fields.length}
         label={t('builder_name')}
         value={name}
         maxLength={LIMITS.label}
@@ -116,7 +137,9 @@ const OutlinePage = ({ navigation }) => {
           />
         </Sheet>
       )}
-      {menuKey && <FieldMenu fieldKey={menuKey} onClose={() => setMenuKey(null)} />}
+      {menuKey && (
+        <FieldMenu fieldKey={menuKey} onAdd={setAdding} onClose={() => setMenuKey(null)} />
+      )}
     </DraftPage>
   );
 };

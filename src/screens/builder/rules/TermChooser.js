@@ -9,6 +9,7 @@ import ListRow from '../../../components/ListRow.js';
 import SearchBox from '../../../components/SearchBox.js';
 import Text from '../../../components/Text.js';
 import { capitalised, describeFormula } from '../../../i18n/formSentences.js';
+import { formatUnit } from '../../../i18n/format.js';
 import { t } from '../../../i18n/i18n.js';
 import { FIELD_ICONS } from '../fieldIcons.js';
 import Tiles from '../Tiles.js';
@@ -127,7 +128,11 @@ const TermChooser = ({
             flush
             icon={TERM_ICONS[term.op] ?? FIELD_ICONS[fieldOf(term.key).type]}
             title={capitalised(title)}
-            note={term.key && term.how !== 'count' && unitsOf(fieldOf(term.key)).join(', ')}
+            note={
+              term.key &&
+              term.how !== 'count' &&
+              unitsOf(fieldOf(term.key)).map(formatUnit).join(', ')
+            }
             onPress={() => choose(term)}
           />
         ))}

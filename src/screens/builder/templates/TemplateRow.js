@@ -1,3 +1,4 @@
+import { dotted } from '../../../components/assetLook.js';
 import Badge from '../../../components/Badge.js';
 import { CATEGORY_ICONS } from '../../../components/categoryIcons.js';
 import IconButton from '../../../components/IconButton.js';
@@ -8,12 +9,11 @@ import { t } from '../../../i18n/i18n.js';
 
 const TemplateRow = ({ template, syncState, onPress, onMenu }) => {
   const { name, category, version, changed } = template;
-  const detail = [t(`category_${category}`), version && t('templates_version', { version })];
   return (
     <ListRow
       icon={CATEGORY_ICONS[category]}
       title={name}
-      detail={detail.filter(Boolean).join(' · ')}
+      detail={dotted(t(`category_${category}`), version && t('templates_version', { version }))}
       onPress={onPress}
       trailing={
         <IconButton

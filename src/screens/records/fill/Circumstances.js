@@ -96,7 +96,12 @@ const Circumstances = ({ form: { details, unitSystem }, opened: { input, stored,
             label={t('record_time')}
             clearable={false}
           />
-          <LocationField label={t('record_position')} value={position.value} onChange={place} />
+          <LocationField
+            label={t('record_position')}
+            value={position.value}
+            assetId={assetIds[0]}
+            onChange={place}
+          />
           {sensed && (
             <Banner
               icon='access-point'

@@ -12,7 +12,9 @@ import { formatDateTime } from '../../../i18n/format.js';
 import { describeProblem, t } from '../../../i18n/i18n.js';
 import ReentryBanner from '../../seasons/ReentryBanner.js';
 import Circumstances from './Circumstances.js';
+import SectionMenu from './SectionMenu.js';
 import useFillActions from './useFillActions.js';
+import useGrowingCrop from './useGrowingCrop.js';
 import useRecordForm from './useRecordForm.js';
 import WhereFields from './WhereFields.js';
 
@@ -24,6 +26,7 @@ const FillForm = ({ opened, onSubmitted }) => {
   const [scroll, top, foot] = [useRef(null), useRef(null), useRef(null)];
   const form = useRecordForm(opened, scroll);
   const { answers, details, assets, saveError } = form;
+  useGrowingCrop(form, opened);
   const { control } = details;
   const views = { scroll, top, foot };
   const { submit, save, discard } = useFillActions({ opened, form, views, onSubmitted });
@@ -65,7 +68,17 @@ const FillForm = ({ opened, onSubmitted }) => {
   );
 
   return (
-    <Page title={version.name} right={bin} footer={footer} scrollRef={scroll}>
+    <Page
+      title={version.name}
+      right={
+        <>
+          {bin}
+          <SectionMenu form={answers} />
+        </>
+      }
+      footer={footer}
+      scrollRef={scroll}
+    >
       {restored && <Banner tone='warning' message={t('fill_edit_restored')} />}
       {repeatedFrom && (
         <Banner
@@ -77,7 +90,7 @@ const FillForm = ({ opened, onSubmitted }) => {
         <WhereFields form={form} opened={opened} />
       </View>
       {!editing && assets.length === 1 && <ReentryBanner assetId={assets[0].id} />}
-      <FormFields form={answers} sharedArea={several} />
+      <FormFields form={answers} sharedArea={several} assetId={assets[0]?.id} />
       {(!ownPhotos || input.photoIds?.length > 0) && (
         <Bound
           as={PhotoField}

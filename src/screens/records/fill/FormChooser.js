@@ -18,6 +18,18 @@ import RecordRow from '../RecordRow.js';
 
 const DRAFTS_SHOWN = 3;
 const SEARCH_FROM = 9;
+const [RECENT_FORMS, RECENT_RECORDS] = [4, 40];
+
+// A long list starts with the forms that the user last filled in.
+const withRecentFirst = (forms, records) => {
+  const recent = [...new Set(records.map(({ templateId }) => templateId))]
+    .flatMap((id) => forms.find((form) => form.id === id) ?? [])
+    .slice(0, forms.length < SEARCH_FROM ? 0 : RECENT_FORMS);
+  const others = forms.filter((form) => !recent.includes(form));
+  return recent.length
+    ? [...recent, { id: 'others', band: t('fill_other_forms') }, ...others]
+    : forms;
+};
 
 const NoForms = () => {
   const navigation = useNavigation();
@@ -46,14 +58,14 @@ const FormChooser = ({ assetIds, onChoose }) => {
   const [query, setQuery] = useState('');
   const templates = useTemplates();
   const lastJob = useLastJob();
-  const drafts = useRecords(
-    { status: 'draft', authorId: useMe().id, assetId: assetIds?.[0] },
-    DRAFTS_SHOWN,
-  );
+  const { id: authorId } = useMe();
+  const drafts = useRecords({ status: 'draft', authorId, assetId: assetIds?.[0] }, DRAFTS_SHOWN);
+  const recent = useRecords({ status: 'submitted', authorId }, RECENT_RECORDS);
   const matches = textMatcher(query);
   // Shown all at once, so that no row moves under a finger.
   const shown =
     drafts &&
+    recent &&
     lastJob !== undefined &&
     templates
       ?.filter(({ name, category }) => matches(`${name} ${t(`category_${category}`)}`))
@@ -88,18 +100,23 @@ const FormChooser = ({ assetIds, onChoose }) => {
       search={templates?.length >= SEARCH_FROM && { value: query, onChange: setQuery }}
     >
       <List
-        data={shown || undefined}
+        data={shown ? withRecentFirst(shown, query ? [] : recent) : undefined}
+        getItemType={({ band }) => (band ? 'band' : 'form')}
         ListHeaderComponent={shortcuts || null}
         empty={query ? <EmptyState message={t('no_matches')} /> : <NoForms />}
-        renderItem={({ item: { id, name, category } }) => (
-          <ListRow
-            chevron
-            icon={CATEGORY_ICONS[category]}
-            title={name}
-            detail={t(`category_${category}`)}
-            onPress={() => onChoose({ templateId: id })}
-          />
-        )}
+        renderItem={({ item: { id, name, category, band } }) =>
+          band ? (
+            <ListBand title={band} />
+          ) : (
+            <ListRow
+              chevron
+              icon={CATEGORY_ICONS[category]}
+              title={name}
+              detail={name !== t(`category_${category}`) && t(`category_${category}`)}
+              onPress={() => onChoose({ templateId: id })}
+            />
+          )
+        }
       />
     </ListPage>
   );

@@ -17,6 +17,7 @@ import { useRow } from '../../../hooks/useWorkspace.js';
 import { describeAnswer } from '../../../i18n/answers.js';
 import { formatDateTime } from '../../../i18n/format.js';
 import { t } from '../../../i18n/i18n.js';
+import { describeRecord } from '../../../i18n/summaries.js';
 import { describeViolation } from '../../../i18n/violations.js';
 import theme from '../../../themes/theme.js';
 import { labelOf } from '../labels.js';
@@ -25,6 +26,7 @@ const MOST_CARDS = 20;
 
 const Figures = ({ record, fields }) => (
   <Card title={useRow('assets', record.assetId)?.name}>
+    <Text>{describeRecord(fields, record.values)}</Text>
     <Detail inline label={t('record_time')} value={formatDateTime(record.capturedAt)} />
     {placesOf(fields, record.values)
       .filter(
@@ -38,7 +40,7 @@ const Figures = ({ record, fields }) => (
         <Detail
           inline
           key={place.path}
-          label={labelOf(place)}
+          label={labelOf(place, record.values)}
           value={describeAnswer(place.field, place.answer)}
         />
       ))}

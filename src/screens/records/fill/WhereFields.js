@@ -5,7 +5,7 @@ import { isGiven } from '../../../../rules/forms/answers.js';
 import { isTreatedArea } from '../../../../rules/records/areas.js';
 import { placesOf } from '../../../../rules/records/paths.js';
 import { convert, SYSTEM_UNITS } from '../../../../rules/units.js';
-import AssetPicker from '../../../components/AssetPicker.js';
+import AssetPicker, { AssetOptions } from '../../../components/AssetPicker.js';
 import Button from '../../../components/Button.js';
 import { t } from '../../../i18n/i18n.js';
 import theme from '../../../themes/theme.js';
@@ -30,6 +30,7 @@ const WhereFields = ({ form, opened: { stored, editing, assetRequired } }) => {
   const { field, fieldState } = useController({ control: details.control, name: 'assetIds' });
   const ids = field.value;
   const [several, setSeveral] = useState(ids.length > 1);
+  const [adding, setAdding] = useState(false);
   const [chosenBy, setChosenBy] = useState(ids.length || stored ? 'user' : null);
   useFieldUnderfoot(!chosenBy, ({ id }) => {
     setChosenBy('gps');
@@ -39,6 +40,7 @@ const WhereFields = ({ form, opened: { stored, editing, assetRequired } }) => {
   const choose = (value) => {
     const next = [value ?? []].flat();
     setChosenBy('user');
+    if (next.length > 1) setSeveral(true);
     if (next.length > 1 && ids.length <= 1) moveTypedArea(form, ids[0]);
     // An area of a field that is no longer listed could not be corrected, yet would block Submit.
     ids.filter((id) => !next.includes(id)).forEach((id) => details.setValue(`areas.${id}`, null));
@@ -64,7 +66,17 @@ const WhereFields = ({ form, opened: { stored, editing, assetRequired } }) => {
           icon='plus'
           label={t('fill_several')}
           style={styles.more}
-          onPress={() => setSeveral(true)}
+          onPress={() => setAdding(true)}
+        />
+      )}
+      {adding && (
+        <AssetOptions
+          multiple
+          title={t('fill_assets')}
+          levels={WITH_AREA}
+          value={ids}
+          onChange={choose}
+          onClose={() => setAdding(false)}
         />
       )}
       {ids.length > 1 && <BatchAreas form={form} />}

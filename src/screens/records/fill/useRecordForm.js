@@ -4,12 +4,12 @@ import moment from 'moment';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import useAnswers from '../../../components/fields/useAnswers.js';
+import useAutosave from '../../../hooks/useAutosave.js';
 import { useUnitSystem } from '../../../hooks/useMembers.js';
 import { useLocalQuery, useWorkspace } from '../../../hooks/useWorkspace.js';
 import { assetAreas } from '../../../models/records.js';
 import { keepEdit } from '../../../services/recordForms.js';
 import { saveDraft } from '../../../services/records.js';
-import createAutosave from './autosave.js';
 import { detailsOf, detailsSchema, hectaresOf, inputOf } from './details.js';
 
 const NO_ASSETS = [];
@@ -29,7 +29,6 @@ const useRecordForm = (opened, scrollRef) => {
   const workspace = useWorkspace();
   // Fixed while the form is open, since figures already typed are in these units.
   const [unitSystem] = useState(useUnitSystem());
-  const [saveError, setSaveError] = useState(null);
   // GPS alone makes no draft: a form that was only looked at leaves nothing behind.
   const [begun, setBegun] = useState(false);
 
@@ -64,6 +63,7 @@ const useRecordForm = (opened, scrollRef) => {
     record: { areaHa, capturedAt, utcOffsetMin },
     scrollRef,
     onChange: changed,
+    onPause: () => autosave.flush(),
   });
   const read = () => ({
     id: first.id,
@@ -72,11 +72,8 @@ const useRecordForm = (opened, scrollRef) => {
     ...answers.read(),
     ...inputOf(getValues(), first, unitSystem),
   });
-  const [autosave] = useState(() =>
-    createAutosave(
-      () => (editing ? keepEdit(workspace, first.id, read()) : saveDraft(workspace, read())),
-      setSaveError,
-    ),
+  const [autosave, saveError] = useAutosave(() =>
+    editing ? keepEdit(workspace, first.id, read()) : saveDraft(workspace, read()),
   );
   useEffect(() =>
     subscribe({
