@@ -15,6 +15,12 @@ const SIGNED_KEYS = Platform.select({
   default: 'default',
 });
 
+// react-native-web selects after a timeout, by when a quick first key would be selected and lost.
+const SELECT_ON_FOCUS = Platform.select({
+  web: { onFocus: ({ target }) => target.select() },
+  default: { selectTextOnFocus: true },
+});
+
 /**
  * A number typed with either decimal mark. `onChange(value, text)` gives null for a blank and NaN for
  * unreadable text. Set `signed` when the value may be below zero. `initialText` brings back
@@ -44,7 +50,7 @@ const NumberField = ({
       // The decimal pad on iOS has no key that closes it, and this gives it a Done bar.
       returnKeyType={Platform.OS === 'ios' ? 'done' : undefined}
       autoCorrect={false}
-      selectTextOnFocus
+      {...SELECT_ON_FOCUS}
       suffix={(typeof unit === 'string' ? formatUnit(unit) : unit) || undefined}
       value={current ? typed : written(value)}
       error={unreadable || error}

@@ -20,7 +20,7 @@ const Page = ({ footer, flush, wide, scrollRef, children, ...header }) => (
 );
 
 const styles = StyleSheet.create({
-  column: { alignSelf: 'center', width: '100%', maxWidth: theme.contentWidth, flexGrow: 1 },
+  column: { ...theme.column, flexGrow: 1 },
   wide: { maxWidth: 1400 },
   padded: { gap: theme.space.lg, padding: theme.space.lg, paddingBottom: theme.space.xl },
 });

@@ -37,9 +37,7 @@ const styles = StyleSheet.create({
   footer: { borderTopWidth: 1, borderColor: theme.colors.divider },
   hidden: { display: 'none' },
   footerColumn: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: theme.contentWidth,
+    ...theme.column,
     gap: theme.space.sm,
     paddingHorizontal: theme.space.lg,
     paddingVertical: theme.space.md,

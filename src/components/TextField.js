@@ -37,9 +37,9 @@ const TextField = ({
         secureTextEntry={secret && !revealed}
         value={value ?? ''}
         onChangeText={onChange}
-        onFocus={() => {
+        onFocus={(event) => {
           setFocused(true);
-          onFocus?.();
+          onFocus?.(event);
         }}
         onBlur={() => {
           setFocused(false);

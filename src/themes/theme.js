@@ -12,7 +12,6 @@ const font = (fontFamily, size, lineHeight) => ({
   lineHeight: scalable(lineHeight),
 });
 
-const CONTENT_WIDTH = 760;
 const [REGULAR, BOLD] = ['Inter-Regular', 'Inter-SemiBold'];
 
 /** The app's whole look. LOOK.md gives the reasons. */
@@ -36,8 +35,7 @@ const theme = {
   radius: 6,
   touch: 48,
   control: 54,
-  contentWidth: CONTENT_WIDTH,
-  column: { alignSelf: 'center', width: '100%', maxWidth: CONTENT_WIDTH },
+  column: { alignSelf: 'center', width: '100%', maxWidth: 760 },
   panelWidth: 380,
   wideFrom: 768,
   shadow: { boxShadow: '0 2px 8px rgba(11, 57, 84, 0.3)' },

@@ -3,7 +3,17 @@ import saveFarm from '../support/farm.js';
 import { mbtiles } from '../support/mbtiles.js';
 import { createMember, openDevice } from '../support/people.js';
 import { at } from '../support/shapes.js';
-import { button, expect, input, openMore, openTab, shown, signIn, test } from './harness.js';
+import {
+  button,
+  expect,
+  expectAccessible,
+  input,
+  openMore,
+  openTab,
+  shown,
+  signIn,
+  test,
+} from './harness.js';
 import { mapScene, tapMap } from './mapTouch.js';
 
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
@@ -104,6 +114,7 @@ test('the tree searches, renames and deletes, and the trash restores', async ({ 
   await page.locator('dialog').getByRole('button', { name: 'Delete' }).click();
   await expect(button(page, 'Actions for Côte Basse')).toHaveCount(0);
   await openMore(page, 'Trash');
+  await expectAccessible(page);
   await button(page, 'Restore Côte Basse').click();
   await expect(shown(page, /The Trash is empty/)).toBeVisible();
   await openTab(page, 'Assets');

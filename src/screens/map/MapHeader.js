@@ -15,7 +15,9 @@ import MapToolbar from './MapToolbar.js';
 const MapHeader = ({ onFind, ...tools }) => {
   const [finding, setFinding] = useState(false);
   const wide = [useWide(), useLandscape()].some(Boolean);
-  const toolbar = <MapToolbar {...tools} style={wide ? styles.beside : styles.below} />;
+  const toolbar = (
+    <MapToolbar {...tools} spaced={wide} style={wide ? styles.beside : styles.below} />
+  );
   return (
     <Header
       home
@@ -43,7 +45,7 @@ const MapHeader = ({ onFind, ...tools }) => {
 
 const styles = StyleSheet.create({
   below: { marginHorizontal: theme.space.sm, marginBottom: theme.space.sm },
-  beside: { width: 372, margin: theme.space.xs },
+  beside: { margin: theme.space.xs },
 });
 
 export default MapHeader;
