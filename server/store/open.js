@@ -28,6 +28,9 @@ const sqliteDialect = (file) => {
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
+  // A large push would otherwise journal each statement to a file, and spill its pages to the disk.
+  database.pragma('temp_store = MEMORY');
+  database.pragma('cache_size = -64000');
   reuseStatements(database);
   return new SqliteDialect({ database });
 };

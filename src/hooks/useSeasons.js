@@ -1,6 +1,7 @@
 import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { listReentry } from '../models/recordFacts.js';
+import { refreshSeasons } from '../models/seasonIndex.js';
 import {
   listHarvestYears,
   listSeasons,
@@ -37,8 +38,12 @@ export const useTimeline = (seasonId, limit) =>
 export const useRecordSeasons = (recordId) =>
   useDerived(['recordSeasons', recordId], (db) => seasonOfRecord(db, recordId));
 
-/** A Map from each field with a standing crop to the crop's name. */
-export const useCrops = () => useDerived(['crops'], readCrops);
+/**
+ * A Map from each field with a standing crop to the crop's name, or null unless it is `wanted`.
+ * Either way the season index is kept up to date, so that no other screen need wait for it.
+ */
+export const useCrops = (wanted) =>
+  useDerived(['crops', wanted], wanted ? readCrops : refreshSeasons);
 
 /** What is under a re-entry interval now: `{ assetId, clearsAt, recordId }`. It follows the clock. */
 export const useReentryList = () => {

@@ -2,19 +2,24 @@ import { sortByName } from '../../rules/assetTree.js';
 import { contains, hits } from '../../rules/geometry/hit.js';
 import { growBox } from '../../rules/geometry/plane.js';
 import { LEVELS } from '../../rules/tables/assets.js';
+import selectPacked from './packedRows.js';
 import { LIST, selectRows } from './rows.js';
 
 /** SQL for assets that are neither deleted nor replaced by a split or a merge. */
 export const CURRENT = 'deleted = 0 AND successorIds IS NULL';
 
-const LISTED = 'id, parentId, level, featureType, name, areaHa, lengthM, west, south, east, north';
+const LISTED =
+  'id, parentId, level, featureType, name, areaHa, lengthM, west, south, east, north'.split(', ');
 
 /** Current assets by name, without geometry. */
 export const listAssets = async (reader, { levels = LEVELS } = {}) =>
   sortByName(
-    await reader.all(`SELECT ${LISTED} FROM assets WHERE ${CURRENT} AND level IN ${LIST}`, [
-      JSON.stringify(levels),
-    ]),
+    await selectPacked(
+      reader,
+      LISTED,
+      `SELECT ${LISTED} FROM assets WHERE ${CURRENT} AND level IN ${LIST}`,
+      [JSON.stringify(levels)],
+    ),
   );
 
 /** The current assets with these ids, by name, without geometry. */
@@ -91,7 +96,9 @@ const BELOW = `WITH RECURSIVE below (assetId) AS (
 /** The current assets below one, by name, without geometry. */
 export const listBelow = async (reader, id) =>
   sortByName(
-    await reader.all(
+    await selectPacked(
+      reader,
+      LISTED,
       `${BELOW} SELECT ${LISTED} FROM below JOIN assets ON id = assetId
        WHERE ${CURRENT} AND id != ?`,
       [id, id],

@@ -1,8 +1,17 @@
 import { subtreeIds, CURRENT } from './assets.js';
 import { recordFilter } from './recordFilter.js';
-import { findRows, LIST, selectRows } from './rows.js';
+import selectPacked from './packedRows.js';
+import { decodeRow, findRows, LIST, selectRows } from './rows.js';
 
 const PAGE_ROWS = 500;
+
+const STORED =
+  `id templateVersionId assetId authorId areaHa lat lon accuracyM capturedAt utcOffsetMin
+  weather notes values`.split(/\s+/);
+const PAGE = `SELECT ${STORED.map((name) => `"${name}"`)},
+    (SELECT number FROM rapidPoints WHERE id = pointId) AS point,
+    (SELECT count(*) FROM photos WHERE recordId = r.id AND deleted = 0) AS photoCount
+  FROM records r WHERE r.rowid IN ${LIST} ORDER BY +capturedAt, r.rowid`;
 
 const inPages = async (rowIds, visit) => {
   for (let start = 0; start < rowIds.length; start += PAGE_ROWS) {
@@ -39,15 +48,9 @@ export const selectRecords = async (db, filter) => {
     };
   });
 
-  const readPage = (page) =>
-    selectRows(
-      db,
-      'records',
-      `SELECT r.id, templateVersionId, assetId, r.authorId, areaHa, r.lat, r.lon, accuracyM, capturedAt, utcOffsetMin,
-         weather, notes, "values", (SELECT number FROM rapidPoints WHERE id = pointId) AS point,
-         (SELECT count(*) FROM photos WHERE recordId = r.id AND deleted = 0) AS photoCount
-       FROM records r WHERE r.rowid IN ${LIST} ORDER BY capturedAt, r.rowid`,
-      [page],
+  const readPage = async (page) =>
+    (await selectPacked(db, [...STORED, 'point', 'photoCount'], PAGE, [page])).map((row) =>
+      decodeRow('records', row),
     );
   const eachPage = (visit) =>
     inPages(rowIds, async (page, start) => visit(await readPage(page), start));
@@ -71,7 +74,9 @@ export const selectShapes = async (db, assetId) => {
 
 /** A Map from id to `{ name, level, parentId }` for every asset, machine, sensor and member. */
 export const readDirectory = async (db) => {
-  const rows = await db.all(
+  const rows = await selectPacked(
+    db,
+    ['id', 'name', 'level', 'parentId'],
     `SELECT id, name, level, parentId FROM assets
      UNION ALL SELECT id, name, NULL, NULL FROM equipment
      UNION ALL SELECT id, name, NULL, NULL FROM sensors

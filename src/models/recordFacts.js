@@ -6,7 +6,7 @@ import { readLineage, refreshReentry, refreshSeasons } from './seasonIndex.js';
 const worksOf = (rows) =>
   rows
     .map((row) => ({ ...row, event: JSON.parse(row.event), detail: JSON.parse(row.detail) }))
-    .sort((a, b) => `${a.event.at}${a.event.id}`.localeCompare(`${b.event.at}${b.event.id}`));
+    .sort((a, b) => (a.event.at + a.event.id < b.event.at + b.event.id ? -1 : 1));
 
 /** What the records of some seasons say, oldest first: `{ seasonId, event, detail, share, member }`. */
 export const worksInSeasons = async (db, seasonIds) =>

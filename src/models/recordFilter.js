@@ -5,7 +5,8 @@ import { LIST } from './rows.js';
 import { SEASON_TABLES, seasonCondition } from './seasons.js';
 
 const EQUALS = ['templateId', 'category', 'sessionId'];
-const STATUSES = { draft: "records.status = 'draft'", submitted: "records.status = 'submitted'" };
+// Without the `+`, SQLite 3.55 reads all of the `pins` index, which holds the submitted records.
+const STATUSES = { draft: "records.status = 'draft'", submitted: "+records.status = 'submitted'" };
 
 /** The tables whose changes can alter what a filter finds. */
 export const FILTER_TABLES = ['records', 'assets', 'templateVersions', 'members', ...SEASON_TABLES];

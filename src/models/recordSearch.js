@@ -1,6 +1,7 @@
 import { foldText } from '../../rules/text.js';
 import { CURRENT } from './assets.js';
 import { readLocalValue, writeLocalValue } from './localValues.js';
+import selectPacked from './packedRows.js';
 import { LIST } from './rows.js';
 
 // Small enough that a save never waits long behind the indexing.
@@ -48,12 +49,11 @@ const NAMES = {
   authorId: 'SELECT id, displayName AS name FROM members',
 };
 
-const readNames = async (db, sql) => {
-  const { names } = await db.get(
-    `SELECT json_group_array(json_array(id, name)) AS names FROM (${sql})`,
-  );
-  return JSON.parse(names).map((pair) => ({ id: pair[0], name: foldText(pair[1]) }));
-};
+const readNames = async (db, sql) =>
+  (await selectPacked(db, ['id', 'name'], sql)).map(({ id, name }) => ({
+    id,
+    name: foldText(name),
+  }));
 
 /**
  * WHERE terms for records that hold every word of the query: at the start of a word in the answers

@@ -3,11 +3,14 @@
 import { factReader } from '../../rules/seasons/facts.js';
 import { createLineage } from '../../rules/seasons/lineage.js';
 import { deriveSeasons } from '../../rules/seasons/seasons.js';
-import { decodeRow, findRows, LIST, selectRows } from './rows.js';
+import selectPacked from './packedRows.js';
+import { decodeRow, findRows, LIST } from './rows.js';
 
 // Short transactions, so that a first download's backlog never holds up a save.
 export const RECORDS_AT_ONCE = 500;
 export const FIELDS_AT_ONCE = 100;
+
+const LINEAGE = ['id', 'parentId', 'level', 'areaHa', 'successorIds', 'deleted'];
 
 const insert = async (tx, table, rows) => {
   if (!rows.length) return;
@@ -28,8 +31,8 @@ const markFields = (tx, ids) =>
 export const readAssets = async (tx, memory) => {
   const stale = await tx.all('SELECT DISTINCT id FROM staleAssets');
   if (memory.lineage && !stale.length) return;
-  const columns = 'id, parentId, level, areaHa, successorIds, deleted';
-  memory.lineage = createLineage(await selectRows(tx, 'assets', `SELECT ${columns} FROM assets`));
+  const assets = await selectPacked(tx, LINEAGE, `SELECT ${LINEAGE} FROM assets`);
+  memory.lineage = createLineage(assets.map((asset) => decodeRow('assets', asset)));
   await tx.run(
     `INSERT OR IGNORE INTO staleFields SELECT seasons.assetId
      FROM seasonSpans JOIN seasons ON seasons.id = seasonId

@@ -4,7 +4,7 @@ import { pinSpot } from '../../rules/pins.js';
 import { DAY_MS } from '../../rules/seasons/days.js';
 import { listAssets } from '../../src/models/assets.js';
 import { dropRows, findRow, selectRows, storeRows } from '../../src/models/rows.js';
-import { createAsset, deleteAsset, moveAsset } from '../../src/services/assets.js';
+import { createAsset, moveAsset } from '../../src/services/assets.js';
 import { saveShape, saveShapes } from '../../src/services/shapes.js';
 import { publishTemplate } from '../../src/services/templates.js';
 import { recordRow } from '../sync/farm.js';
@@ -74,7 +74,7 @@ export const busyFarm = async (device, random) => {
     onRecord((tx, { id }, other) => tx.save('records', { ...other, id })),
     onRecord(async (tx, { id }) => deletions.push(await tx.remove('records', [id]))),
     () => deletions.length && write((tx) => tx.restore(deletions.shift())),
-    onField(async ({ id }) => deletions.push(await deleteAsset(device, id))),
+    onField(async ({ id }) => deletions.push(await write((tx) => tx.remove('assets', [id])))),
     onField(({ id, level }) => moveAsset(device, { id, level, parentId: pick(farms).id })),
     onField(({ id }) => write((tx) => tx.save('assets', { id, geometry: outline() }))),
     onField(({ id, parentId, geometry }) => {

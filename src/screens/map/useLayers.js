@@ -41,11 +41,8 @@ const useLayers = () => {
   const types = FEATURE_TYPES.filter((type) => present.includes(type));
   const shown = types.filter((type) => !layers.hideTypes.includes(type));
   const byCrop = layers.colourBy === 'crop';
-  const [crops, reentry] = [useCrops(), useReentry()];
-  const { fieldLooks, cropLegend } = useMemo(
-    () => lookOfFields(byCrop ? crops : null, reentry),
-    [byCrop, crops, reentry],
-  );
+  const [crops, reentry] = [useCrops(byCrop), useReentry()];
+  const { fieldLooks, cropLegend } = useMemo(() => lookOfFields(crops, reentry), [crops, reentry]);
   return {
     layers,
     types,
