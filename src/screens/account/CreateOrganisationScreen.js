@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { organisationInput } from '../../../rules/accounts.js';
 import { createOrganisation } from '../../api/accounts.js';
-import Bound from '../../components/Bound.js';
 import Button from '../../components/Button.js';
 import Page from '../../components/Page.js';
 import ProblemBanner from '../../components/ProblemBanner.js';
@@ -10,7 +9,7 @@ import Text from '../../components/Text.js';
 import { useGainOrganisation, useSignOut } from '../../hooks/useAccount.js';
 import { t } from '../../i18n/i18n.js';
 import JoinButton from './JoinButton.js';
-import UnitSystemChips from './UnitSystemChips.js';
+import OrganisationFields from './OrganisationFields.js';
 
 const CreateOrganisationScreen = ({ navigation }) => {
   const { control, handleSubmit } = useForm({
@@ -33,13 +32,7 @@ const CreateOrganisationScreen = ({ navigation }) => {
       }
     >
       <Text color='muted'>{t('new_organisation_lead')}</Text>
-      <Bound
-        control={control}
-        name='name'
-        label={t('organisation_name')}
-        onSubmitEditing={submit}
-      />
-      <Bound as={UnitSystemChips} control={control} name='unitSystem' />
+      <OrganisationFields control={control} onSubmit={submit} />
       <ProblemBanner error={create.error} />
     </Page>
   );

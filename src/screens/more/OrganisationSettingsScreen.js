@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { organisationInput } from '../../../rules/accounts.js';
-import Bound from '../../components/Bound.js';
 import Button from '../../components/Button.js';
 import { showNotice } from '../../components/notices.js';
 import Page from '../../components/Page.js';
@@ -9,7 +8,7 @@ import useLeaveGuard from '../../hooks/useLeaveGuard.js';
 import { useOrganisation } from '../../hooks/useMembers.js';
 import { useAction } from '../../hooks/useWorkspace.js';
 import { t } from '../../i18n/i18n.js';
-import UnitSystemChips from '../account/UnitSystemChips.js';
+import OrganisationFields from '../account/OrganisationFields.js';
 
 const saveOrganisation = ({ write, orgId }, input) =>
   write((tx) => tx.save('organisations', { ...input, id: orgId }));
@@ -33,13 +32,7 @@ const OrganisationSettingsScreen = () => {
       title={t('organisation')}
       footer={<Button label={t('save')} busy={save.isPending} onPress={submit} />}
     >
-      <Bound
-        control={control}
-        name='name'
-        label={t('organisation_name')}
-        onSubmitEditing={submit}
-      />
-      <Bound as={UnitSystemChips} control={control} name='unitSystem' />
+      <OrganisationFields control={control} onSubmit={submit} />
     </Page>
   );
 };
