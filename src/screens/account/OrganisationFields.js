@@ -1,7 +1,6 @@
-import { UNIT_SYSTEMS } from '../../../rules/tables/people.js';
 import Bound from '../../components/Bound.js';
-import Chips from '../../components/Chips.js';
 import { t } from '../../i18n/i18n.js';
+import UnitSystemChips from './UnitSystemChips.js';
 
 /** An organisation's name and units, in a form. */
 const OrganisationFields = ({ control, onSubmit }) => (
@@ -12,14 +11,7 @@ const OrganisationFields = ({ control, onSubmit }) => (
       label={t('organisation_name')}
       onSubmitEditing={onSubmit}
     />
-    <Bound
-      as={Chips}
-      control={control}
-      name='unitSystem'
-      label={t('units')}
-      hint={t('units_hint')}
-      options={UNIT_SYSTEMS.map((value) => ({ value, label: t(`units_${value}`) }))}
-    />
+    <Bound as={UnitSystemChips} control={control} name='unitSystem' />
   </>
 );
 
