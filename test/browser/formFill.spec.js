@@ -36,7 +36,7 @@ test('by keyboard alone: a wrong number is put right, and a sensor, machine and 
   await begin(page, admin);
 
   const { keyboard } = page;
-  await input(page, 'pH').fill('65');
+  await input(page, 'pH').pressSequentially('65');
   await expect(page.getByRole('alert')).toHaveCount(0);
   await keyboard.press('Enter');
   await expect(input(page, 'cores')).toBeFocused();

@@ -52,12 +52,14 @@ const FormField = ({ form, field, siblings, index, prefix = '', look, kept, as }
   };
   const keyboard = isTyped(field) && {
     ref: input,
-    onFocus: () => setTyping(!frame.error),
-    onBlur: () => setTyping(false),
     ...(!field.multiline && nextKey(form, siblings.slice(index + 1), prefix)),
   };
+  const focus = keyboard && {
+    onFocus: () => setTyping(!frame.error),
+    onBlur: () => setTyping(false),
+  };
   return (
-    <View ref={view} collapsable={false} style={cellOf(field, look)}>
+    <View ref={view} collapsable={false} style={cellOf(field, look)} {...focus}>
       <Control
         {...{ form, field, siblings, prefix, look, frame, keyboard }}
         worked={value}

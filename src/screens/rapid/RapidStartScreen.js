@@ -5,7 +5,6 @@ import { isAdmin } from '../../../rules/roles.js';
 import AssetPicker from '../../components/AssetPicker.js';
 import Banner from '../../components/Banner.js';
 import Button from '../../components/Button.js';
-import { CATEGORY_ICONS } from '../../components/categoryIcons.js';
 import Chips from '../../components/Chips.js';
 import MapView from '../../components/map/MapView.js';
 import NumberField from '../../components/NumberField.js';
@@ -81,7 +80,6 @@ const RapidStartScreen = ({ navigation, route }) => {
         options={Object.keys(CATEGORY).map((value) => ({
           value,
           label: t(`rapid_mode_${value}`),
-          icon: CATEGORY_ICONS[CATEGORY[value]],
         }))}
         value={mode}
         onChange={setMode}

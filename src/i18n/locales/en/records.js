@@ -1,6 +1,6 @@
 export default {
   fill_add_named: 'Add %{label}',
-  fill_add_to: 'Add to %{label}',
+  fill_add_to: 'Add a row to %{label}',
   fill_area_of: 'Area of %{name}',
   fill_area_shared: 'All the fields together. Change each one’s area at the top.',
   fill_area_whole: 'The whole area, unless you type another.',

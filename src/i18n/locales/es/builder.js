@@ -1,9 +1,9 @@
 export default {
   templates_new: 'Nueva plantilla',
   templates_search: 'Buscar plantillas',
-  templates_starters: 'Formularios de inicio',
+  templates_starters: 'Formularios iniciales',
   templates_import: 'Importar un archivo',
-  templates_empty: 'Aún no hay plantillas. Añade formularios de inicio o crea los tuyos.',
+  templates_empty: 'Aún no hay plantillas. Añade formularios iniciales o crea los tuyos.',
   templates_version: 'Versión %{version}',
   templates_unpublished: 'Sin publicar',
   templates_changed: 'Cambios sin publicar',

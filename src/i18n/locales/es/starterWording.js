@@ -165,7 +165,7 @@ export default {
   'Total at reference moisture': 'Total a humedad de referencia',
   Yield: 'Rendimiento',
   'Final harvest of this crop': 'Última cosecha de este cultivo',
-  'Yes closes the season on this field.': 'Sí cierra la campaña en este campo.',
+  'Yes closes the season on this field.': '«Sí» cierra la campaña en este campo.',
   Standards: 'Referencias',
   'Other reference moisture': 'Otra humedad de referencia',
   'Leave blank for the crop’s usual figure.': 'En blanco se usa el valor habitual del cultivo.',

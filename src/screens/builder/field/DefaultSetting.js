@@ -5,9 +5,9 @@ import { dimensionOf } from '../../../../rules/units.js';
 import Chips from '../../../components/Chips.js';
 import DateField from '../../../components/DateField.js';
 import SelectField from '../../../components/SelectField.js';
-import TextField from '../../../components/TextField.js';
 import Toggle from '../../../components/Toggle.js';
 import { t } from '../../../i18n/i18n.js';
+import TextSetting from '../TextSetting.js';
 import NumberSetting from './NumberSetting.js';
 
 const sourceFor = ({ type, unit }) => {
@@ -18,7 +18,7 @@ const sourceFor = ({ type, unit }) => {
 
 const fixedDefault = (field, onChange) => {
   const props = { label: t('setting_default'), value: field.default ?? null, onChange };
-  if (field.type === 'text') return <TextField {...props} maxLength={LIMITS.text} />;
+  if (field.type === 'text') return <TextSetting {...props} maxLength={LIMITS.text} />;
   if (isDate(field.type)) return <DateField {...props} withTime={field.type === 'dateTime'} />;
   if (isChoice(field)) {
     const options = (field.options ?? []).map((value) => ({ value, label: value }));

@@ -3,10 +3,10 @@ import { canKeep } from '../../../../rules/forms/defaults.js';
 import { answerType, isChoice, isInput } from '../../../../rules/forms/fields.js';
 import { LIMITS } from '../../../../rules/forms/schema.js';
 import Section from '../../../components/Section.js';
-import TextField from '../../../components/TextField.js';
 import Toggle from '../../../components/Toggle.js';
 import { t } from '../../../i18n/i18n.js';
 import DraftPage from '../DraftPage.js';
+import TextSetting from '../TextSetting.js';
 import { useDraft } from '../useDraft.js';
 import useDraftField from '../useDraftField.js';
 import CalculationSettings from './CalculationSettings.js';
@@ -39,7 +39,7 @@ const FieldPage = ({ route }) => {
     />
   );
   const text = (name, props) => (
-    <TextField
+    <TextSetting
       label={t(`setting_${name}`)}
       value={field[name]}
       maxLength={LIMITS.label}

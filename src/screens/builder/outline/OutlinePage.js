@@ -9,12 +9,12 @@ import IconButton from '../../../components/IconButton.js';
 import Section from '../../../components/Section.js';
 import SelectField from '../../../components/SelectField.js';
 import Sheet from '../../../components/Sheet.js';
-import TextField from '../../../components/TextField.js';
 import useWide from '../../../hooks/useWide.js';
 import { useOnShow } from '../../../hooks/useWorkspace.js';
 import { t } from '../../../i18n/i18n.js';
 import DraftPage from '../DraftPage.js';
 import { FIELD_ICONS } from '../fieldIcons.js';
+import TextSetting from '../TextSetting.js';
 import Tiles from '../Tiles.js';
 import { useDraft } from '../useDraft.js';
 import FieldList from './FieldList.js';
@@ -81,17 +81,12 @@ const OutlinePage = ({ navigation }) => {
       }
       footer={
         <ButtonRow>
-          <Button
-            kind='outline'
-            icon='plus'
-            label={t('builder_add_field')}
-            onPress={() => setAdding({})}
-          />
+          <Button kind='outline' label={t('builder_add_field')} onPress={() => setAdding({})} />
           <Button label={t('builder_publish')} onPress={review} />
         </ButtonRow>
       }
     >
-      <TextField
+      <TextSetting
         required
         ref={nameInput}
         autoFocus={!name && !fields.length}

@@ -7,10 +7,10 @@ import { LIMITS } from '../../../../rules/forms/schema.js';
 import Button from '../../../components/Button.js';
 import Chips from '../../../components/Chips.js';
 import EmptyState from '../../../components/EmptyState.js';
-import TextField from '../../../components/TextField.js';
 import { t } from '../../../i18n/i18n.js';
 import DraftPage from '../DraftPage.js';
 import Sentence from '../Sentence.js';
+import TextSetting from '../TextSetting.js';
 import { useDraft } from '../useDraft.js';
 import useDraftField from '../useDraftField.js';
 import { describeRule } from '../words.js';
@@ -94,7 +94,7 @@ const ConditionPage = ({ route, navigation }) => {
             value={Boolean(rule.warn)}
             onChange={(warn) => put(['warn'], warn)}
           />
-          <TextField
+          <TextSetting
             label={t('builder_message')}
             hint={t('builder_message_hint')}
             maxLength={LIMITS.label}

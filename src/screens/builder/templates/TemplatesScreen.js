@@ -78,14 +78,16 @@ const TemplatesScreen = ({ navigation }) => {
       }
       add={{ label: t('templates_new'), onPress: () => open() }}
     >
-      <View style={styles.top}>
-        <Tiles tiles={sources} />
-        <ProblemBanner
-          error={importing.error}
-          action={{ label: t('close'), onPress: importing.reset }}
-        />
-      </View>
       <List
+        ListHeaderComponent={
+          <View style={styles.top}>
+            <Tiles tiles={sources} />
+            <ProblemBanner
+              error={importing.error}
+              action={{ label: t('close'), onPress: importing.reset }}
+            />
+          </View>
+        }
         data={templates && rowsOf(templates, query)}
         extraData={unsynced}
         getItemType={(item) => (item === ARCHIVED_BAND ? 'band' : 'row')}
