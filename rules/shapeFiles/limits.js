@@ -8,7 +8,7 @@ export const LIMITS = { fileMb: 10, unpackedMb: 40, features: 5000, depth: 64 };
 const refuseAbove =
   (code, limit, unit = 1) =>
   (amount) => {
-    if (amount > limit * unit) throw new Problem(code, { limit });
+    if (amount > limit * unit) throw new Problem(code, { count: limit });
   };
 
 /** Each throws a Problem that names its limit. Sizes are in bytes. */

@@ -127,6 +127,7 @@ test('a skipped shape mended in the editor keeps its farm and properties, and jo
   await press(page, /^Delete/);
   await press(page, 'Save');
   await button(sheet(page), 'Save').tap();
+  await expect(shown(page, '1 asset created')).toBeVisible();
   const device = await openDevice(admin);
   await expectOnServer(device, ['A1', 'East']);
   const [{ id }, farm] = await listAssets(device.db);

@@ -129,12 +129,12 @@ export default {
     other: 'Import undone. %{count} assets that were edited since stay as they are.',
   },
 
-  problem_import_too_large: 'The file is over %{limit} MB. Split it, or export fewer features.',
-  problem_import_too_many: 'The file has more than %{limit} features. Split it, or export fewer.',
+  problem_import_too_large: 'The file is over %{count} MB. Split it, or export fewer features.',
+  problem_import_too_many: 'The file has more than %{count} features. Split it, or export fewer.',
   problem_import_unpacks_large:
-    'The archive unpacks to more than %{limit} MB. Export fewer features.',
+    'The archive unpacks to more than %{count} MB. Export fewer features.',
   problem_import_too_deep:
-    'The file is nested more than %{limit} levels deep, so it cannot be read.',
+    'The file is nested more than %{count} levels deep, so it cannot be read.',
   problem_import_empty_file: 'The file is empty. Download or export it again.',
   problem_import_cut_short:
     'The file is cut short: its end is missing. Download or export it again.',

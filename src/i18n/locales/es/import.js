@@ -128,11 +128,11 @@ export default {
     other: 'Importación deshecha. %{count} activos editados después se quedan como están.',
   },
   problem_import_too_large:
-    'El archivo supera los %{limit} MB. Divídelo o exporta menos elementos.',
-  problem_import_too_many: 'El archivo tiene más de %{limit} elementos. Divídelo o exporta menos.',
+    'El archivo supera los %{count} MB. Divídelo o exporta menos elementos.',
+  problem_import_too_many: 'El archivo tiene más de %{count} elementos. Divídelo o exporta menos.',
   problem_import_unpacks_large:
-    'El zip ocupa más de %{limit} MB al descomprimirse. Exporta menos elementos.',
-  problem_import_too_deep: 'El archivo tiene más de %{limit} niveles anidados y no se puede leer.',
+    'El zip ocupa más de %{count} MB al descomprimirse. Exporta menos elementos.',
+  problem_import_too_deep: 'El archivo tiene más de %{count} niveles anidados y no se puede leer.',
   problem_import_empty_file: 'El archivo está vacío. Descárgalo o expórtalo de nuevo.',
   problem_import_cut_short:
     'El archivo está cortado: le falta el final. Descárgalo o expórtalo de nuevo.',
