@@ -8,13 +8,13 @@ const MACHINES = {
   combine: ['Combine', 'Harvester', 'CH-1'],
 };
 
-// `due` is in days ago; work with `hours` has been begun.
+// One for each of the first fields, in order. `due` is in days ago; work with `hours` has begun.
 const ORDERS = [
   { title: 'Plant the corn', due: 140, machine: 'planter', hours: 9, done: true },
   { title: 'Spray for weeds', due: 110, machine: 'sprayer', hours: 5, done: true },
   { title: 'Check the stand', due: 118, role: 'manager', hours: 2, done: true },
-  { title: 'Harvest the soybeans', due: -2, machine: 'combine', hours: 7, priority: 'high' },
   { title: 'Mend the gate', due: 2, kind: 'actionItem' },
+  { title: 'Harvest the soybeans', due: -2, machine: 'combine', hours: 7, priority: 'high' },
   { title: 'Scout for armyworm', due: -1, kind: 'actionItem', priority: 'high' },
   { title: 'Sample the soil after harvest', due: -14, role: 'manager', priority: 'low' },
 ];
