@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import Papa from 'papaparse';
 import { readShapeFile, totalsOf } from '../../rules/shapeFiles/read.js';
+import { setLanguage } from '../../src/i18n/i18n.js';
 import { readDashboard } from '../../src/models/dashboard.js';
 import { countRecords } from '../../src/models/recordCounts.js';
 import { listSeasons } from '../../src/models/seasons.js';
@@ -126,6 +127,16 @@ test('a long export is written a page at a time, with no record lost or repeated
   });
   const ids = new Set(rowsOf(parts.join('')).map((row) => row['Record ID']));
   assert.deepEqual([parts.length, ids.size, ids.has(id)], [4, 1205, true]);
+});
+
+test('in any language, a record’s farm and field are in the columns of a shape’s', async (t) => {
+  const { workspace } = await open();
+  setLanguage('es');
+  t.after(() => setLanguage('en'));
+  const { features } = JSON.parse(await textOf(writeGeoJson, workspace, {}));
+  assert.ok(
+    features.every(({ properties: { farm, field: name } }) => farm === 'Home farm' && name),
+  );
 });
 
 test('GeoJSON has the shapes with their stored areas, and a feature for each record', async () => {
