@@ -135,6 +135,8 @@ test('a draft outlives a kill and a new version; an edit is kept and found', asy
   await button(page, 'Edit').click();
   await input(page, 'pH').fill('7');
   await input(page, 'Notes').fill('Près du fossé');
+  await button(page, 'Discard').click();
+  await button(page, 'Keep editing').click();
   await button(page, 'Save changes').click();
   await expect(shown(page, '6 → 7')).toBeVisible();
   await expectAccessible(page);

@@ -7,6 +7,7 @@ import ButtonRow from '../../../components/ButtonRow.js';
 import FormFields from '../../../components/fields/FormFields.js';
 import PhotoField from '../../../components/fields/PhotoField.js';
 import IconButton from '../../../components/IconButton.js';
+import { confirmDiscard } from '../../../components/notices.js';
 import Page from '../../../components/Page.js';
 import { formatDateTime } from '../../../i18n/format.js';
 import { describeProblem, t } from '../../../i18n/i18n.js';
@@ -35,6 +36,9 @@ const FillForm = ({ opened, onSubmitted }) => {
   const several = assets.length > 1;
   const ownPhotos = version.fields.some(({ type, showWhen }) => type === 'photo' && !showWhen);
   const submitLabel = several ? t('fill_submit_many', { count: assets.length }) : t('fill_submit');
+  const dropEdit = async () => {
+    if (!(form.begun || restored) || (await confirmDiscard())) discard.mutate();
+  };
   const footer = (
     <>
       {saveError && (
@@ -48,7 +52,7 @@ const FillForm = ({ opened, onSubmitted }) => {
           kind='outline'
           label={t(editing ? 'discard' : 'fill_save_draft')}
           disabled={busy}
-          onPress={() => (editing ? discard : save).mutate()}
+          onPress={editing ? dropEdit : () => save.mutate()}
         />
         <Button
           label={editing ? t('fill_save_changes') : submitLabel}
