@@ -1,10 +1,17 @@
 // Where the two systems and their libraries behave unlike a browser.
 import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { useState } from 'react';
-import { DeviceEventEmitter, PermissionsAndroid, Platform, TextInput } from 'react-native';
+import {
+  BackHandler,
+  DeviceEventEmitter,
+  PermissionsAndroid,
+  Platform,
+  TextInput,
+} from 'react-native';
 import ActionSheet from '../../src/components/ActionSheet.js';
 import Button from '../../src/components/Button.js';
 import Dropdown from '../../src/components/Dropdown.js';
+import MapPanel from '../../src/components/map/MapPanel.js';
 import { showNotice } from '../../src/components/notices.js';
 import Page from '../../src/components/Page.js';
 import Sheet from '../../src/components/Sheet.js';
@@ -29,12 +36,9 @@ const press = async (name) => fireEvent.press(await screen.findByRole('button', 
 describe('location', () => {
   const onAndroid = (...granted) => {
     const allowed = (permission) => granted.some((kind) => permission.includes(kind));
-    const spies = [
-      jest.replaceProperty(Platform, 'OS', 'android'),
-      jest.spyOn(PermissionsAndroid, 'check').mockImplementation(async (name) => allowed(name)),
-      jest.spyOn(PermissionsAndroid, 'requestMultiple').mockResolvedValue({}),
-    ];
-    return { granted, restore: spies[0].restore };
+    jest.spyOn(PermissionsAndroid, 'check').mockImplementation(async (name) => allowed(name));
+    jest.spyOn(PermissionsAndroid, 'requestMultiple').mockResolvedValue({});
+    return { granted, restore: jest.replaceProperty(Platform, 'OS', 'android').restore };
   };
   let android;
   afterEach(() => android?.restore());
@@ -166,6 +170,19 @@ test('a signal that came back in the background is noticed on return', () => {
   setAppState('active');
   stop();
   expect(onChange.mock.calls).toEqual([[false], [true]]);
+});
+
+test("Android's Back closes the map's panel, and is the system's again after", () => {
+  const system = jest.replaceProperty(Platform, 'OS', 'android');
+  const [onClose, remove] = [jest.fn(), jest.fn()];
+  const listen = jest.spyOn(BackHandler, 'addEventListener').mockReturnValue({ remove });
+  render(<MapPanel title='North' onClose={onClose} />);
+  expect(listen.mock.lastCall[1]()).toBe(true);
+  expect(onClose).toHaveBeenCalled();
+  screen.rerender(<MapPanel open={false} onClose={onClose} />);
+  expect(remove).toHaveBeenCalled();
+  listen.mockRestore();
+  system.restore();
 });
 
 test('a token that a new phone cannot decrypt counts as none', async () => {
