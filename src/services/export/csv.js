@@ -10,7 +10,7 @@ const LIKE_A_FORMULA = /^(?!-\d+([.,]\d+)?(e[-+]\d+)?$)(\s*[=+\-@＝＋－＠]|[
 
 // Text that needs neither quotes nor escaping, as dates and ids do not.
 const PLAIN = /^\w(?:[\w .:/-]*\w)?$/;
-const MOST_REMEMBERED = 20_000;
+const MOST_REMEMBERED = 2000;
 
 /** A function that writes a row as a line. Papa Parse is asked about each other text only once. */
 const lineWriter = (decimalComma) => {
@@ -23,12 +23,10 @@ const lineWriter = (decimalComma) => {
   const written = new Map();
   const write = (cell) => {
     if (typeof cell === 'number') return decimalComma ? String(cell).replace('.', ',') : cell;
-    const known = written.get(cell);
-    if (known !== undefined) return known;
+    if (PLAIN.test(cell)) return cell;
     if (written.size > MOST_REMEMBERED) written.clear();
-    const text = PLAIN.test(cell) ? cell : Papa.unparse([[cell]], options);
-    written.set(cell, text);
-    return text;
+    if (!written.has(cell)) written.set(cell, Papa.unparse([[cell]], options));
+    return written.get(cell);
   };
   return (cells) => `${cells.map(write).join(delimiter)}\r\n`;
 };
