@@ -68,8 +68,15 @@ const createServer = async ({
 
   const guards = createGuards({ db, now });
   const options = { db, now, guards, openSignUp, attemptsPerMinute, dataDir: storage.dataDir };
-  app.get('/health', async () => ({ ok: true }));
-  for (const plugin of routes) await app.register(plugin, options);
+  await app.register(async (api) => {
+    // Otherwise iOS keeps replies on disk, where they outlast a sign-out.
+    api.addHook('onRequest', (request, reply, done) => {
+      reply.header('cache-control', 'no-store');
+      done();
+    });
+    api.get('/health', async () => ({ ok: true }));
+    for (const plugin of routes) await api.register(plugin, options);
+  });
   return app;
 };
 

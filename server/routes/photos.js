@@ -41,7 +41,6 @@ const photoRoutes = async (app, { db, guards, dataDir }) => {
     return reply
       .type(mime)
       .header('content-length', (await fs.promises.stat(file)).size)
-      .header('cache-control', 'no-store')
       .send(fs.createReadStream(file));
   });
 

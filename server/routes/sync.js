@@ -47,7 +47,7 @@ const syncRoutes = async (app, { db, now, guards }) => {
 
   app.get('/sync/pull', { onRequest: guards.member }, async (request, reply) => {
     const page = await pullPage(db, { ...readQuery(request), member: request.member });
-    return reply.type('application/json').header('cache-control', 'no-store').send(page);
+    return reply.type('application/json').send(page);
   });
 };
 

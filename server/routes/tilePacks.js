@@ -42,7 +42,7 @@ const tilePackRoutes = async (app, { db, now, guards, dataDir }) => {
       .catch(() => Promise.reject(new Problem('not_found')));
     return reply
       .type('application/octet-stream')
-      .headers({ 'content-length': size, 'cache-control': 'no-store' })
+      .header('content-length', size)
       .send(fs.createReadStream(file));
   });
 

@@ -141,3 +141,14 @@ test('sign-in attempts are limited per account, and sign-up can be closed', asyn
     code: 'sign_up_closed',
   });
 });
+
+test('no cache may keep a reply of the API, even a refusal', async () => {
+  const { accessToken } = (await post('/auth/register', newAccount('Test user'))).json();
+  for (const [authorization, status] of [
+    [`Bearer ${accessToken}`, 200],
+    ['Bearer none', 401],
+  ]) {
+    const reply = await server.app.inject({ url: '/orgs', headers: { authorization } });
+    assert.deepEqual([reply.statusCode, reply.headers['cache-control']], [status, 'no-store']);
+  }
+});
