@@ -19,6 +19,8 @@ const keep = (file, name, tables) => {
   const target = `test/fixtures/stored/${name}`;
   if (fs.existsSync(`${target}.sqlite`)) return;
   const sqlite = new Sqlite(file);
+  // Most tables are nearly empty, so small pages keep the file small.
+  sqlite.pragma('page_size = 1024');
   sqlite.prepare('VACUUM INTO ?').run(`${target}.sqlite`);
   const rows = tables.map((table) => [table, sqlite.prepare(`SELECT * FROM ${table}`).all()]);
   fs.writeFileSync(`${target}.json`, JSON.stringify(Object.fromEntries(rows)));
