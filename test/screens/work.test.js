@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import { CachesDirectoryPath } from '@dr.pogodin/react-native-fs';
 import { screen, waitFor } from '@testing-library/react-native';
 import { generatePDF } from 'react-native-html-to-pdf';
 import Share from 'react-native-share';
@@ -48,6 +49,14 @@ test('a picked CSV fills a station, and each export reaches the share sheet as a
   expect(fs.readFileSync(new URL(csv.url), 'utf8')).toMatch(/^\uFEFFRecorded,.*Peña 北.*Mite/s);
   const geoJson = await exportAs('GeoJSON');
   expect(JSON.parse(fs.readFileSync(new URL(geoJson.url), 'utf8')).features).toHaveLength(6);
-  expect((await exportAs('PDF summary')).url).toMatch(/^file:\/\/\/cache\/North-Acres-.*\.pdf$/);
+  generatePDF.mockImplementationOnce(async ({ fileName }) => {
+    // As Android names it.
+    const filePath = `${CachesDirectoryPath}/${fileName}8472619304.pdf`;
+    fs.writeFileSync(filePath, '%PDF');
+    return { filePath };
+  });
+  const pdf = await exportAs('PDF summary');
+  expect(pdf.url).toMatch(/\/North-Acres-\d{4}-\d\d-\d\d\.pdf$/);
+  expect(fs.readFileSync(new URL(pdf.url), 'utf8')).toBe('%PDF');
   expect(generatePDF.mock.calls[0][0].html).toMatch(/<style>.*Growing degree days.*Aphid/s);
 });
