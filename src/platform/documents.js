@@ -30,14 +30,19 @@ const withCopy = async (uri, work) => {
 /**
  * Lets the user choose a file. Gives null if they cancel, else `{ name, size, source, readBytes() }`.
  * Nothing is read until `readBytes`, so that an oversized file can be refused by its `size`.
- * `source(work)` runs `work(path)` on a copy. iOS moves the file to make it, so it can be read only once.
+ * `source(work)` runs `work(path)` on a copy. iOS moves the file to make it, so it works only once.
  */
 export const pickFile = async () => {
   try {
     // No type filter: neither system has a dependable type for GeoJSON, KML or tile packs.
     const [{ uri, name, size }] = await afterSheets(pick);
     const source = (work) => withCopy(uri, work);
-    const readBytes = async () => fromBase64(await source((path) => readFile(path, 'base64')));
+    // An import reads again when the user names a coordinate system or an encoding.
+    let bytes;
+    const readBytes = async () => {
+      bytes ??= fromBase64(await source((path) => readFile(path, 'base64')));
+      return bytes;
+    };
     return { name: name ?? '', size, source, readBytes };
   } catch (error) {
     if (NO_CHOICE.includes(error.code)) return null;

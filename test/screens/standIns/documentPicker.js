@@ -23,7 +23,10 @@ export const pick = async () => {
 };
 
 export const keepLocalCopy = async ({ files: [{ uri, fileName }] }) => {
+  if (!offered) return [{ status: 'error', sourceUri: uri, copyError: 'No such file' }];
   const file = `${fs.mkdtempSync(`${CachesDirectoryPath}/`)}/${fileName}`;
   fs.writeFileSync(file, offered.bytes);
+  // iOS moves the picked file, so there is nothing left for a second copy.
+  offered = null;
   return [{ status: 'success', sourceUri: uri, localUri: pathToFileURL(file).href }];
 };
