@@ -29,7 +29,6 @@ export const plus = operation('add');
 export const minus = operation('subtract');
 export const times = operation('multiply');
 export const over = operation('divide');
-export const least = operation('least');
 export const greatest = operation('greatest');
 export const firstOf = operation('first');
 export const rootOf = operation('root');

@@ -21,10 +21,6 @@ export const listSensors = async (reader) => {
 export const listReadings = (reader, sensorId, limit) =>
   reader.all(`SELECT id, at, value ${newestOf('?')} LIMIT ?`, [sensorId, limit]);
 
-/** A sensor's newest reading, or null. */
-export const latestReading = async (reader, sensorId) =>
-  (await listReadings(reader, sensorId, 1))[0] ?? null;
-
 /**
  * The weather on an asset at an instant. Each figure is the reading nearest in time, within an hour,
  * from the asset's own sensors, or null; `source` names those sensors. Null if there is no reading.

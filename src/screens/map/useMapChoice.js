@@ -11,7 +11,7 @@ const FINGER_PX = 18;
 const APART_M = 40;
 
 /** The box around several `[west, south, east, north]`, or null for none. */
-export const boxAround = (boxes) =>
+const boxAround = (boxes) =>
   boxes.length ? boxOfPaths(boxes.map((box) => [box.slice(0, 2), box.slice(2)])) : null;
 
 /** The box around those of these assets that have a shape, or null. */
