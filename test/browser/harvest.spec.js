@@ -10,7 +10,6 @@ test('a harvest of two fields is shared out by area', async ({ page, admin }) =>
   await button(page, 'New record').click();
   await button(page, /^Grain harvest/).click();
   await button(page, 'Several fields').click();
-  await button(page, /^Fields/).click();
   for (const name of [/West/, /East/]) await page.getByRole('checkbox', { name }).click();
   await button(page, 'Done').click();
   await expect(shown(page, /shared out by area: Gross weight, Tare weight/)).toBeVisible();
