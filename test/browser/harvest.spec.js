@@ -22,7 +22,7 @@ test('a harvest of two fields is shared out by area', async ({ page, admin }) =>
     .click();
   await button(page, /^Submit/).click();
   // 25 t from 10 and 40 ha.
-  for (const net of ['5,000 kg', '20,000 kg']) await expect(shown(page, net)).toBeVisible();
+  for (const net of ['5,000', '20,000']) await expect(shown(page, `Corn, ${net} kg`)).toBeVisible();
 });
 
 test('a load entered twice says so, and can be counted after all', async ({ page, admin }) => {
