@@ -103,9 +103,9 @@ const areaM2 = (parts, box) => {
 const NOTHING = { areaHa: null, lengthM: null, west: null, south: null, east: null, north: null };
 
 /** An asset's measured columns: a polygon's WGS84 area or a line's length, and the bounds. */
-export const measure = (geometry) => {
+export const measure = (geometry, knownBox) => {
   const kind = kindOf(geometry);
-  const box = kind && boxOfPaths(pathsOf(geometry));
+  const box = kind && (knownBox ?? boxOfPaths(pathsOf(geometry)));
   if (!box || !Number.isFinite(box[0])) return { ...NOTHING };
   return {
     areaHa: kind === 'polygon' ? areaM2(partsOf(geometry), box) / 10000 : null,

@@ -1,17 +1,14 @@
-const KINDS = {
-  Polygon: 'polygon',
-  MultiPolygon: 'polygon',
-  LineString: 'line',
-  MultiLineString: 'line',
-  Point: 'point',
-  MultiPoint: 'point',
-};
-
 const TYPES = { polygon: 'Polygon', line: 'LineString', point: 'Point' };
 
+const KINDS = new Map(
+  Object.entries(TYPES).flatMap(([kind, type]) => [
+    [type, kind],
+    [`Multi${type}`, kind],
+  ]),
+);
+
 /** `polygon`, `line` or `point`; null for no geometry or any other type. */
-export const kindOf = (geometry) =>
-  Object.hasOwn(KINDS, geometry?.type) ? KINDS[geometry.type] : null;
+export const kindOf = (geometry) => KINDS.get(geometry?.type) ?? null;
 
 /** The coordinates of each part, whether the geometry has one or several. */
 export const partsOf = ({ type, coordinates }) =>

@@ -2,7 +2,7 @@ import { boxOfPaths, findInMeetingBoxes } from './boxes.js';
 import { findInEdgePairs } from './edgePairs.js';
 import { doublesBack, meetingOf, placeInRing, sideOf } from './edges.js';
 import { samePosition } from './parts.js';
-import isStarShaped from './star.js';
+import surveyStar from './star.js';
 
 /** A fault of a kind, at a position if it has one. */
 export const fault = (kind, at) => ({ kind, at: at ? [at[0], at[1]] : null });
@@ -97,7 +97,7 @@ const findLoop = (touches) => {
 /** The first breach of the simple-features rules among parts made of closed, unrepeating rings. */
 export const findRingFault = (parts) => {
   if (parts.length === 1 && parts[0].length === 1)
-    return isStarShaped(parts[0][0]) ? null : findCrossing(parts[0]);
+    return surveyStar(parts[0][0]) ? null : findCrossing(parts[0]);
   const partOf = parts.flatMap((rings, part) => rings.map(() => part));
   const touches = new Map();
   const onTouch = (ringA, ringB, at) => {

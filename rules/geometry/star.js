@@ -3,10 +3,11 @@ const SAMPLED = 8;
 const DOUBTFUL = 1e-24;
 
 /**
- * Whether a closed ring goes once round its middle without ever turning back, which proves in one
- * pass that it cannot meet itself. Most fields do. False proves nothing.
+ * Gives `{ isClockwise, box }` if a closed ring goes once round its middle without ever pausing or
+ * turning back, which proves in one pass that it cannot meet itself. Most fields do. Null proves
+ * nothing.
  */
-const isStarShaped = (ring) => {
+const surveyStar = (ring) => {
   const corners = ring.length - 1;
   let x = 0;
   let y = 0;
@@ -15,22 +16,29 @@ const isStarShaped = (ring) => {
     x += corner[0] / SAMPLED;
     y += corner[1] / SAMPLED;
   }
-  let lastX = ring[0][0] - x;
-  let lastY = ring[0][1] - y;
+  let { 0: west, 1: south } = ring[0];
+  let east = west;
+  let north = south;
+  let lastX = west - x;
+  let lastY = south - y;
   const way = lastX * (ring[1][1] - y) - lastY * (ring[1][0] - x);
   let laps = 0;
   for (let i = 1; i <= corners; i += 1) {
-    const position = ring[i];
-    const dx = position[0] - x;
-    const dy = position[1] - y;
+    const { 0: lon, 1: lat } = ring[i];
+    const dx = lon - x;
+    const dy = lat - y;
     const term = lastX * dy;
     const cross = term - lastY * dx;
-    if (!(cross * way > 0 && cross * cross > DOUBTFUL * term * term)) return false;
+    if (!(cross * way > 0 && cross * cross > DOUBTFUL * term * term)) return null;
     if (lastY < 0 && dy >= 0) laps += 1;
+    if (lon < west) west = lon;
+    else if (lon > east) east = lon;
+    if (lat < south) south = lat;
+    else if (lat > north) north = lat;
     lastX = dx;
     lastY = dy;
   }
-  return laps === 1;
+  return laps === 1 ? { isClockwise: way < 0, box: [west, south, east, north] } : null;
 };
 
-export default isStarShaped;
+export default surveyStar;

@@ -2,7 +2,7 @@ import { fromParts, kindOf, mapChanged, partsOf, samePosition, withoutRepeats } 
 import { fault } from './ringFaults.js';
 import { signedArea } from './tidyRings.js';
 import { resolveTouches } from './tidyTouches.js';
-import { findFault, findUnrepeatingFault } from './validity.js';
+import { findFault, findUnrepeatingFault, surveySoundRing } from './validity.js';
 
 // No reading of these has one meaning.
 const HOPELESS = ['empty', 'bad_position', 'date_line'];
@@ -39,12 +39,26 @@ const rebuild = (geometry, found) => {
   return { geometry, fault: isPlain ? left : fault('edges_cross', left.at) };
 };
 
+// The usual field needs one pass, where the steps for any shape take five.
+const tidyUsual = (geometry) => {
+  const { type, coordinates: rings } = geometry;
+  const star = type === 'Polygon' && rings.length === 1 && surveySoundRing(rings[0]);
+  if (!star) return null;
+  const { isClockwise, box } = star;
+  return isClockwise
+    ? { geometry: { type, coordinates: [[...rings[0]].reverse()] }, tidied: true, box }
+    : { geometry, tidied: false, box };
+};
+
 /**
  * Mends what has only one meaning: open rings, repeated points, winding, empty rings, spikes, shared
- * edges, wrong nesting and rings that touch themselves. Gives `{ geometry, tidied }`, or
- * `{ geometry, fault }` if it still cannot be saved. Every position must be a pair of numbers.
+ * edges, wrong nesting and rings that touch themselves. Gives `{ geometry, tidied }`, with its `box`
+ * if that was found on the way, or `{ geometry, fault }` if it still cannot be saved. Every position
+ * must be a pair of numbers.
  */
 export const tidy = (given) => {
+  const usual = tidyUsual(given);
+  if (usual) return usual;
   const kind = kindOf(given);
   const written = partsOf(given);
   const parts = mapChanged(written, TIDY_PART[kind]);

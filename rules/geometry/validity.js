@@ -1,6 +1,7 @@
 import Problem from '../problem.js';
 import { kindOf, partsOf, samePosition, withoutRepeats } from './parts.js';
 import { fault, findRingFault } from './ringFaults.js';
+import surveyStar from './star.js';
 
 // Points tapped or typed in a line are never exactly so: thinner than this share of its length is flat.
 const FLAT = 1e-4;
@@ -77,6 +78,14 @@ export const findFault = (geometry) => findFaultWith(geometry, withoutRepeats);
 
 /** `findFault` for a geometry in which no position repeats the one before. */
 export const findUnrepeatingFault = (geometry) => findFaultWith(geometry, (path) => path);
+
+/** What `surveyStar` gives, if that is enough to show that a ring is a sound polygon by itself. */
+export const surveySoundRing = (ring) => {
+  const star = ring.length > 3 && samePosition(ring[0], ring[ring.length - 1]) && surveyStar(ring);
+  if (!star || isFlat(ring)) return null;
+  const corners = [star.box.slice(0, 2), star.box.slice(2)];
+  return findPathFault(corners) ? null : star;
+};
 
 /** The kinds of geometry that each feature type takes. */
 export const KINDS_OF_TYPE = {

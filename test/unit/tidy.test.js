@@ -70,3 +70,26 @@ test('whatever tidying accepts among random tangles is valid, and what is valid 
     assert.ok(fault ? !validInJsts(shapeOf(...parts)) : validInJsts(geometry), parts.join(', '));
   }
 });
+
+test('a plain ring is refused if it is out of range, spans the date line or is a sliver', () => {
+  const faultOf = (west, east, north) => {
+    const ring = [
+      [west, 0],
+      [east, 0],
+      [east, north],
+      [west, north],
+      [west, 0],
+    ];
+    return tidy(fromParts('polygon', [[ring]])).fault?.kind;
+  };
+  assert.deepEqual(
+    [
+      faultOf(0, 1, 1),
+      faultOf(179, 181, 1),
+      faultOf(0, 1, 91),
+      faultOf(-179, 179, 1),
+      faultOf(0, 1, 1e-6),
+    ],
+    [undefined, 'bad_position', 'bad_position', 'date_line', 'no_area'],
+  );
+});
