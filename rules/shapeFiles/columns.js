@@ -3,6 +3,7 @@ import { foldText } from '../text.js';
 const LONGEST_NAME = 200;
 const SAMPLED = 300;
 
+const BREAKS = /[\r\n\t]+/g;
 const NAME_WORDS = /name|nom\b|nombre|nome|naam|nimi|navn|namn|nazwa|label|title|bezeich/;
 const FIELD_WORDS = /field|fld|paddock|parcel|block|plot|schlag|lote|potrero|talhao|perceel|ilot/;
 const NUMBER_WORDS = /id\d?$|nr$|no$|num|code|zone/;
@@ -20,13 +21,11 @@ const wordsOf = (key) =>
 /** The text of a shape's property, or of a folder for a key of `folderKey`; blank if it has none. */
 export const valueOf = ({ properties, folders }, key) => {
   if (!key) return '';
-  const value = key.startsWith('\0')
-    ? folders?.[key.slice(1)]
-    : Object.hasOwn(properties, key) && `${properties[key]}`;
-  return (value || '')
-    .replace(/[\r\n\t]+/g, ' ')
-    .slice(0, LONGEST_NAME)
-    .trim();
+  const value =
+    key[0] === '\0'
+      ? folders?.[key.slice(1)]
+      : Object.hasOwn(properties, key) && `${properties[key]}`;
+  return value ? value.replace(BREAKS, ' ').slice(0, LONGEST_NAME).trim() : '';
 };
 
 // No file's property starts with a NUL, so folders cannot clash with them.
@@ -52,21 +51,21 @@ const nameScore = ({ key, folder, share, variety, fractional }) => {
 export const columnsOf = (features) => {
   const holders = new Map();
   const hold = (key, feature) => {
-    if (!holders.has(key)) holders.set(key, []);
-    holders.get(key).push(feature);
+    const held = holders.get(key) ?? holders.set(key, { count: 0, values: [] }).get(key);
+    held.count += 1;
+    if (held.count <= SAMPLED) held.values.push(valueOf(feature, key));
   };
   for (const feature of features) {
     for (const key of Object.keys(feature.properties)) hold(key, feature);
     feature.folders?.forEach((name, depth) => name && hold(folderKey(depth), feature));
   }
-  return [...holders].map(([key, holding]) => {
-    const values = holding.slice(0, SAMPLED).map((feature) => valueOf(feature, key));
+  return [...holders].map(([key, { count, values }]) => {
     const distinct = [...new Set(values)];
     return {
       key,
       folder: key.startsWith('\0') ? Number(key.slice(1)) + 1 : null,
       samples: distinct.slice(0, 3),
-      share: holding.length / features.length,
+      share: count / features.length,
       variety: distinct.length / values.length,
       fractional:
         distinct.filter((value) => /^-?\d+[.,]\d+$/.test(value)).length > distinct.length / 2,
@@ -84,12 +83,13 @@ export const guessColumns = (columns) => {
   return { name: best?.key ?? null, grower: keyLike(GROWER), farm: keyLike(FARM) };
 };
 
+const stemOf = (fileName) => fileName.replace(/\.\w+$/, '').slice(0, 100);
+
 /**
  * A shape's name: its value for `key`, or else the file's name and the feature's number. The points
  * of one feature are numbered.
  */
 export const nameOf = (shape, key, fileName) => {
-  const stem = fileName.replace(/\.\w+$/, '').slice(0, 100);
-  const name = valueOf(shape, key) || `${stem} ${shape.index + 1}`.trim();
+  const name = valueOf(shape, key) || `${stemOf(fileName)} ${shape.index + 1}`.trim();
   return shape.point ? `${name.slice(0, LONGEST_NAME - 10)} (${shape.point})` : name;
 };

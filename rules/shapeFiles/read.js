@@ -52,26 +52,35 @@ export const readShapeFile = async (bytes, { system, encoding, step = () => {} }
   const [features, shapes, skipped, systems] = [[], [], [], new Map()];
   const thin = createThinner(total);
   let counted = total;
+  // Each point becomes an asset of its own, so each counts against the limit.
+  const numberPoints = (points) => {
+    if (points.length < 2) return;
+    counted += points.length - 1;
+    checkFeatureCount(counted);
+    points.forEach((shape, i) => Object.assign(shape, { point: i + 1 }));
+  };
   const add = (feature, folders, project) => {
     const { properties } = feature;
     const index = features.push({ properties, folders }) - 1;
     const found = shapesOf(feature, project, thin);
-    const points = found.filter(({ kind }) => kind === 'point');
-    // Each point becomes an asset of its own, so each counts against the limit.
-    counted += Math.max(points.length - 1, 0);
-    checkFeatureCount(counted);
-    if (points.length > 1) points.forEach((shape, i) => Object.assign(shape, { point: i + 1 }));
-    found.forEach((shape, i) => {
-      Object.assign(shape, { id: `${index}.${i}`, index, properties, folders });
+    if (found.length > 1) numberPoints(found.filter(({ kind }) => kind === 'point'));
+    for (let i = 0; i < found.length; i += 1) {
+      const shape = found[i];
+      shape.id = `${index}.${i}`;
+      shape.index = index;
+      shape.properties = properties;
+      shape.folders = folders;
       (shape.fault ? skipped : shapes).push(shape);
-    });
+    }
   };
   for (const layer of layers) {
     const projection = await placeLayer(layer, system);
     if (projection?.project) systems.set(projection.name, projection.approximate);
     for (const feature of layer.features) {
       add(feature, foldersOf(feature, layer, layers), projection?.project);
-      await step(0.5 + features.length / total / 2);
+      const rest = step(0.5 + features.length / total / 2);
+      // Most steps take no rest, and awaiting nothing still costs a promise.
+      if (rest) await rest;
     }
   }
   return {

@@ -8,6 +8,12 @@ import { checkDepth } from './limits.js';
 export const KINDS = ['polygon', 'line', 'point'];
 
 const LISTS_IN_PART = { polygon: 2, line: 1, point: 0 };
+const BEFORE_COORDINATES = Object.fromEntries(
+  ['Polygon', 'MultiPolygon', 'LineString', 'MultiLineString'].map((type) => [
+    type,
+    `{"type":"${type}","coordinates":`,
+  ]),
+);
 const UNREADABLE = [NaN, NaN];
 
 const numberOf = (value) => {
@@ -51,13 +57,31 @@ const gather = (geometry, found, project, depth) => {
   return found;
 };
 
-// Writing numbers out costs as much as reading them, so the file's own text is kept where it can be.
-const textOf = (geometry, source, written) => {
-  const sourceParts = written && partsOf(source);
-  if (!written || !partsOf(geometry).every((part, i) => part === sourceParts[i]))
-    return new JsonText(JSON.stringify(geometry));
-  const list = geometry.type === source.type ? written.text : written.text.slice(1, -1);
-  return new JsonText(`{"type":"${geometry.type}","coordinates":`, list, '}');
+// Writing numbers out costs as much as reading them, so the file's `text` for the parts is kept if
+// they need no tidying.
+const shapeOf = (kind, parts, thin, text) => {
+  const { geometry, tidied, box, fault: flaw } = tidy(fromParts(kind, parts));
+  if (flaw) return { kind, geometry, fault: flaw };
+  return {
+    kind,
+    tidied,
+    size: measure(geometry, box),
+    geometry:
+      text && !tidied
+        ? new JsonText(BEFORE_COORDINATES[geometry.type], text, '}')
+        : new JsonText(JSON.stringify(geometry)),
+    outline: thin(geometry),
+  };
+};
+
+// A line or polygon whose coordinates are still text, as in most GeoJSON.
+const writtenShape = (kind, source, text, project, thin) => {
+  const given = partsOf(source);
+  const parts = placed(given, LISTS_IN_PART[kind] + 1, project);
+  if (parts !== given) return shapeOf(kind, parts, thin);
+  // A single part is stored without the list around it.
+  const isWrapped = parts === source.coordinates && parts.length === 1;
+  return shapeOf(kind, parts, thin, isWrapped ? text.slice(1, -1) : text);
 };
 
 /**
@@ -67,29 +91,17 @@ const textOf = (geometry, source, written) => {
  */
 export const shapesOf = (feature, project, thin) => {
   if (feature.fault) return [{ fault: fault(feature.fault) }];
-  const written = feature.written?.read();
+  const written = feature.written?.read(feature.written.text);
   const source = written
     ? { type: feature.geometry.type, coordinates: written.coordinates }
     : feature.geometry;
+  const kind = kindOf(source);
+  if (written && (kind === 'polygon' || kind === 'line'))
+    return [writtenShape(kind, source, written.text, project, thin)];
   const found = gather(source, { polygon: [], line: [], point: [] }, project, 1);
-  const shapes = [];
-  const add = (kind, parts) => {
-    const { geometry, tidied, fault: flaw } = tidy(fromParts(kind, parts));
-    shapes.push(
-      flaw
-        ? { kind, geometry, fault: flaw }
-        : {
-            kind,
-            tidied,
-            size: measure(geometry),
-            geometry: textOf(geometry, source, !tidied && written),
-            outline: thin(geometry),
-          },
-    );
-  };
-  if (found.polygon.length) add('polygon', found.polygon);
-  if (found.line.length) add('line', found.line);
-  for (const position of found.point) add('point', [position]);
+  const shapes = found.point.map((position) => shapeOf('point', [position], thin));
+  if (found.line.length) shapes.unshift(shapeOf('line', found.line, thin));
+  if (found.polygon.length) shapes.unshift(shapeOf('polygon', found.polygon, thin));
   if (found.unsupported) shapes.push({ fault: fault('unsupported') });
   return shapes.length ? shapes : [{ fault: fault('empty') }];
 };

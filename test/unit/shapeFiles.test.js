@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { guessColumns, nameOf } from '../../rules/shapeFiles/columns.js';
+import { drawnOutline } from '../../rules/shapeFiles/preview.js';
 import { readShapeFile } from '../../rules/shapeFiles/read.js';
 import {
   feature,
@@ -162,4 +163,25 @@ test('a bad file names its cause', async () => {
     ['unpacks_large', zip({ 'doc.kml': new Uint8Array(41 * 2 ** 20) })],
   ])
     await assert.rejects(read(content), { code: `import_${code}` });
+});
+
+test("a small file's outlines are whole, and a large one's are thinned to closed rings", async () => {
+  const geometries = [
+    ['Polygon', [square(0, 0), square(1, 1, 1).reverse()]],
+    ['MultiPolygon', [[square(0, 0)], [square(9, 0)]]],
+    ['LineString', square(0, 0).slice(1)],
+    ['MultiLineString', [square(0, 0).slice(1), square(9, 0).slice(1)]],
+    ['Point', square(0, 0)[0]],
+  ];
+  const small = await read(geojson(geometries.map(([type, list]) => feature({}, list, type))));
+  assert.deepEqual(
+    small.shapes.map(({ outline }) => drawnOutline(outline)),
+    geometries.map(([type, coordinates]) => ({ type, coordinates })),
+  );
+
+  const corners = Array.from({ length: 1001 }, (_, i) => (i % 1000) * (Math.PI / 500));
+  const ring = corners.map((angle) => [Math.cos(angle) / 100, Math.sin(angle) / 100]);
+  const large = await read(geojson(Array(100).fill(feature({}, [ring]))));
+  const [thinned] = drawnOutline(large.shapes[0].outline).coordinates;
+  assert.deepEqual(thinned, [...ring.filter((_, i) => i % 3 === 0), ring[0]]);
 });

@@ -1,5 +1,6 @@
 import { memo, useMemo } from 'react';
 import { growBox } from '../../../rules/geometry/plane.js';
+import { drawnOutline } from '../../../rules/shapeFiles/preview.js';
 import { totalsOf } from '../../../rules/shapeFiles/read.js';
 import MapView from '../../components/map/MapView.js';
 
@@ -10,7 +11,7 @@ const MARGIN_M = 10;
 /** The `drafts` that are ticked among a file's `shapes`, over what is already on the map. */
 const PreviewMap = ({ shapes, drafts }) => {
   const geometries = useMemo(
-    () => new Map(shapes.map(({ id, outline }) => [id, outline])),
+    () => new Map(shapes.map(({ id, outline }) => [id, drawnOutline(outline)])),
     [shapes],
   );
   const bbox = useMemo(() => totalsOf(shapes).bbox, [shapes]);

@@ -38,13 +38,13 @@ export const importShapes = (workspace, { file, choices, ...job }) =>
     const drafts = draftsOf(file.shapes, file.name, choices);
     const input = { drafts, choices, importId, step: pacedStep(job) };
     const { created, replaced, parents } = await storeDrafts(tx, workspace, input);
-    const { areaHa, lengthM, tidied } = totalsOf(created);
+    const { areaHa, lengthM, tidied, bbox } = totalsOf(created);
     const report = {
       importId,
       fileName: file.name,
       at: new Date(workspace.now()).toISOString(),
       choices: { parentId: choices.parentId, intoFields: choices.intoFields },
-      bbox: totalsOf(drafts).bbox,
+      bbox: created.length === drafts.length ? bbox : totalsOf(drafts).bbox,
       created: created.length,
       updated: replaced.length,
       unchanged: drafts.length - created.length - replaced.length,
