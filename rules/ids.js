@@ -14,6 +14,22 @@ const uuidOf = (bytes, version) => {
 /** A random UUID (version 4). */
 export const newId = () => uuidOf(random(16), 4);
 
+const IN_SERIES = 256;
+
+/**
+ * Gives `nextId()` for rows that are made together. Their UUIDs come in series of one random start,
+ * so they lie side by side in every index, and few of its pages are written.
+ */
+export const idSeries = () => {
+  let start;
+  let count = 0;
+  return () => {
+    if (count % IN_SERIES === 0) start = newId().slice(0, -2);
+    count += 1;
+    return start + HEX[(count - 1) % IN_SERIES];
+  };
+};
+
 /**
  * The same UUID (version 8) on every device for the same parts, so that a fact entered twice
  * offline, such as a station's day, makes one row.

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { isManager } from '../roles.js';
+import rowsParser from './parseRows.js';
 
 const UUID = /^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$/;
 
@@ -30,38 +31,6 @@ const STORAGE = { boolean: 'flag', string: 'plain', number: 'plain', enum: 'plai
 
 const storageOf = ({ def }) =>
   def.innerType ? storageOf(def.innerType) : (STORAGE[def.type] ?? 'json');
-
-// Each text is checked once, however many rows hold it. Gives undefined if a value is refused.
-const parseList = (listSchema, values) => {
-  const distinct = typeof values[0] === 'string' ? [...new Set(values)] : values;
-  const { data } = listSchema.safeParse(distinct);
-  if (!data || distinct.length === values.length) return data;
-  const outcomes = new Map(distinct.map((value, i) => [value, data[i]]));
-  return values.map((value) => outcomes.get(value));
-};
-
-// Rows that are saved together share most of their values, so they are checked a column at a time.
-const rowsParser = (schema) => {
-  const lists = {};
-  return (given, shared) => {
-    const parseRow = (row) => schema.parse({ ...row, ...shared });
-    const first = parseRow(given[0]);
-    const rows = given.map(() => ({ ...first }));
-    for (const column of Object.keys(schema.shape)) {
-      const usual = given[0][column];
-      if (column in shared || given.every((row) => row[column] === usual)) continue;
-      lists[column] ??= z.array(schema.shape[column]);
-      const values = parseList(
-        lists[column],
-        given.map((row) => row[column]),
-      );
-      // A row's own error names the field.
-      if (!values) return given.map(parseRow);
-      for (let i = 0; i < rows.length; i += 1) rows[i][column] = values[i];
-    }
-    return rows;
-  };
-};
 
 /**
  * Declares a synced table for both app and server.
@@ -95,7 +64,6 @@ export const defineTable = ({
   return {
     name,
     schema,
-    /** `(rows, shared)`: what `schema.parse` gives or throws for each row with `shared` laid over it. */
     parseRows: rowsParser(schema),
     columns,
     jsonColumns: stored('json'),

@@ -1,4 +1,4 @@
-import { newId } from '../../rules/ids.js';
+import { idSeries, newId } from '../../rules/ids.js';
 import { linksUnder } from '../../rules/sync.js';
 import { TABLES } from '../../rules/tables/index.js';
 import { readLocalValue, writeLocalValue } from './localValues.js';
@@ -29,7 +29,8 @@ export const withChanges = (tx, { orgId, deviceId, now }) => {
     const stored = named.length ? await findRows(tx, table, named) : [];
     const storedById = new Map(stored.map((row) => [row.id, row]));
     const updatedAt = await nextStamp(tx, now(), stored);
-    const ids = patches.map(({ id }) => id ?? newId());
+    const nextId = idSeries();
+    const ids = patches.map(({ id }) => id ?? nextId());
     const stamp = { orgId, deviceId, updatedAt };
     const { parseRows } = TABLES[table];
     // Rows that are all new, as in an import, need no merging, and their ids no checking.

@@ -19,7 +19,7 @@ export const NOT_BEHIND_ITS_ROW = `NOT (outbox.tableName = '${PHOTO_FILES}' AND 
 export const markPending = async (tx, table, bases, { edited = true, restores = '' } = {}) => {
   await tx.run(
     `INSERT INTO outbox (tableName, rowId, base, edited, restores)
-     SELECT ?, value ->> 0, value ->> 1, ?, ? FROM json_each(?) WHERE true
+     SELECT ?, value ->> 0, value ->> 1, ?, ? FROM jsonb_each(?) WHERE true
      ON CONFLICT DO UPDATE SET revision = revision + 1, state = 'pending', reason = NULL,
        edited = max(edited, excluded.edited), restores = trim(restores || ' ' || excluded.restores)`,
     [table, Number(edited), restores, JSON.stringify(bases)],

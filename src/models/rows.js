@@ -32,11 +32,17 @@ export const findRow = async (reader, table, id) =>
 // `values` are SQL for each of the table's columns, over the rows of `source`.
 const upsert = async (tx, table, values, source, params) => {
   const names = TABLES[table].columns.map((column) => `"${column}"`);
+  const before = table === 'assets' && (await tx.get('SELECT max(rowid) AS last FROM assets'));
   await tx.run(
     `INSERT INTO ${table} (${names}) SELECT ${values} FROM ${source} WHERE true
      ON CONFLICT (id) DO UPDATE SET ${names.slice(1).map((name) => `${name} = excluded.${name}`)}`,
     params,
   );
+  // For seasonIndex.js. With a trigger on inserts, SQLite would first copy every shape aside.
+  if (before)
+    await tx.run('INSERT INTO staleAssets SELECT id FROM assets WHERE rowid > ?', [
+      before.last ?? 0,
+    ]);
   tx.touch(table);
 };
 

@@ -1,6 +1,6 @@
-// Seasons are never stored in synced rows. Triggers note which records and assets have changed, by
-// an edit or by sync, and the readers call `refreshSeasons` first. So every device that holds the
-// same records holds the same seasons, in whatever order the records came.
+// Seasons are never stored in synced rows. Triggers and rows.js note which records and assets have
+// changed, by an edit or by sync, and the readers call `refreshSeasons` first. So every device that
+// holds the same records holds the same seasons, in whatever order the records came.
 //
 // A first download leaves a backlog that takes many seconds. What concerns one field, or safety, is
 // taken out of turn, so that neither waits for the rest.

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { newId } from '../../rules/ids.js';
 import { TABLES } from '../../rules/tables/index.js';
-import { findRow, selectRows } from '../../src/models/rows.js';
+import { dropRows, findRow, selectRows, storeRows } from '../../src/models/rows.js';
 import localWorkspace from '../support/localWorkspace.js';
 
 const pendingCount = async ({ db }) => (await db.get('SELECT count(*) AS n FROM outbox')).n;
@@ -76,4 +77,38 @@ test('rows saved together are each checked, and stored as they are returned', as
     save([...patches, { level: 'farm', name: ' ' }]),
     ({ issues }) => issues[0].path[0] === 'name',
   );
+});
+
+test('one bad number among many rows refuses them all', async () => {
+  const workspace = await localWorkspace();
+  const refusal = (table, row, column, bad) =>
+    assert.rejects(
+      workspace.write((tx) =>
+        tx.save(
+          table,
+          [1, bad, 3].map((value) => ({ ...row, [column]: value })),
+        ),
+      ),
+      ({ issues }) => issues[0].path[0] === column,
+    );
+  for (const bad of [-1, NaN, Infinity, '2'])
+    await refusal('assets', { level: 'farm', name: 'A' }, 'areaHa', bad);
+  const pack = { name: 'A', minZoom: 1, maxZoom: 2, bounds: [0, 0, 1, 1] };
+  await refusal('tilePacks', pack, 'bytes', 1.5);
+  assert.equal(await pendingCount(workspace), 0);
+});
+
+test('the season index hears of each asset that is saved or downloaded', async () => {
+  const workspace = await localWorkspace();
+  const { db } = workspace;
+  const takeStale = async () =>
+    (await db.all('DELETE FROM staleAssets RETURNING id')).map(({ id }) => id).sort();
+  const farms = ['A', 'B'].map((name) => ({ level: 'farm', name }));
+  const [a, b] = await workspace.write((tx) => tx.save('assets', farms));
+  assert.deepEqual(await takeStale(), [a.id, b.id].sort());
+  await db.transaction((tx) => dropRows(tx, 'assets', [b.id]));
+  await takeStale();
+  const added = { ...b, id: newId() };
+  await db.transaction((tx) => storeRows(tx, 'assets', JSON.stringify([added, a])));
+  assert.deepEqual(await takeStale(), [a.id, added.id].sort());
 });

@@ -1,0 +1,2 @@
+// rows.js notes added assets itself.
+export default ['DROP TRIGGER assetAdded'];
