@@ -102,7 +102,10 @@ const areaM2 = (parts, box) => {
 
 const NOTHING = { areaHa: null, lengthM: null, west: null, south: null, east: null, north: null };
 
-/** An asset's measured columns: a polygon's WGS84 area or a line's length, and the bounds. */
+/**
+ * An asset's measured columns: a polygon's WGS84 area or a line's length, and the bounds, which are
+ * `knownBox` if that is given.
+ */
 export const measure = (geometry, knownBox) => {
   const kind = kindOf(geometry);
   const box = kind && (knownBox ?? boxOfPaths(pathsOf(geometry)));

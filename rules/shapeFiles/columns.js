@@ -51,7 +51,8 @@ const nameScore = ({ key, folder, share, variety, fractional }) => {
 export const columnsOf = (features) => {
   const holders = new Map();
   const hold = (key, feature) => {
-    const held = holders.get(key) ?? holders.set(key, { count: 0, values: [] }).get(key);
+    if (!holders.has(key)) holders.set(key, { count: 0, values: [] });
+    const held = holders.get(key);
     held.count += 1;
     if (held.count <= SAMPLED) held.values.push(valueOf(feature, key));
   };

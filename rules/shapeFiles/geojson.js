@@ -1,7 +1,7 @@
 import Problem from '../problem.js';
 import { parseAroundLists, parseJson, parseList } from './geojsonText.js';
 import { checkFeatureCount } from './limits.js';
-import { plainObject } from './properties.js';
+import { plainProperties } from './properties.js';
 
 const isGeometry = (item) => Boolean(item?.type && (item.coordinates ?? item.geometries));
 
@@ -26,25 +26,25 @@ const systemOf = (crs) => {
 const featureOf = (item) => {
   if (isGeometry(item)) return { geometry: item, properties: {} };
   const given = (typeof item?.properties === 'object' && item.properties) || {};
-  const properties = plainObject(given);
-  if (typeof item?.id === 'string' || typeof item?.id === 'number') properties.id ??= item.id;
-  return { geometry: item?.geometry, properties, written: null };
+  // `Object.entries` is several times slower.
+  const properties = plainProperties(Object.keys(given).map((key) => [key, given[key]]));
+  if (['string', 'number'].includes(typeof item?.id)) properties.id ??= item.id;
+  return { geometry: item?.geometry, properties };
 };
 
 /**
  * Reads a collection, a feature, a bare geometry or a list of them into one layer. A feature whose
- * coordinates are still as `written` has their `text`, and `read(text)` for what `parseList` gives.
+ * coordinates are still as `written` has their `text`, and `read()` for what `parseList` gives.
  */
 export const readGeoJson = (text) => {
   const { json, lists } = parseAroundLists(text) ?? { json: parseJson(text), lists: [] };
   const items = itemsOf(json);
   checkFeatureCount(items.length);
-  const read = (list) => parseList(list, text);
   const features = items.map((item) => {
     const feature = featureOf(item);
     const index = feature.geometry?.coordinates;
     const list = typeof index === 'number' && lists[index];
-    if (list) feature.written = { text: list, read };
+    if (list) feature.written = { text: list, read: () => parseList(list, text) };
     return feature;
   });
   return { features, system: systemOf(json.crs ?? items[0]?.geometry?.crs) };

@@ -1,12 +1,12 @@
-import { kindOf, pathsOf } from '../geometry/parts.js';
+import { fromParts, kindOf, partsOf, pathsOf } from '../geometry/parts.js';
 
 const MOST_VERTICES = 40_000;
 const FEWEST_IN_PATH = 8;
 
-const mapPaths = ({ type, coordinates }, change) => {
-  if (type === 'LineString') return { type, coordinates: change(coordinates) };
-  const each = type === 'MultiPolygon' ? (rings) => rings.map(change) : change;
-  return { type, coordinates: coordinates.map(each) };
+const mapPaths = (geometry, change) => {
+  const kind = kindOf(geometry);
+  const changePart = kind === 'line' ? change : (rings) => rings.map(change);
+  return fromParts(kind, partsOf(geometry).map(changePart));
 };
 
 // One list of numbers takes a fraction of the memory that a list for each position does.

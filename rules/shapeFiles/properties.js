@@ -15,12 +15,6 @@ const plainValue = (value) => {
   return JSON.stringify(value);
 };
 
-const isPlain = (properties) =>
-  Object.keys(properties).every((key) => {
-    const value = properties[key];
-    return value !== null && plainValue(value) === value && key.trim() === key;
-  });
-
 /** A feature's properties as text, numbers and booleans, without the blank ones. */
 export const plainProperties = (entries) => {
   const properties = {};
@@ -30,7 +24,3 @@ export const plainProperties = (entries) => {
   }
   return properties;
 };
-
-/** `plainProperties` of an object. Most need no change, and are given back themselves. */
-export const plainObject = (given) =>
-  !Array.isArray(given) && isPlain(given) ? given : plainProperties(Object.entries(given));

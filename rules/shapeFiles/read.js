@@ -63,7 +63,7 @@ export const readShapeFile = async (bytes, { system, encoding, step = () => {} }
     const { properties } = feature;
     const index = features.push({ properties, folders }) - 1;
     const found = shapesOf(feature, project, thin);
-    if (found.length > 1) numberPoints(found.filter(({ kind }) => kind === 'point'));
+    numberPoints(found.filter(({ kind }) => kind === 'point'));
     for (let i = 0; i < found.length; i += 1) {
       const shape = found[i];
       shape.id = `${index}.${i}`;
@@ -78,9 +78,7 @@ export const readShapeFile = async (bytes, { system, encoding, step = () => {} }
     if (projection?.project) systems.set(projection.name, projection.approximate);
     for (const feature of layer.features) {
       add(feature, foldersOf(feature, layer, layers), projection?.project);
-      const rest = step(0.5 + features.length / total / 2);
-      // Most steps take no rest, and awaiting nothing still costs a promise.
-      if (rest) await rest;
+      await step(0.5 + features.length / total / 2);
     }
   }
   return {

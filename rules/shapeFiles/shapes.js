@@ -91,7 +91,7 @@ const writtenShape = (kind, source, text, project, thin) => {
  */
 export const shapesOf = (feature, project, thin) => {
   if (feature.fault) return [{ fault: fault(feature.fault) }];
-  const written = feature.written?.read(feature.written.text);
+  const written = feature.written?.read();
   const source = written
     ? { type: feature.geometry.type, coordinates: written.coordinates }
     : feature.geometry;
